@@ -1,0 +1,3 @@
+export * from "./endpoints.ts"
+export * from "./job.ts"
+export * from "./rateFit.ts"
