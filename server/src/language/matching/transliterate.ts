@@ -1,0 +1,53 @@
+import { groupBy } from "es-toolkit"
+import type { SpellingRule } from "./spellingRules.ts"
+
+type Script = "latin" | "arabic"
+
+const MAX_COST = 0.34
+
+/**
+ * Creates a function that rewrites a word from `sourceScript` by `rules`, and returns each of
+ * `targetWords` that it can spell, with the cost of the cheapest spelling. The search abandons any
+ * output that starts no target word, so its time does not grow with the number of spellings.
+ */
+export const createTransliterator = (
+  rules: SpellingRule[],
+  sourceScript: Script,
+  targetWords: string[],
+) => {
+  const targetScript = sourceScript === "latin" ? "arabic" : "latin"
+  const rulesByFirstLetter = groupBy(rules, (rule) => rule[sourceScript].charAt(0))
+  const insertionRules = rulesByFirstLetter[""] ?? []
+
+  const targetPrefixes = new Set<string>()
+  for (const word of targetWords) {
+    const markedWord = `<${word}>`
+    for (let length = 1; length <= markedWord.length; length++) {
+      targetPrefixes.add(markedWord.slice(0, length))
+    }
+  }
+
+  return (word: string) => {
+    const source = `<${word}>`
+    const costByWord = new Map<string, number>()
+
+    const extendOutput = (position: number, output: string, cost: number) => {
+      if (position === source.length) {
+        const targetWord = output.slice(1, -1)
+        costByWord.set(targetWord, Math.min(cost, costByWord.get(targetWord) ?? Infinity))
+        return
+      }
+      const letterRules = rulesByFirstLetter[source.charAt(position)] ?? []
+      for (const rule of [...letterRules, ...insertionRules]) {
+        const nextCost = cost + rule.cost
+        if (nextCost > MAX_COST || !source.startsWith(rule[sourceScript], position)) continue
+        const nextOutput = output + rule[targetScript]
+        if (!targetPrefixes.has(nextOutput)) continue
+        extendOutput(position + rule[sourceScript].length, nextOutput, nextCost)
+      }
+    }
+
+    extendOutput(0, "", 0)
+    return costByWord
+  }
+}

@@ -1,0 +1,100 @@
+import type { JobLevel, JobType } from "@sekka/contract"
+import type { PhraseEntry } from "../matching/phraseMatcher.ts"
+import { splitPhrases } from "../text/tokenize.ts"
+
+/** Words that give a request its structure. Their Franco spellings follow by transliteration. */
+const MARKER_PHRASES = {
+  request: `want, wanna, need, looking for, look for, searching for, search for, seeking, find,
+    show me, interested in, would like, id like, switch to, move into, move to, shift to, apply for,
+    عايز, عاوز, محتاج, بدور, ادور, دور, ابحث, اريد, نفسي, حابب, حابه, وريني, هات, هاتلي, شوفلي,
+    دورلي, احول, اغير`,
+  job: `job, work, vacancy, position, role, opening, opportunity, career, gig, hiring,
+    شغل, شغلانه, اشتغل, وظيفه, وظايف, فرصه, فرص, عمل, مطلوب`,
+  background: `i know, know, good at, good with, good in, skilled in, experience in, experience with,
+    experience as, experienced in, background in, worked, used to, was, i speak, speak, studied,
+    studying, degree, bsc, bachelor, masters in, diploma, course, certified, currently, i can,
+    بعرف, اعرف, شاطر, خبره في, خبرتي, اشتغلت, كنت, بشتغل, شغال, بتكلم, دارس, درست, بدرس, معايا,
+    واخد, اخدت, كورس, دبلوم, بكالوريوس, ليسانس, اجيد, بفهم`,
+  graduate: `graduate, grad, graduated, خريج, متخرج, اتخرجت`,
+  negation: `not, no, dont, do not, doesnt, without, except, excluding, other than, away from,
+    anything but, nothing in, instead of, hate, tired of, sick of, no more, nor, leave, quit, out of,
+    مش, بلاش, بعيد عن, ماعدا, عدا, الا, غير, من غير, بدون, لا, بدل, بدال, زهقت من, اسيب, مبحبش,
+    معايزش, مفيهوش, مافيهوش, مفيهاش, ميكونش, مايكونش, بره, برا, خارج, outside, معنديش, مبعرفش`,
+  conjunction: `and, or, w, we, wa, و, او, ولا`,
+  contrast: `but, however, لكن`,
+  only: `only, just, بس, فقط, bas, bs`,
+  also: `also, too, as well, plus, add, include, كمان, برضه, برضو, بردو, ضيف, ايضا`,
+  years: `years, year, yrs, yr, سنه, سنين, سنوات, اعوام`,
+  thousand: `k, thousand, الف, الاف, تلاف`,
+  remote: `remote, remotely, from home, at home, wfh, work from home, home based, online,
+    من البيت, في البيت, من بيتي, من المنزل, عن بعد, ريموت, ريموتلي, اونلاين, اون لاين,
+    من غير ما انزل, من غير ما انزل مكتب, من غير نزول, مش عايز انزل`,
+  onSite: `on site, onsite, in person, in office, from the office, office based,
+    من المكتب, من المقر, من الشركه, حضوري, اون سايت`,
+  anywhere: `anywhere, any city, any place, any location, all over egypt, everywhere,
+    اي مكان, اي حته, اي محافظه, كل المحافظات, كل مصر, مصر كلها`,
+}
+
+const LEVEL_PHRASES: Record<JobLevel, string> = {
+  entry: `junior, jr, entry level, entry, fresh, fresher, beginner, first job, no experience,
+    without experience, zero experience, little experience, dont have experience,
+    dont have any experience, never worked, student, undergraduate,
+    جونيور, فريش, مبتدئ, اول شغل, اول وظيفه, من غير خبره, بدون خبره, معنديش خبره, ماعنديش خبره,
+    ما عنديش خبره, مفيش خبره, مش محتاج خبره, معنديش اي خبره, خبره بسيطه, خبره قليله, طالب`,
+  mid: `mid level, midlevel, intermediate, خبره متوسطه, ميد ليفل`,
+  senior: `senior, sr, experienced, expert, lead, سينيور, سنيور, خبره كبيره, خبره طويله, خبير`,
+  manager: `manager position, manager role, management position, management role, manager level,
+    managerial, leadership role, منصب اداري, منصب قيادي, منصب مدير`,
+}
+
+const JOB_TYPE_PHRASES: Record<JobType, string> = {
+  full_time: `full time, دوام كامل, فول تايم`,
+  part_time: `part time, side job, دوام جزئي, بارت تايم, نص يوم, نص دوام, شغل اضافي, بعد الضهر`,
+  freelance: `freelance, freelancer, freelancing, project based, فري لانس, فريلانس, فريلانسر,
+    فري لانسر, شغل حر, عمل حر, بالقطعه`,
+  internship: `internship, intern, trainee, summer training, تدريب, تدريب صيفي, متدرب, انترن,
+    انترنشيب`,
+}
+
+const NEW_GRADUATE_PHRASES = `fresh graduate, fresh grad, new grad, new graduate, recent graduate,
+  just graduated, recently graduated, لسه متخرج, لسه خريج, لسه مخلص, حديث التخرج, حديثي التخرج,
+  خريج جديد, متخرج جديد`
+
+const NUMBER_PHRASES = [
+  "one, واحد",
+  "two, اتنين",
+  "three, تلات, ثلاث",
+  "four, اربع",
+  "five, خمس",
+  "six, ست",
+  "seven, سبع",
+  "eight, تمن, تمان",
+  "nine, تسع",
+  "ten, عشر",
+]
+
+export type Marker = keyof typeof MARKER_PHRASES
+
+export type Cue =
+  | { type: Marker | "newGraduate" }
+  | { type: "level"; level: JobLevel }
+  | { type: "jobType"; jobType: JobType }
+  | { type: "number"; value: number }
+  | { type: "experience"; years: number }
+
+const toEntries = (phrases: string, value: Cue) =>
+  splitPhrases(phrases).map((phrase) => ({ phrase, value }))
+
+const expandTable = <Key extends string>(table: Record<Key, string>, toCue: (key: Key) => Cue) =>
+  (Object.keys(table) as Key[]).flatMap((key) => toEntries(table[key], toCue(key)))
+
+export const CUE_PHRASES: PhraseEntry<Cue>[] = [
+  ...expandTable(MARKER_PHRASES, (type) => ({ type })),
+  ...expandTable(LEVEL_PHRASES, (level) => ({ type: "level", level })),
+  ...expandTable(JOB_TYPE_PHRASES, (jobType) => ({ type: "jobType", jobType })),
+  ...toEntries(NEW_GRADUATE_PHRASES, { type: "newGraduate" }),
+  ...toEntries("سنتين", { type: "experience", years: 2 }),
+  ...NUMBER_PHRASES.flatMap((phrases, index) =>
+    toEntries(phrases, { type: "number", value: index + 1 }),
+  ),
+]

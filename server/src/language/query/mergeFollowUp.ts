@@ -1,0 +1,49 @@
+import type { JobQuery } from "@sekka/contract"
+import { difference } from "es-toolkit"
+import { getConcept } from "../vocabulary/vocabulary.ts"
+import { buildJobQuery, hasSubject, normalizeJobQuery } from "./parseJobQuery.ts"
+import { readTerms } from "./readTerms.ts"
+
+type Location = Pick<JobQuery, "cities" | "towns" | "remote">
+
+const ANYWHERE: Location = { cities: [], towns: [], remote: null }
+
+const mergeLocation = (previous: Location, next: Location, isAddition: boolean): Location => {
+  const hasLocation = next.cities.length > 0 || next.towns.length > 0 || next.remote === true
+  const kept = isAddition || !hasLocation ? previous : ANYWHERE
+  return {
+    cities: [...kept.cities, ...next.cities],
+    towns: [...kept.towns, ...next.towns],
+    remote: next.remote ?? kept.remote,
+  }
+}
+
+/**
+ * Applies a follow-up to an earlier query. A new place or occupation replaces the earlier one
+ * («في اسكندرية بس»), unless the text adds to it ("or remote too"); a skill narrows the search.
+ */
+export const mergeFollowUp = (previous: JobQuery, text: string): JobQuery => {
+  const terms = readTerms(text)
+  const next = buildJobQuery(terms)
+  const isAddition = terms[0]?.type === "conjunction" || terms.some(({ type }) => type === "also")
+  const isAnywhere = terms.some(({ type }) => type === "anywhere")
+  const changesWork = !isAddition && next.concepts.some((id) => getConcept(id)?.kind !== "skill")
+  const replacesTypes = !isAddition && next.job_types.length > 0
+  const levelSource = next.level === null ? previous : next
+
+  return normalizeJobQuery({
+    ...mergeLocation(isAnywhere ? ANYWHERE : previous, next, isAddition),
+    concepts: changesWork ? next.concepts : [...previous.concepts, ...next.concepts],
+    background: [...next.background, ...previous.background],
+    exclusions: [...next.exclusions, ...difference(previous.exclusions, next.concepts)],
+    excluded_cities: [
+      ...next.excluded_cities,
+      ...difference(previous.excluded_cities, next.cities),
+    ],
+    level: levelSource.level,
+    experience_years: levelSource.experience_years,
+    job_types: replacesTypes ? next.job_types : [...previous.job_types, ...next.job_types],
+    min_pay: next.min_pay ?? previous.min_pay,
+    keywords: hasSubject(next) || next.keywords.length > 0 ? next.keywords : previous.keywords,
+  })
+}

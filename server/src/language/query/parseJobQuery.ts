@@ -1,0 +1,106 @@
+import { createJobQuery, type JobLevel, type JobQuery } from "@sekka/contract"
+import { difference, uniq } from "es-toolkit"
+import { getTown } from "../places/geography.ts"
+import { assignRoles, type TermWithRole } from "./assignRoles.ts"
+import { readTerms, type Term } from "./readTerms.ts"
+
+const MAX_LIST_LENGTH = 8
+const MIN_KEYWORD_LENGTH = 2
+const MIN_MONTHLY_PAY = 1000
+const MAX_MONTHLY_PAY = 1_000_000
+/** A larger number of years is more likely to be the person's age. */
+const MAX_EXPERIENCE_YEARS = 17
+const CALENDAR_YEAR = /^(19[6-9]\d|20(0[1-9]|[1-3]\d))$/
+
+const CONCEPT_FIELDS = {
+  requested: "concepts",
+  background: "background",
+  excluded: "exclusions",
+} as const
+
+export const getLevelForYears = (years: number): JobLevel => {
+  if (years <= 1) return "entry"
+  return years < 5 ? "mid" : "senior"
+}
+
+const applyNumber = (query: JobQuery, term: Term & { type: "number" }, nextTerm?: Term) => {
+  if (nextTerm?.type === "years") {
+    if (term.value <= MAX_EXPERIENCE_YEARS) query.experience_years = term.value
+    return
+  }
+  const amount = nextTerm?.type === "thousand" ? term.value * 1000 : term.value
+  const isPay = amount >= MIN_MONTHLY_PAY && amount <= MAX_MONTHLY_PAY
+  if (isPay && !CALENDAR_YEAR.test(term.phrase)) query.min_pay ??= amount
+}
+
+const applyTerm = (query: JobQuery, term: TermWithRole, nextTerm?: Term) => {
+  const isExcluded = term.role === "excluded"
+  switch (term.type) {
+    case "concept":
+      query[CONCEPT_FIELDS[term.role]].push(term.entry.id)
+      break
+    case "place":
+      if (isExcluded && !term.place.townId) query.excluded_cities.push(term.place.governorateId)
+      if (isExcluded) break
+      if (term.place.townId) query.towns.push(term.place.townId)
+      else query.cities.push(term.place.governorateId)
+      break
+    case "remote":
+      query.remote = !isExcluded
+      break
+    case "onSite":
+      query.remote = isExcluded
+      break
+    case "level":
+      if (!isExcluded) query.level = term.level
+      break
+    case "newGraduate":
+      query.level = "entry"
+      break
+    case "jobType":
+      if (!isExcluded) query.job_types.push(term.jobType)
+      break
+    case "experience":
+      query.experience_years = term.years
+      break
+    case "number":
+      applyNumber(query, term, nextTerm)
+      break
+    case "unknown":
+      if (!isExcluded && term.phrase.length >= MIN_KEYWORD_LENGTH) query.keywords.push(term.phrase)
+      break
+  }
+}
+
+const limitList = <Item>(items: Item[]) => uniq(items).slice(0, MAX_LIST_LENGTH)
+
+/** Removes repeats and contradictions, and bounds each list so that searching stays cheap. */
+export const normalizeJobQuery = (query: JobQuery): JobQuery => {
+  const concepts = limitList(difference(query.concepts, query.exclusions))
+  const townCities = query.towns.flatMap((townId) => getTown(townId)?.governorateId ?? [])
+  return {
+    ...query,
+    concepts,
+    background: limitList(difference(query.background, [...concepts, ...query.exclusions])),
+    exclusions: limitList(query.exclusions),
+    cities: limitList(difference(query.cities, [...townCities, ...query.excluded_cities])),
+    towns: limitList(query.towns),
+    excluded_cities: uniq(query.excluded_cities),
+    job_types: uniq(query.job_types),
+    keywords: limitList(query.keywords),
+  }
+}
+
+export const buildJobQuery = (terms: Term[]) => {
+  const query = createJobQuery()
+  assignRoles(terms).forEach((term, index) => applyTerm(query, term, terms[index + 1]))
+  if (query.experience_years !== null) query.level ??= getLevelForYears(query.experience_years)
+  return normalizeJobQuery(query)
+}
+
+/** Understands a request for work in English, Egyptian Arabic or Franco. */
+export const parseJobQuery = (text: string): JobQuery => buildJobQuery(readTerms(text))
+
+/** Whether the query names a trade, occupation or skill to search for. */
+export const hasSubject = (query: JobQuery) =>
+  query.concepts.length > 0 || query.background.length > 0

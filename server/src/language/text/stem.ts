@@ -1,0 +1,53 @@
+import { isArabicWord } from "./fold.ts"
+
+const ARABIC_ARTICLE = /^ال(?=.{3})/
+const ARABIC_INFLECTION = /(?<=.{3})(ات|ين|ون|ه|اء|ا)$/
+const ARABIC_PREFIXES = [/^و/, /^و?[بفكع](?=ال)/, /^و?لل/, /^و?[بلفك]/]
+const MIN_ARABIC_STEM_LENGTH = 3
+
+/** Patterns that turn a broken or construct plural into its singular. */
+const ARABIC_PLURAL_PATTERNS: [RegExp, string][] = [
+  [/^(..)ا(..)$/, "$1$2"], // مخازن
+  [/^(..)ا(.)ي(.)$/, "$1$2و$3"], // مناديب
+  [/^(..)ا(.)ي(.)$/, "$1$2ي$3"], // تصاميم
+  [/^(.)(.)ا(.)$/, "$1ا$2$3"], // عمال
+  [/^(..)(.)اء?$/, "$1ي$2"], // أمناء
+  [/^(..)و(.)$/, "$1$2"], // بنوك
+  [/^(.{4,})[يو]$/, "$1"], // مهندسي
+]
+
+const ENGLISH_DERIVATION = /(?<=.{4})(ment|ing|ion|ist|ian|er|or|al|e|y)$/
+
+const stemEnglishWord = (word: string) =>
+  word
+    .replace(/(?<=.{3})ies$/, "y")
+    .replace(/(?<=ss|sh|ch|x)es$/, "")
+    .replace(/(?<=.{2}[^siu])s$/, "")
+    .replace(/(?<=.{4})is(?=e|ation|ing)/, "iz")
+
+/** Removes the article and the endings of number and gender from a folded word. */
+export const stemWord = (word: string) =>
+  isArabicWord(word)
+    ? word.replace(ARABIC_ARTICLE, "").replace(ARABIC_INFLECTION, "")
+    : stemEnglishWord(word)
+
+/** Returns what is left of a folded Arabic word without each prefix (و، ب، ل…) that it may have. */
+export const removeArabicPrefixes = (word: string) =>
+  ARABIC_PREFIXES.filter((prefix) => prefix.test(word))
+    .map((prefix) => word.replace(prefix, ""))
+    .filter((rest) => rest.length >= MIN_ARABIC_STEM_LENGTH)
+
+/** Returns the singulars of which a folded Arabic word could be an irregular plural. */
+export const guessArabicSingulars = (word: string) => {
+  const noun = word.replace(ARABIC_ARTICLE, "")
+  return ARABIC_PLURAL_PATTERNS.filter(([plural]) => plural.test(noun)).map(([plural, singular]) =>
+    noun.replace(plural, singular),
+  )
+}
+
+/** Returns the root that a family of English words shares: recruiter, recruiting, recruitment. */
+export const getEnglishRoot = (word: string) =>
+  stemEnglishWord(word)
+    .replace(ENGLISH_DERIVATION, "")
+    .replace(ENGLISH_DERIVATION, "")
+    .replace(/(.)\1$/, "$1")
