@@ -1,0 +1,81 @@
+import fc from "fast-check"
+import { expect, test } from "vitest"
+import { findScamSigns } from "./findScamSigns.ts"
+
+const SCAM_SENTENCES = [
+  ["upfront_fee", "رسوم فتح الملف ١٥٠ جنيه"],
+  ["upfront_fee", "الاستمارة بـ 75ج يوم المقابلة"],
+  ["upfront_fee", "بدون خبرة ومصاريف التدريب 600"],
+  ["upfront_fee", "مش هتدفع غير 200 جنيه"],
+  ["upfront_fee", "لازم تاخد كورس تأهيلي بـ1200 جنيه قبل التعيين"],
+  ["upfront_fee", "في تأمين خامات 350 جنيه بيرجعلك"],
+  ["upfront_fee", "No experience needed, a one-time training fee applies"],
+  ["upfront_fee", "Candidates must pay 300 EGP before the interview"],
+  ["upfront_fee", "lazem tedfa3 200 geneh abl el interview"],
+  ["wallet_transfer", "حوّل 100 جنيه على اتصالات كاش"],
+  ["wallet_transfer", "Transfer 250 EGP first to keep your slot"],
+  ["wallet_transfer", "7awel 150 vodafone cash"],
+  ["paid_likes", "هتعمل لايكات على فيديوهات وتكسب 400 جنيه في اليوم"],
+  ["paid_likes", "كل لايك بـ 10 جنيه"],
+  ["paid_likes", "Earn daily by liking YouTube videos"],
+  ["paid_likes", "اشحن حسابك عشان تفتح المهام"],
+  ["paid_visa", "عقد عمل في الكويت بـ 60 ألف جنيه"],
+  ["paid_visa", "تكلفة التأشيرة 25000 والنص مقدم"],
+  ["paid_visa", "Pay for your work permit and fly next week"],
+  ["paid_government_post", "تعيين في وزارة العدل مقابل ٨٠ ألف"],
+  ["blank_receipt", "لازم تمضي إيصال أمانة على بياض"],
+  ["blank_receipt", "New hires sign a blank cheque"],
+  ["card_details", "ابعت صورة الفيزا وش وضهر"],
+  ["card_details", "قولنا الكود اللي هيوصلك"],
+  ["card_details", "Reply with your card number and CVV"],
+  ["network_marketing", "هتاخد عمولة على كل عضو جديد"],
+  ["network_marketing", "Buy the starter kit and grow your team"],
+]
+
+test.each(SCAM_SENTENCES)("reports %s in %j", (kind, sentence) => {
+  expect(findScamSigns(`مطلوب موظفين\n${sentence}\nكلمنا`)).toEqual([{ kind, quote: sentence }])
+})
+
+test.each([
+  "التعيين بدون أي رسوم",
+  "الشركة لا تتقاضى أي مبالغ أو رسوم تقديم",
+  "مش هتدفع رسوم ولا هتمضي وصل أمانة",
+  "رسوم التقديم: لا يوجد",
+  "مصاريف التدريب والكشف الطبي على حساب الشركة",
+  "رسوم التأشيرة تتحملها الشركة",
+  "لو حد طلب منك رسوم تسجيل يبقى نصاب",
+  "شغل مبيعات حقيقي مش تسويق شبكي",
+  "تدريب بمرتب 4000 جنيه",
+  "عقد عمل في السعودية براتب 3500 ريال",
+  "تحويل المرتب 6000 على فودافون كاش",
+  "مسؤول عن تحصيل رسوم الاشتراك من الأعضاء",
+  "رسام رسوم متحركة 9000 جنيه",
+  "تأمين صحي واجتماعي ومرتب 7000",
+  "ابعت صورة البطاقة والمؤهل",
+  "اعمل لايك وشير عشان غيرك يستفيد",
+  "We will never ask you to share your OTP",
+  "Visa fees are covered by the employer",
+  "There is no application fee",
+  "mafeesh rosoom ta2deem",
+])("reports nothing in %j", (text) => {
+  expect(findScamSigns(text)).toEqual([])
+})
+
+test("shortens the quote of a long sentence around the phrase", () => {
+  const filler = "شغل حلو ومريح جدا ".repeat(20)
+  const [{ quote }] = findScamSigns(`${filler}رسوم التقديم 100 جنيه ${filler}`)
+  expect(quote).toContain("رسوم التقديم 100 جنيه")
+  expect(quote.length).toBeLessThan(140)
+})
+
+test("every quote is verbatim", () => {
+  const sentence = fc.constantFrom(...SCAM_SENTENCES.map(([, text]) => text))
+  const noise = fc.string({ unit: "grapheme" })
+  fc.assert(
+    fc.property(fc.array(fc.oneof(sentence, noise)), (parts) => {
+      const text = parts.join(" ")
+      return findScamSigns(text).every(({ quote }) => quote !== "" && text.includes(quote))
+    }),
+    { seed: 1 },
+  )
+})
