@@ -12,7 +12,7 @@ import { formatMoney, formatPay, type Pay } from "#utils/formatMoney.ts"
 
 /** The money and date formatters, bound to the interface language. */
 export const useFormatters = () => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   return useMemo(
     () => ({
       formatMoney: (amount: number, currency?: string) => formatMoney(t, amount, currency),

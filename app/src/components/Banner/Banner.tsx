@@ -42,7 +42,7 @@ const Banner = ({
   className,
   children,
 }: BannerProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   const { background, foreground, defaultIcon } = BANNER_TONES[tone]
   return (
     <View

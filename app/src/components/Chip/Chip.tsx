@@ -28,7 +28,7 @@ const Chip = ({
   onPress,
   onRemove,
 }: ChipProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   const isToggle = isSelected !== undefined && !onRemove
   const isHighlighted = isSelected ?? Boolean(onRemove)
 

@@ -43,7 +43,7 @@ const Composer = ({
   lengthLimit = LIMITS.messageLength,
   ...inputProps
 }: ComposerProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   const { heightStyle, handleContentSizeChange } = useGrowingHeight(
     value,
     MIN_INPUT_HEIGHT,

@@ -28,7 +28,7 @@ const ConfirmSheet = ({
   children,
   ...sheetProps
 }: ConfirmSheetProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   return (
     <Sheet {...sheetProps}>
       <View className="gap-3">

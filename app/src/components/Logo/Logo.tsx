@@ -10,7 +10,7 @@ interface LogoProps {
 }
 
 const Logo = ({ size = 30, hasWordmark = false }: LogoProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   return (
     <View accessible role="img" aria-label={t("app_name")} className="flex-row items-center gap-2">
       <Svg width={size} height={size} viewBox="0 0 48 48">

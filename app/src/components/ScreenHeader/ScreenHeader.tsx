@@ -27,7 +27,7 @@ const ScreenHeader = ({
   hasDivider = false,
   children,
 }: ScreenHeaderProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   const navigation = use(NavigationContext)
   const handleBack = onBack ?? (() => navigation?.goBack())
 

@@ -15,7 +15,7 @@ interface SearchFieldProps extends InputProps {
 }
 
 const SearchField = (props: SearchFieldProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   return (
     <TextField
       label={props.placeholder}

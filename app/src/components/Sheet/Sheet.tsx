@@ -33,7 +33,7 @@ interface SheetProps extends SheetControlProps {
 }
 
 const OpenSheet = ({ onClose, title, footer, isFullHeight = false, children }: SheetProps) => {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const { modalRef, handleDismiss } = useSheetPresentation(onClose)
   const [footerHeight, setFooterHeight] = useState(0)
