@@ -1,0 +1,2 @@
+export type ConversationServerEvents = Record<never, never>
+export type ConversationClientEvents = Record<never, never>

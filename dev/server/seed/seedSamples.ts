@@ -1,0 +1,32 @@
+import { findUserByIdentifier } from "@sekka/server/features/accounts/identities.ts"
+import type { ServerContext } from "@sekka/server/platform/context.ts"
+import { withTransaction } from "@sekka/server/platform/database/transaction.ts"
+import { TEST_LOGINS } from "../testLogins.ts"
+import { seedTestUsers } from "./sampleAccounts.ts"
+import { seedConversations } from "./seedConversations.ts"
+import { seedDigests } from "./seedDigests.ts"
+import { seedFreelancers } from "./seedFreelancers.ts"
+import { seedHiring } from "./seedHiring.ts"
+import { seedPostings } from "./seedPostings.ts"
+import { seedReports } from "./seedReports.ts"
+import { seedTrackers } from "./seedTrackers.ts"
+
+const SEEDERS = [
+  seedPostings,
+  seedFreelancers,
+  seedTrackers,
+  seedHiring,
+  seedConversations,
+  seedDigests,
+  seedReports,
+]
+
+/** Adds the sample data once. One transaction means that an interrupted run leaves nothing. */
+export const seedSamples = async (context: ServerContext) => {
+  if (await findUserByIdentifier(context, TEST_LOGINS.seeker.identifier)) return
+  const rateLimiter = { ...context.rateLimiter, consume: () => Promise.resolve() }
+  await withTransaction({ ...context, rateLimiter }, async (transactionContext) => {
+    const testUsers = await seedTestUsers(transactionContext)
+    for (const seed of SEEDERS) await seed(transactionContext, testUsers)
+  })
+}

@@ -1,0 +1,114 @@
+CREATE TABLE "banned_identities" (
+	"identifier_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"identifier" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"verified_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"identifier_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"failed_attempt_count" smallint NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role_flags" text[] DEFAULT '{"seeker"}' NOT NULL,
+	"name" text,
+	"birth_date" date NOT NULL,
+	"city" text,
+	"lang" text NOT NULL,
+	"phone_e164" text,
+	"socials" text[] DEFAULT '{}' NOT NULL,
+	"checkins_consent" boolean DEFAULT false NOT NULL,
+	"digest_on" boolean DEFAULT false NOT NULL,
+	"digest_hour" smallint DEFAULT 10 NOT NULL,
+	"chat_notifications_on" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"suspension_reason" text,
+	"deletion_due_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "blocks_not_self" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "freelancer_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"rate_egp" integer
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source" text NOT NULL,
+	"owner_id" uuid,
+	"title" text NOT NULL,
+	"company" text,
+	"description" text NOT NULL,
+	"skills" text[] DEFAULT '{}' NOT NULL,
+	"city" text,
+	"other_cities" text[] DEFAULT '{}' NOT NULL,
+	"town_id" text,
+	"remote" boolean DEFAULT false NOT NULL,
+	"job_types" text[] DEFAULT '{}' NOT NULL,
+	"level" text,
+	"eligibility" text DEFAULT 'eligible' NOT NULL,
+	"budget_min" double precision,
+	"budget_max" double precision,
+	"currency" text,
+	"pay_period" text,
+	"scam_signs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"questions" text[] DEFAULT '{}' NOT NULL,
+	"needed_by" date,
+	"original_url" text,
+	"external_ref" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	"first_seen_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	CONSTRAINT "jobs_owner_matches_source" CHECK (("jobs"."source" = 'external') = ("jobs"."owner_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "freelancer_profiles" ADD CONSTRAINT "freelancer_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "jobs_owner_id_posted_at_index" ON "jobs" USING btree ("owner_id","posted_at") WHERE "jobs"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");

@@ -1,0 +1,45 @@
+import { fitsRate, GAZETTEER, type Job } from "@sekka/contract"
+import type { JobRow } from "./tables.ts"
+
+interface JobPresentation {
+  ownerName: string | null
+  /** The viewer's rate. */
+  rateEgp: number | null
+}
+
+export const presentJob = (row: JobRow, { ownerName, rateEgp }: JobPresentation): Job => {
+  const pay = {
+    budget_min: row.budgetMin,
+    budget_max: row.budgetMax,
+    currency: row.currency,
+    pay_period: row.payPeriod,
+  }
+  const town = row.city && GAZETTEER[row.city].towns.find(({ id }) => id === row.townId)
+  const isPost = row.source === "app"
+  return {
+    ...pay,
+    id: row.id,
+    source: row.source,
+    hirer_id: isPost ? row.ownerId : null,
+    title: row.title,
+    company: isPost ? ownerName : row.company,
+    description: row.description,
+    skills: row.skills,
+    concepts: [],
+    city: row.city,
+    other_cities: row.otherCities,
+    town: town ? { en: town.en, ar: town.ar } : null,
+    remote: row.remote,
+    job_types: row.jobTypes,
+    level: row.level,
+    eligibility: row.eligibility,
+    fits_rate: fitsRate(pay, rateEgp),
+    scam_signs: row.scamSigns,
+    questions: row.questions,
+    needed_by: row.neededBy,
+    original_url: row.originalUrl,
+    external_ref: row.externalRef,
+    posted_at: row.postedAt.toISOString(),
+    status: row.status,
+  }
+}

@@ -1,0 +1,34 @@
+import { and, eq, inArray, sql, type SQLWrapper } from "drizzle-orm"
+import { users } from "#features/accounts/tables.ts"
+import { isUserVisibleTo } from "#features/blocks/visibility.ts"
+import { findRate } from "#features/freelancers/findRate.ts"
+import type { DataContext } from "#platform/context.ts"
+import { requireFound } from "#platform/http/apiErrors.ts"
+import { presentJob } from "./presentJob.ts"
+import { jobs } from "./tables.ts"
+
+/** SQL: imported jobs are public, pasted ones private, and a post is as visible as its hirer. */
+export const isJobVisibleTo = (viewerId: string | SQLWrapper) => sql<boolean>`(
+  ${jobs.source} = 'external'
+  or ${jobs.ownerId} = ${viewerId}
+  or (${jobs.source} = 'app' and ${isUserVisibleTo(viewerId, jobs.ownerId)}))`
+
+/** Returns the jobs in the order of `jobIds`, without those that are missing or hidden. */
+export const loadVisibleJobs = async (context: DataContext, viewerId: string, jobIds: string[]) => {
+  if (jobIds.length === 0) return []
+  const rateEgp = await findRate(context, viewerId)
+  const rows = await context.db
+    .select({ job: jobs, ownerName: users.name })
+    .from(jobs)
+    .leftJoin(users, eq(users.id, jobs.ownerId))
+    .where(and(inArray(jobs.id, jobIds), isJobVisibleTo(viewerId)))
+  const jobsById = new Map(
+    rows.map(({ job, ownerName }) => [job.id, presentJob(job, { ownerName, rateEgp })]),
+  )
+  return jobIds.flatMap((jobId) => jobsById.get(jobId) ?? [])
+}
+
+export const getVisibleJob = async (context: DataContext, viewerId: string, jobId: string) => {
+  const [job] = await loadVisibleJobs(context, viewerId, [jobId])
+  return requireFound(job)
+}

@@ -1,0 +1,45 @@
+import { LIMITS, type ClientEvents, type Language, type ServerEvents } from "@sekka/contract"
+import { createAdapter } from "@socket.io/postgres-adapter"
+import type { Logger } from "pino"
+import { Server, type DefaultEventsMap, type Socket } from "socket.io"
+import { createAdapterPool } from "./adapterPool.ts"
+
+interface SocketData {
+  userId: string
+  sessionId: string
+  language: Language
+}
+
+export type UserSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>
+
+export const getUserRoom = (userId: string) => `user:${userId}`
+export const getSessionRoom = (sessionId: string) => `session:${sessionId}`
+
+/** Reaches sockets on every server process. */
+export const createRealtime = (databaseUrl: string, logger: Logger) => {
+  const pool = createAdapterPool(databaseUrl, logger)
+  const io = new Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>({
+    // Long polling would need sticky sessions between processes.
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBodyBytes,
+    adapter: createAdapter(pool, {
+      errorHandler: (error) => logger.warn({ error }, "Socket adapter failed"),
+    }),
+  })
+
+  return {
+    io,
+    toUser: (userId: string) => io.to(getUserRoom(userId)),
+    disconnectUser: (userId: string) => io.in(getUserRoom(userId)).disconnectSockets(true),
+    disconnectSession: (sessionId: string) =>
+      io.in(getSessionRoom(sessionId)).disconnectSockets(true),
+    /** Also closes the attached HTTP server, after its open requests finish. */
+    async close() {
+      await io.close()
+      await pool.end()
+    },
+  }
+}
+
+export type Realtime = ReturnType<typeof createRealtime>
