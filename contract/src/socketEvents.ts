@@ -1,5 +1,6 @@
 import type { ConversationClientEvents, ConversationServerEvents } from "./conversations/index.ts"
 import type { NotificationServerEvents } from "./notifications/index.ts"
+import type { TrackerServerEvents } from "./trackers/index.ts"
 
-export type ServerEvents = ConversationServerEvents & NotificationServerEvents
+export type ServerEvents = ConversationServerEvents & TrackerServerEvents & NotificationServerEvents
 export type ClientEvents = ConversationClientEvents

@@ -1,3 +1,12 @@
+CREATE TABLE "about_me" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"education" text NOT NULL,
+	"experience_years" smallint,
+	"experience" text NOT NULL,
+	"skills" text[] NOT NULL,
+	"languages" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "banned_identities" (
 	"identifier_hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
@@ -88,6 +97,53 @@ CREATE TABLE "jobs" (
 	CONSTRAINT "jobs_owner_matches_source" CHECK (("jobs"."source" = 'external') = ("jobs"."owner_id" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "plan_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tracker_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"template_key" text,
+	"kind" text NOT NULL,
+	"stage" text,
+	"text" jsonb NOT NULL,
+	"detail" jsonb,
+	"draft" text,
+	"done" boolean DEFAULT false NOT NULL,
+	"due" date,
+	"is_wording_edited" boolean DEFAULT false NOT NULL,
+	"is_due_edited" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "plan_steps_one_per_template" UNIQUE("tracker_id","template_key")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tracker_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "plans_trackerId_unique" UNIQUE("tracker_id")
+);
+--> statement-breakpoint
+CREATE TABLE "milestones" (
+	"user_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"tracker_id" uuid,
+	"reached_at" timestamp (3) with time zone NOT NULL,
+	"celebrated_at" timestamp (3) with time zone,
+	CONSTRAINT "milestones_user_id_stage_pk" PRIMARY KEY("user_id","stage")
+);
+--> statement-breakpoint
+CREATE TABLE "trackers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"stage" text DEFAULT 'saved' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"interview_date" date,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"stage_changed_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "trackers_one_per_user_and_job" UNIQUE("user_id","job_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -100,15 +156,26 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+ALTER TABLE "about_me" ADD CONSTRAINT "about_me_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "freelancer_profiles" ADD CONSTRAINT "freelancer_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_tracker_id_plans_tracker_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."plans"("tracker_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trackers" ADD CONSTRAINT "trackers_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "jobs_owner_id_posted_at_index" ON "jobs" USING btree ("owner_id","posted_at") WHERE "jobs"."owner_id" is not null;--> statement-breakpoint
-CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");
+CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");--> statement-breakpoint
+CREATE INDEX "milestones_tracker_id_index" ON "milestones" USING btree ("tracker_id");--> statement-breakpoint
+CREATE INDEX "trackers_job_id_index" ON "trackers" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "trackers_updated_at_index" ON "trackers" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "trackers_stage_stage_changed_at_index" ON "trackers" USING btree ("stage","stage_changed_at");

@@ -1,1 +1,167 @@
-export const trackerEndpoints = {}
+import { z } from "zod"
+import {
+  createPageSchema,
+  createTextSchema,
+  defineEndpoint,
+  emptyOutputSchema,
+  idParamsSchema,
+  idSchema,
+  LIMITS,
+  pageQuerySchema,
+} from "../core/index.ts"
+import { aboutMeInputSchema, aboutMeSchema } from "./aboutMe.ts"
+import { jobFitSchema } from "./jobFit.ts"
+import { milestonesSchema, milestoneStageSchema } from "./milestones.ts"
+import { newStepSchema, planSchema, stepChangesSchema } from "./plan.ts"
+import { stageSchema } from "./stage.ts"
+import { trackerChangesSchema, trackerSchema } from "./tracker.ts"
+
+const stepParamsSchema = z.object({ id: idSchema, step_id: idSchema })
+
+export const trackerEndpoints = {
+  createTracker: defineEndpoint({
+    method: "POST",
+    path: "/trackers",
+    summary: "Save a job, or move it forward to a stage. Repeating the call changes nothing",
+    access: "member",
+    body: z.object({ job_id: idSchema, stage: stageSchema.default("saved") }),
+    output: trackerSchema,
+  }),
+  listTrackers: defineEndpoint({
+    method: "GET",
+    path: "/trackers",
+    summary: "List my jobs with their plans, the last saved first",
+    access: "member",
+    query: pageQuerySchema,
+    output: createPageSchema(trackerSchema),
+  }),
+  getTracker: defineEndpoint({
+    method: "GET",
+    path: "/trackers/:id",
+    summary: "Read one of my jobs",
+    access: "member",
+    params: idParamsSchema,
+    output: trackerSchema,
+  }),
+  updateTracker: defineEndpoint({
+    method: "PATCH",
+    path: "/trackers/:id",
+    summary: "Move a stage, set a note or an interview date, or archive",
+    access: "member",
+    params: idParamsSchema,
+    body: trackerChangesSchema,
+    output: trackerSchema,
+  }),
+  deleteTracker: defineEndpoint({
+    method: "DELETE",
+    path: "/trackers/:id",
+    summary: "Remove a job and its plan from my jobs",
+    access: "member",
+    params: idParamsSchema,
+    output: emptyOutputSchema,
+  }),
+  createPlan: defineEndpoint({
+    method: "POST",
+    path: "/trackers/:id/plan",
+    summary: "Make the plan for a job, or return the one it has",
+    access: "member",
+    params: idParamsSchema,
+    output: planSchema,
+  }),
+  getPlan: defineEndpoint({
+    method: "GET",
+    path: "/trackers/:id/plan",
+    summary: "Read a plan",
+    access: "member",
+    params: idParamsSchema,
+    output: planSchema,
+  }),
+  addPlanStep: defineEndpoint({
+    method: "POST",
+    path: "/trackers/:id/plan/steps",
+    summary: "Add a step of my own",
+    access: "member",
+    params: idParamsSchema,
+    body: newStepSchema,
+    output: trackerSchema,
+  }),
+  updatePlanStep: defineEndpoint({
+    method: "PATCH",
+    path: "/trackers/:id/plan/steps/:step_id",
+    summary: "Tick, edit or reschedule a step. Ticking the apply step moves the job to applied",
+    access: "member",
+    params: stepParamsSchema,
+    body: stepChangesSchema,
+    output: trackerSchema,
+  }),
+  deletePlanStep: defineEndpoint({
+    method: "DELETE",
+    path: "/trackers/:id/plan/steps/:step_id",
+    summary: "Remove a step",
+    access: "member",
+    params: stepParamsSchema,
+    output: trackerSchema,
+  }),
+  improveDraft: defineEndpoint({
+    method: "POST",
+    path: "/trackers/:id/plan/steps/:step_id/improved-draft",
+    summary: "Ask the language model to reword a draft. Nothing is saved",
+    access: "member",
+    params: stepParamsSchema,
+    output: z.object({ draft: z.string() }),
+  }),
+  getMilestones: defineEndpoint({
+    method: "GET",
+    path: "/me/milestones",
+    summary: "Read my four firsts",
+    access: "member",
+    output: milestonesSchema,
+  }),
+  claimCelebration: defineEndpoint({
+    method: "POST",
+    path: "/me/milestones/:stage/celebration",
+    summary: "Claim a milestone's celebration. Only one call per account is granted it",
+    access: "member",
+    params: z.object({ stage: milestoneStageSchema }),
+    output: z.object({ is_granted: z.boolean() }),
+  }),
+  getAboutMe: defineEndpoint({
+    method: "GET",
+    path: "/me/about",
+    summary: "Read my private About me",
+    access: "member",
+    output: aboutMeSchema,
+  }),
+  replaceAboutMe: defineEndpoint({
+    method: "PUT",
+    path: "/me/about",
+    summary: "Replace About me, and update the plans that draw on it",
+    access: "member",
+    body: aboutMeInputSchema,
+    output: aboutMeSchema,
+  }),
+  addToAboutMe: defineEndpoint({
+    method: "PATCH",
+    path: "/me/about",
+    summary: "Add to About me without erasing anything",
+    access: "member",
+    body: aboutMeInputSchema,
+    output: aboutMeSchema,
+  }),
+  extractAboutMe: defineEndpoint({
+    method: "POST",
+    path: "/me/about/extractions",
+    summary: "Read a pasted CV, for the person to confirm. Nothing is saved",
+    access: "member",
+    body: z.object({ text: createTextSchema(LIMITS.pastedTextLength) }),
+    output: aboutMeSchema,
+  }),
+  getJobFit: defineEndpoint({
+    method: "GET",
+    path: "/jobs/:id/fit",
+    summary: "Compare a job's requirements with About me",
+    access: "member",
+    params: idParamsSchema,
+    output: jobFitSchema,
+  }),
+}
