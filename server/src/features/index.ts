@@ -21,6 +21,7 @@ import { practiceFeature } from "./practice/feature.ts"
 import { reviewsFeature } from "./reviews/feature.ts"
 import { searchFeature } from "./search/feature.ts"
 import { sourcesFeature } from "./sources/feature.ts"
+import { threadsFeature } from "./threads/feature.ts"
 import { trackersFeature } from "./trackers/feature.ts"
 
 /** Erasure runs in this order, so features whose rows others refer to come last. */
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   plansFeature,
   coachFeature,
   practiceFeature,
+  threadsFeature,
   freelancersFeature,
   imagesFeature,
   conversationsFeature,

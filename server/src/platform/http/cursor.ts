@@ -1,8 +1,11 @@
 import type { Page } from "@sekka/contract"
-import type { z } from "zod"
+import { z } from "zod"
 import { reviveStorableText } from "../database/storableText.ts"
 import { InvalidInputError } from "./apiErrors.ts"
 import { messages } from "./messages.ts"
+
+/** An instant inside a cursor, within the years that PostgreSQL accepts. */
+export const cursorInstantSchema = z.iso.datetime().refine((instant) => instant >= "1970")
 
 export const encodeCursor = (position: unknown) =>
   Buffer.from(JSON.stringify(position)).toString("base64url")

@@ -1,0 +1,68 @@
+import { idSchema, PAGE_SIZE, type ThreadKind } from "@sekka/contract"
+import { and, desc, eq, inArray, sql } from "drizzle-orm"
+import { z } from "zod"
+import type { DataContext } from "#platform/context.ts"
+import { requireFound } from "#platform/http/apiErrors.ts"
+import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { threads, type ThreadRow } from "./tables.ts"
+
+const cursorSchema = z.tuple([cursorInstantSchema, idSchema])
+
+const isOwnThread = (userId: string, threadId: string) =>
+  and(eq(threads.id, threadId), eq(threads.userId, userId))
+
+/** Throws NotFoundError for a missing thread, another person's, or one that is not of `kinds`. */
+export const getOwnThread = async (
+  { db }: DataContext,
+  userId: string,
+  threadId: string,
+  kinds?: ThreadKind[],
+) => {
+  const [thread] = await db
+    .select()
+    .from(threads)
+    .where(and(isOwnThread(userId, threadId), kinds && inArray(threads.kind, kinds)))
+  return requireFound(thread)
+}
+
+export const deleteOwnThread = async ({ db }: DataContext, userId: string, threadId: string) => {
+  const [thread] = await db
+    .delete(threads)
+    .where(isOwnThread(userId, threadId))
+    .returning({ id: threads.id })
+  requireFound(thread)
+}
+
+export const presentThread = ({ id, userId, kind, title, updatedAt }: ThreadRow) => ({
+  id,
+  user_id: userId,
+  kind,
+  title,
+  updated_at: updatedAt,
+})
+
+/** Most recently used first. */
+export const listOwnThreads = async (
+  { db }: DataContext,
+  userId: string,
+  kinds: ThreadKind[],
+  cursor?: string,
+) => {
+  const position = decodeCursor(cursorSchema, cursor)
+  const rows = await db
+    .select()
+    .from(threads)
+    .where(
+      and(
+        eq(threads.userId, userId),
+        inArray(threads.kind, kinds),
+        position
+          ? sql`(${threads.updatedAt}, ${threads.id}) < (${position[0]}, ${position[1]})`
+          : undefined,
+      ),
+    )
+    .orderBy(desc(threads.updatedAt), desc(threads.id))
+    .limit(PAGE_SIZE + 1)
+  const page = toPage(rows, PAGE_SIZE, (thread) => [thread.updatedAt, thread.id])
+  return { ...page, items: page.items.map(presentThread) }
+}
