@@ -1,1 +1,5 @@
-export type NotificationServerEvents = Record<never, never>
+/** Neither event has a payload, so one broadcast serves any number of recipients. */
+export interface NotificationServerEvents {
+  "notification:new": () => void
+  "notification:read": () => void
+}

@@ -1,2 +1,4 @@
 export * from "./endpoints.ts"
 export * from "./events.ts"
+export * from "./notification.ts"
+export * from "./savedSearch.ts"
