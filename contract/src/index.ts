@@ -1,5 +1,6 @@
 export * from "./accounts/index.ts"
 export * from "./coach/index.ts"
+export * from "./contacts/index.ts"
 export * from "./conversations/index.ts"
 export * from "./core/index.ts"
 export * from "./freelancers/index.ts"

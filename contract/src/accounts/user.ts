@@ -1,6 +1,6 @@
 import { z } from "zod"
+import { createPublicTextSchema } from "../contacts/index.ts"
 import {
-  createTextSchema,
   dateSchema,
   idSchema,
   languageSchema,
@@ -49,7 +49,7 @@ export const NOTIFICATION_HOURS = { first: 8, last: 21 } as const
 
 export const userChangesSchema = z
   .object({
-    name: createTextSchema(60),
+    name: createPublicTextSchema(60),
     city: governorateIdSchema,
     role_flags: z.array(selectableRoleSchema).min(1).max(2),
     lang: languageSchema,

@@ -1,0 +1,60 @@
+import { z } from "zod"
+import { findEmailAddresses } from "./findEmailAddresses.ts"
+import { findHandles } from "./findHandles.ts"
+import { findPhoneNumbers } from "./findPhoneNumbers.ts"
+import { findSocialLinks } from "./findSocialLinks.ts"
+import { normalizeText } from "./normalizeText.ts"
+
+/** Where a contact stands in a text, in UTF-16 offsets. */
+export const contactRangeSchema = z.object({
+  kind: z.enum(["phone", "email", "link", "handle"]),
+  start: z.int(),
+  end: z.int(),
+})
+export type ContactRange = z.infer<typeof contactRangeSchema>
+export type ContactKind = ContactRange["kind"]
+
+const DETECTORS = [
+  ["link", findSocialLinks],
+  ["email", findEmailAddresses],
+  ["phone", findPhoneNumbers],
+  ["handle", findHandles],
+] as const
+
+/** Sorts `ranges` and joins those that overlap. A joined range keeps the kind of its first part. */
+export const mergeContactRanges = (ranges: ContactRange[]) => {
+  const merged: ContactRange[] = []
+  for (const range of [...ranges].sort((first, second) => first.start - second.start)) {
+    const previous = merged.at(-1)
+    if (previous && range.start < previous.end) previous.end = Math.max(previous.end, range.end)
+    else merged.push({ ...range })
+  }
+  return merged
+}
+
+/** Finds phone numbers, e-mail addresses, social links and handles, in order and without overlap. */
+export const findContacts = (source: string) => {
+  const { text, toSourceRange } = normalizeText(source)
+  return mergeContactRanges(
+    DETECTORS.flatMap(([kind, detect]) =>
+      detect(text).map((range) => ({ kind, ...toSourceRange(range) })),
+    ),
+  )
+}
+
+/** Reads consecutive `texts` as one, and returns for each its part of every contact found. */
+export const findContactsAcross = (texts: string[]): ContactRange[][] => {
+  const contacts = findContacts(texts.join("\n"))
+  let nextOffset = 0
+  return texts.map((text) => {
+    const offset = nextOffset
+    nextOffset += text.length + 1
+    return contacts
+      .map(({ kind, start, end }) => ({
+        kind,
+        start: Math.max(start - offset, 0),
+        end: Math.min(end - offset, text.length),
+      }))
+      .filter(({ start, end }) => start < end)
+  })
+}

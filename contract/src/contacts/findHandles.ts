@@ -1,0 +1,74 @@
+import type { TextRange } from "./normalizeText.ts"
+import {
+  FILE_EXTENSION,
+  findRanges,
+  toAlternation,
+  TOP_LEVEL_DOMAIN,
+  toWordPattern,
+} from "./patterns.ts"
+
+const CONTEXT_LENGTH = 60
+
+/** Words that follow an at sign in source code or in shorthand such as "@home". */
+const AT_KEYWORD = toAlternation(`
+  media import keyframes font-face supports container layer apply tailwind mixin include extend
+  override component injectable input output autowired entity test params? returns? property
+  deprecated latest everyone mentions? all here home work noon night midnight office least once`)
+
+const AT_HANDLE = new RegExp(
+  String.raw`(?<![a-z\d])@(?!${AT_KEYWORD}(?![\w-]|\.\w))\d?[a-z_]{2}[\w.]{0,30}\w(?![\w(]|[\w-]*/\w)`,
+  "g",
+)
+
+const USERNAME_WORD = toAlternation(String.raw`user\s?name handle يوزر(?:\s?نيم)? يوزري معرف`)
+const PLATFORM = toWordPattern(String.raw`
+  insta(?:gram)? ig face(?:book)? fb messenger tele(?:gram)? tik\s?tok snap(?:chat)? twitter
+  linked\s?in discord skype behance threads ا?نست[اه]?(?:[جغق]رام)? فيس(?:\s?بوك)? ما?سنجر
+  تي?لي?[جغق]رام تي?لي تيك\s?توك سناب(?:\s?شات)? تويتر لينكد\s?ان ديسكورد سكايب بيهانس
+  اكونتي حسابي صفحتي ايميلي user\s?name يوزر(?:\s?نيم)? يوزري`)
+const POSSESSIVE = toAlternation("بتاعي بتاعتي باسم اسمي اسمه اسمها be?ta3t?[iy] esm[iy]")
+
+const ANY_PLATFORM = new RegExp(PLATFORM)
+const LATIN_TOKEN = /(?<![\w./])\w[\w.-]{2,40}\w(?:#\d{4})?/g
+
+// A single trailing 2, 3, 5 or 7 is a Franco letter, as in "mashro3".
+const USERNAME_SHAPE =
+  /^(?=.*[a-z]{3})(?:.*(?:_|[a-z]\.\w|\d\.[a-z]|#).*|.*[a-z]{3}(?:\d{2,}|[0169]))$/
+const FILE_OR_SITE = new RegExp(
+  String.raw`\.(?:${FILE_EXTENSION}|${TOP_LEVEL_DOMAIN})$|_(?:v?\d|final|id|key|token|url)$|^utm_`,
+)
+/** What people in the trade write after a platform's name. */
+const WORK_TERM = new RegExp(
+  `^${toAlternation(`
+    reel post stor(?:y|ie) video photo cover banner carousel caption content design article
+    highlight campaign marketing management business private public verified page account profile
+    pixel daily weekly monthly required optional admin none done free later`)}s?$`,
+)
+
+const NEAR_PLATFORM = new RegExp(String.raw`${PLATFORM}(?:[^\s.!?؟]*\s){0,5}[^\s\w]{0,3}$`)
+const BEFORE_PLATFORM = new RegExp(
+  String.raw`^\s(?:\(|(?:on|3ala|3al|fe|fel|da|علي|ع|في|ده|دا)\s(?:el\s)?|(?=عال))${PLATFORM}`,
+)
+const USERNAME_INTRODUCTION = new RegExp(
+  String.raw`(?:${PLATFORM}\s(?:${POSSESSIVE}|(?:${USERNAME_WORD}|id)(?:\sis|\s?:))|(?:${USERNAME_WORD}|(?:اسمي|اكونتي|حسابي)\s(?:علي|ع|في))\s${PLATFORM})\s?:?\s$|${PLATFORM}@$`,
+)
+const PLATFORM_LABEL = new RegExp(String.raw`${PLATFORM}\s?[:=]\s?$`)
+const CLAUSE_END = /^(?:$|\n|\s[^\w&+(-])/
+
+/** An ordinary word counts as a username only where the sentence presents it as one. */
+const isNamedHandle = (text: string, { start, end }: TextRange) => {
+  const token = text.slice(start, end)
+  if (FILE_OR_SITE.test(token) || WORK_TERM.test(token)) return false
+  const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start)
+  const after = text.slice(end, end + CONTEXT_LENGTH)
+  if (USERNAME_SHAPE.test(token)) return NEAR_PLATFORM.test(before) || BEFORE_PLATFORM.test(after)
+  if (!/^\d?[a-z]{2}/.test(token) || ANY_PLATFORM.test(token)) return false
+  return (
+    USERNAME_INTRODUCTION.test(before) || (PLATFORM_LABEL.test(before) && CLAUSE_END.test(after))
+  )
+}
+
+export const findHandles = (text: string) => {
+  const tokens = ANY_PLATFORM.test(text) ? findRanges(text, LATIN_TOKEN) : []
+  return [...findRanges(text, AT_HANDLE), ...tokens.filter((token) => isNamedHandle(text, token))]
+}

@@ -1,0 +1,56 @@
+import { findDigitGroups, type DigitGroup } from "./digitGroups.ts"
+import type { TextRange } from "./normalizeText.ts"
+import { PHONE_RULES, type PhoneCandidate } from "./phoneRules.ts"
+
+const MIN_DIGIT_COUNT = 7
+const MAX_GROUP_COUNT = 16
+const PRECEDING_TEXT_LENGTH = 32
+
+/** Lists the candidates that start at `groups[0]`, longest first. */
+const listCandidates = (groups: DigitGroup[], precedingText: string) => {
+  const candidates: (PhoneCandidate & { end: number })[] = []
+  let digits = ""
+  for (const [index, group] of groups.entries()) {
+    if (index > 0 && group.gap === "distant") break
+    digits += group.digits
+    // A number that is read out in words is never cut short, because its length is approximate.
+    const next = groups[index + 1]
+    const isContinued = group.isSpelled && next?.isSpelled && next.gap === "separator"
+    if (digits.length >= MIN_DIGIT_COUNT && !isContinued)
+      candidates.unshift({
+        groups: groups.slice(0, index + 1),
+        digits,
+        precedingText,
+        end: group.end,
+      })
+  }
+  return candidates
+}
+
+const selectPhoneNumber = <Candidate extends PhoneCandidate>(candidates: Candidate[]) => {
+  for (const rule of PHONE_RULES) {
+    const candidate = candidates.find(rule)
+    if (candidate) return candidate
+  }
+  return undefined
+}
+
+/** Returns the length of the plus sign and opening bracket that belong to the number after them. */
+const measurePrefix = (precedingText: string, numberText: string) => {
+  const prefix = /^[^(]*\)/.test(numberText) ? /\+?\(\+?$|\+\s?$/ : /\+\s?$/
+  return prefix.exec(precedingText)?.[0].length ?? 0
+}
+
+export const findPhoneNumbers = (text: string) => {
+  const groups = findDigitGroups(text)
+  const ranges: TextRange[] = []
+  for (const [index, { start }] of groups.entries()) {
+    if (start < (ranges.at(-1)?.end ?? 0)) continue
+    const precedingText = text.slice(Math.max(0, start - PRECEDING_TEXT_LENGTH), start)
+    const candidates = listCandidates(groups.slice(index, index + MAX_GROUP_COUNT), precedingText)
+    const end = selectPhoneNumber(candidates)?.end
+    if (end)
+      ranges.push({ start: start - measurePrefix(precedingText, text.slice(start, end)), end })
+  }
+  return ranges
+}

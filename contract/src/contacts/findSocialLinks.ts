@@ -1,0 +1,20 @@
+import { DOT, findRanges, SLASH, toAlternation } from "./patterns.ts"
+
+/** Sites on which a link leads to a person who can be messaged, and shorteners that can hide one. */
+const SOCIAL_HOST = toAlternation(`
+  wa.me wa.link whatsapp.com t.me telegram.me telegram.dog signal.me viber.com line.me imo.im
+  facebook.com fb.com fb.me m.me messenger.com instagram.com instagr.am insta.com ig.me
+  threads.net threads.com linkedin.com lnkd.in tiktok.com twitter.com x.com bsky.app snapchat.com
+  discord.gg discord.com skype.com behance.net be.net dribbble.com linktr.ee bio.link beacons.ai
+  about.me calendly.com zoom.us meet.google.com bit.ly tinyurl.com cutt.ly`).replaceAll(".", DOT)
+
+const PATH = String.raw`[^\s،,()<>"]{0,300}[^\s،,()<>".!?؟:;]`
+const YOUTUBE_CHANNEL = String.raw`youtube${DOT}com(?=/(?:@|c/|channel/|user/))`
+
+const SOCIAL_LINK = new RegExp(
+  String.raw`(?:https?://|(?<![a-z\d]))(?:[a-z\d-]{1,12}\.)?(?:${SOCIAL_HOST}|${YOUTUBE_CHANNEL})${SLASH}\s?${PATH}` +
+    String.raw`|\b(?:(?:tg|whatsapp|viber)://|(?:skype|live):(?=[a-z.]))${PATH}`,
+  "g",
+)
+
+export const findSocialLinks = (text: string) => findRanges(text, SOCIAL_LINK)

@@ -1,0 +1,3 @@
+export * from "./findContacts.ts"
+export * from "./maskContacts.ts"
+export * from "./publicText.ts"

@@ -1,0 +1,35 @@
+import type { TextRange } from "./normalizeText.ts"
+
+// Every pattern in this directory is written for the output of normalizeText.
+
+export const LETTER = String.raw`[a-z\u0621-\u064A]`
+
+/** Joins whitespace-separated patterns into one non-capturing alternation. */
+export const toAlternation = (patterns: string) => `(?:${patterns.trim().split(/\s+/).join("|")})`
+
+/** Like toAlternation, for whole words with an optional Arabic conjunction, preposition or article. */
+export const toWordPattern = (patterns: string) =>
+  `(?<!${LETTER})(?:[وفبع]?(?:ال|لل)?)${toAlternation(patterns)}(?!${LETTER})`
+
+/** A symbol's name written in its place, as in "name at host" or "name(at)host". */
+const toSpelledSymbol = (names: string) =>
+  String.raw`(?:\s?[(\[{<]\s?(?:${names})\s?[)\]}>]\s?|[\s_-](?:${names})[\s_-])`
+
+export const SPELLED_AT = toSpelledSymbol("at|@|ات")
+export const SPELLED_DOT = toSpelledSymbol(String.raw`dot|\.|no2ta|دوت|نقطه`)
+export const DOT = String.raw`(?:${SPELLED_DOT}|\.)`
+export const SLASH = String.raw`(?:${toSpelledSymbol("slash|/|سلاش")}|[/\\])`
+
+export const TOP_LEVEL_DOMAIN = toAlternation("com net org edu gov info io co me eg كوم نت اورج")
+
+export const FILE_EXTENSION = toAlternation(`
+  png jpe?g gif svg webp heic pdf psd ai eps indd cdr fig xd dwg docx? xlsx? pptx? csv txt srt
+  zip rar apk mp[34] mov wav html? s?css [jt]sx? json xml php py sql env md`)
+
+export const getMatchRange = (match: RegExpExecArray): TextRange => ({
+  start: match.index,
+  end: match.index + match[0].length,
+})
+
+export const findRanges = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map(getMatchRange)
