@@ -74,6 +74,10 @@ CREATE TABLE "jobs" (
 	"company" text,
 	"description" text NOT NULL,
 	"skills" text[] DEFAULT '{}' NOT NULL,
+	"listed_skills" text[] DEFAULT '{}' NOT NULL,
+	"tags" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"tagging_version" text DEFAULT '' NOT NULL,
+	"required_years" smallint,
 	"city" text,
 	"other_cities" text[] DEFAULT '{}' NOT NULL,
 	"town_id" text,
@@ -133,6 +137,21 @@ CREATE TABLE "plans" (
 	"tracker_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "plans_trackerId_unique" UNIQUE("tracker_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_documents" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	"stems" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_postings" (
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	"job_id" uuid NOT NULL,
+	"facets" smallint NOT NULL,
+	"is_first_area" boolean NOT NULL,
+	"term" text NOT NULL,
+	"area" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "thread_messages" (
@@ -201,6 +220,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_tracker_id_plans_tracker_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."plans"("tracker_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_documents" ADD CONSTRAINT "job_documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_messages" ADD CONSTRAINT "thread_messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -213,10 +233,16 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "jobs_owner_id_posted_at_index" ON "jobs" USING btree ("owner_id","posted_at") WHERE "jobs"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");--> statement-breakpoint
+CREATE INDEX "jobs_tagging_version_index" ON "jobs" USING btree ("tagging_version");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+CREATE INDEX "job_documents_stems_index" ON "job_documents" USING gin ("stems");--> statement-breakpoint
+CREATE INDEX "job_documents_posted_at_index" ON "job_documents" USING btree ("posted_at");--> statement-breakpoint
+CREATE INDEX "job_postings_by_area" ON "job_postings" USING btree ("term","area","posted_at","job_id","facets");--> statement-breakpoint
+CREATE INDEX "job_postings_anywhere" ON "job_postings" USING btree ("term","posted_at","job_id","facets") WHERE "job_postings"."is_first_area";--> statement-breakpoint
+CREATE INDEX "job_postings_job_id_index" ON "job_postings" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "thread_messages_thread_id_position_index" ON "thread_messages" USING btree ("thread_id","position");--> statement-breakpoint
 CREATE INDEX "threads_user_id_updated_at_id_index" ON "threads" USING btree ("user_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "milestones_tracker_id_index" ON "milestones" USING btree ("tracker_id");--> statement-breakpoint

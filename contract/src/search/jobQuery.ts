@@ -25,6 +25,8 @@ export const jobQuerySchema = z
     min_pay: z.number().nullable(),
     /** Folded words that the vocabulary does not know. */
     keywords: z.array(z.string()),
+    /** The phrases that named the concepts. A title that uses the same words ranks higher. */
+    wording: z.array(z.string()),
   })
   .meta({ id: "JobQuery" })
 export type JobQuery = z.infer<typeof jobQuerySchema>
@@ -42,6 +44,7 @@ export const createJobQuery = (fields: Partial<JobQuery> = {}): JobQuery => ({
   job_types: [],
   min_pay: null,
   keywords: [],
+  wording: [],
   ...fields,
 })
 

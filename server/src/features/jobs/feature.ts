@@ -1,6 +1,7 @@
 import { endpoints } from "@sekka/contract"
 import type { Feature } from "#platform/feature.ts"
 import { defineRoute } from "#platform/http/route.ts"
+import { retagJobsSweep } from "./retagJobs.ts"
 import { getVisibleJob } from "./visibleJobs.ts"
 
 export const jobsFeature: Feature = {
@@ -9,4 +10,5 @@ export const jobsFeature: Feature = {
       getVisibleJob(context, user.id, params.id),
     ),
   ],
+  sweeps: [retagJobsSweep],
 }

@@ -1,4 +1,5 @@
-import { fitsRate, GAZETTEER, type Job } from "@sekka/contract"
+import { fitsRate, type Job } from "@sekka/contract"
+import { getTown, toConcepts } from "#language/index.ts"
 import type { JobRow } from "./tables.ts"
 
 interface JobPresentation {
@@ -14,7 +15,7 @@ export const presentJob = (row: JobRow, { ownerName, rateEgp }: JobPresentation)
     currency: row.currency,
     pay_period: row.payPeriod,
   }
-  const town = row.city && GAZETTEER[row.city].towns.find(({ id }) => id === row.townId)
+  const town = row.townId === null ? undefined : getTown(row.townId)
   const isPost = row.source === "app"
   return {
     ...pay,
@@ -25,10 +26,10 @@ export const presentJob = (row: JobRow, { ownerName, rateEgp }: JobPresentation)
     company: isPost ? ownerName : row.company,
     description: row.description,
     skills: row.skills,
-    concepts: [],
+    concepts: toConcepts(row.skills),
     city: row.city,
     other_cities: row.otherCities,
-    town: town ? { en: town.en, ar: town.ar } : null,
+    town: town?.name ?? null,
     remote: row.remote,
     job_types: row.jobTypes,
     level: row.level,

@@ -17,11 +17,13 @@ import {
   index,
   jsonb,
   pgTable,
+  smallint,
   text,
   uuid,
 } from "drizzle-orm/pg-core"
 import { users } from "#features/accounts/tables.ts"
 import { idColumn, instantColumn } from "#platform/database/columns.ts"
+import type { JobTags } from "./tagging/jobTags.ts"
 
 export const jobs = pgTable(
   "jobs",
@@ -33,7 +35,14 @@ export const jobs = pgTable(
     title: text().notNull(),
     company: text(),
     description: text().notNull(),
+    /** The concepts shown with the job: the hirer's choice, or else the main tags. */
     skills: text().array().notNull().default([]),
+    /** Skills as the source site words them, kept so that the job can be tagged again. */
+    listedSkills: text().array().notNull().default([]),
+    tags: jsonb().$type<JobTags>().notNull().default({}),
+    /** The TAGGING_VERSION that derived `tags`, `level` and `requiredYears`. */
+    taggingVersion: text().notNull().default(""),
+    requiredYears: smallint(),
     city: text().$type<GovernorateId>(),
     otherCities: text().array().$type<GovernorateId[]>().notNull().default([]),
     townId: text(),
@@ -60,6 +69,7 @@ export const jobs = pgTable(
       .on(table.ownerId, table.postedAt)
       .where(sql`${table.ownerId} is not null`),
     index().on(table.firstSeenAt),
+    index().on(table.taggingVersion),
     check(
       "jobs_owner_matches_source",
       sql`(${table.source} = 'external') = (${table.ownerId} is null)`,

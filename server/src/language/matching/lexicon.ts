@@ -98,10 +98,10 @@ export const createLexicon = (words: ReadonlySet<string>) => {
   }
 
   const findTransliterations = (word: string) => {
-    const transliterate = isArabicWord(word)
+    const transliterator = isArabicWord(word)
       ? getLoanWordTransliterator()
       : getFrancoTransliterator()
-    return [...transliterate(word)].flatMap(([spelling, cost]) =>
+    return [...transliterator.findWords(word)].flatMap(([spelling, cost]) =>
       addCost(findInflections(spelling), COSTS.transliteration + cost),
     )
   }
@@ -134,6 +134,10 @@ export const createLexicon = (words: ReadonlySet<string>) => {
     findCandidates,
     findInflections,
     findTransliterations,
+    listFrancoPrefixes: (prefix: string) =>
+      [...getFrancoTransliterator().findPrefixes(prefix.slice(0, MAX_WORD_LENGTH)).keys()].filter(
+        (arabic) => arabic.length > 1,
+      ),
   }
 }
 

@@ -6,7 +6,7 @@ type Script = "latin" | "arabic"
 const MAX_COST = 0.34
 
 /**
- * Creates a function that rewrites a word from `sourceScript` by `rules`, and returns each of
+ * Creates functions that rewrite a word from `sourceScript` by `rules`, and return each of
  * `targetWords` that it can spell, with the cost of the cheapest spelling. The search abandons any
  * output that starts no target word, so its time does not grow with the number of spellings.
  */
@@ -27,13 +27,12 @@ export const createTransliterator = (
     }
   }
 
-  return (word: string) => {
-    const source = `<${word}>`
+  const transliterate = (source: string) => {
     const costByWord = new Map<string, number>()
 
     const extendOutput = (position: number, output: string, cost: number) => {
       if (position === source.length) {
-        const targetWord = output.slice(1, -1)
+        const targetWord = output.replace(/[<>]/g, "")
         costByWord.set(targetWord, Math.min(cost, costByWord.get(targetWord) ?? Infinity))
         return
       }
@@ -49,5 +48,11 @@ export const createTransliterator = (
 
     extendOutput(0, "", 0)
     return costByWord
+  }
+
+  return {
+    findWords: (word: string) => transliterate(`<${word}>`),
+    /** Finds the beginnings of target words that a half-typed word can spell. */
+    findPrefixes: (prefix: string) => transliterate(`<${prefix}`),
   }
 }

@@ -1,4 +1,4 @@
-import { once } from "es-toolkit"
+import { once, partition } from "es-toolkit"
 import type { MatchMode } from "../matching/lexicon.ts"
 import { createPhraseMatcher } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
@@ -12,7 +12,7 @@ const getPlaceMatcher = once(() => createPhraseMatcher(PLACE_PHRASES))
 
 /**
  * Finds each mention of an Egyptian governorate or town, in order. Use "prose" for the text of an
- * ad, and "query", which accepts any spelling, for typed requests and location fields.
+ * ad, and "query", which accepts any spelling, for typed requests.
  */
 export const findPlaces = (text: string, mode: MatchMode = "prose"): PlaceMatch[] => {
   if (mode === "query") {
@@ -22,4 +22,27 @@ export const findPlaces = (text: string, mode: MatchMode = "prose"): PlaceMatch[
   }
   const matches = selectBestMatches(getPlaceMatcher().findMatches(tokenize(text), mode))
   return matches.map(({ value, start, end }) => ({ ...value, start, end }))
+}
+
+/** Lets the bare name of a town match, where prose needs «حي المهندسين» or "Rehab City". */
+const TOWN_QUALIFIER = /^(حي|مدينة|مركز|شارع|منطقة) | (City|Street)$|(?<=Downtown) Cairo$/
+
+const getLocationMatcher = once(() =>
+  createPhraseMatcher([
+    ...PLACE_PHRASES,
+    ...PLACE_PHRASES.map(({ phrase, value }) => ({
+      phrase: phrase.replace(TOWN_QUALIFIER, ""),
+      value,
+    })),
+  ]),
+)
+
+/**
+ * Reads a field that holds nothing but a location, such as "Obour City, Cairo, Egypt".
+ * Governorates that it names come before those that its towns imply.
+ */
+export const readLocationField = (location: string): Place[] => {
+  const matches = getLocationMatcher().findMatches(tokenize(location), "title")
+  const places = selectBestMatches(matches).map((match) => match.value)
+  return partition(places, (place) => place.townId === null).flat()
 }

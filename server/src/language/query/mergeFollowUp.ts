@@ -34,6 +34,7 @@ export const mergeFollowUp = (previous: JobQuery, text: string): JobQuery => {
   return normalizeJobQuery({
     ...mergeLocation(isAnywhere ? ANYWHERE : previous, next, isAddition),
     concepts: changesWork ? next.concepts : [...previous.concepts, ...next.concepts],
+    wording: changesWork ? next.wording : [...previous.wording, ...next.wording],
     background: [...next.background, ...previous.background],
     exclusions: [...next.exclusions, ...difference(previous.exclusions, next.concepts)],
     excluded_cities: [

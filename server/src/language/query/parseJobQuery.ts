@@ -38,6 +38,7 @@ const applyTerm = (query: JobQuery, term: TermWithRole, nextTerm?: Term) => {
   switch (term.type) {
     case "concept":
       query[CONCEPT_FIELDS[term.role]].push(term.entry.id)
+      if (!isExcluded) query.wording.push(term.phrase)
       break
     case "place":
       if (isExcluded && !term.place.townId) query.excluded_cities.push(term.place.governorateId)
@@ -88,6 +89,7 @@ export const normalizeJobQuery = (query: JobQuery): JobQuery => {
     excluded_cities: uniq(query.excluded_cities),
     job_types: uniq(query.job_types),
     keywords: limitList(query.keywords),
+    wording: limitList(query.wording),
   }
 }
 

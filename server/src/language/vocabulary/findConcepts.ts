@@ -4,6 +4,9 @@ import type { MatchMode } from "../matching/lexicon.ts"
 import { createPhraseMatcher } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
 import { readTerms } from "../query/readTerms.ts"
+import { listContentStems } from "../text/contentWords.ts"
+import { foldText } from "../text/fold.ts"
+import { stemWord } from "../text/stem.ts"
 import { tokenize, type Span } from "../text/tokenize.ts"
 import { CONCEPT_PHRASES } from "./conceptPhrases.ts"
 import type { VocabularyEntry } from "./vocabulary.ts"
@@ -14,6 +17,10 @@ export interface ConceptMatch extends Span {
 }
 
 export const getConceptMatcher = once(() => createPhraseMatcher(CONCEPT_PHRASES))
+
+const getConceptStems = once(
+  () => new Set(CONCEPT_PHRASES.map(({ phrase }) => stemWord(foldText(phrase)))),
+)
 
 const toConceptMatch = ({ id, kind }: VocabularyEntry, { start, end }: Span): ConceptMatch => ({
   id,
@@ -37,3 +44,7 @@ export const findConcepts = (text: string, mode: MatchMode): ConceptMatch[] => {
     .filter(({ value }) => mode === "title" || !value.isAmbiguous)
   return selectBestMatches(matches).map((match) => toConceptMatch(match.value.entry, match))
 }
+
+/** Returns the stems of the words that name no concept on their own. */
+export const listUnknownStems = (text: string) =>
+  listContentStems(text).filter((stem) => !getConceptStems().has(stem))

@@ -1,0 +1,86 @@
+import type { Eligibility } from "@sekka/contract"
+import { compileWords, normalizeText, toWordsSource } from "#language/patterns.ts"
+import { EGYPT, FOREIGN_AREAS, FOREIGN_PLACES, REGIONS_WITH_EGYPT } from "./worldRegions.ts"
+
+export interface EligibilityFacts {
+  location: string
+  /** The title and the description. */
+  adText: string
+  isInEgypt: boolean
+  isRemote: boolean
+}
+
+const FOREIGN_AREA = compileWords(FOREIGN_AREAS)
+const FOREIGN_PLACE = compileWords(FOREIGN_PLACES)
+/** The code of a state or country: "Dallas, TX". */
+const FOREIGN_CODE = /, ?(?!eg)[a-z]{2}$/
+const AREA_WITH_EGYPT = compileWords(`${EGYPT}|${REGIONS_WITH_EGYPT}`)
+
+/** Each of these is followed by where an applicant has to live or be allowed to work. */
+const RESIDENCE_LEAD_INS = [
+  "(?:must|need to|needs to|have to|required to|should)(?: \\p{L}+){0,2} (?:based|located|reside|residing|live|living|resident|within)",
+  "(?:candidates?|applicants?|developers?|engineers?|someone|those|you are|you're)(?: \\p{L}+){0,2} (?:based|located|residing|living|reside) (?:in|within)",
+  "(?:authori[sz]ed|authori[sz]ation|eligible|eligibility|right|permit|able) to (?:legally )?work",
+  "(?:open|available|limited|restricted) (?:only )?to (?:\\p{L}+ )?(?:candidates|applicants|residents|citizens)",
+  "anywhere (?:in|within|across)",
+  "remote (?:role |position |job )?(?:in|within)",
+  "(?:يعيش|مقيم|مقيمه|مقيمين|متواجد|الاقامه|التواجد) (?:في|داخل)",
+]
+const RESIDENCE_RULE = new RegExp(
+  [
+    `${toWordsSource(RESIDENCE_LEAD_INS.join("|"))}[^\\n.;]{0,70}`,
+    `location ?: ?[^\\n.;]{0,40}`,
+    `[\\p{L} /]{2,24}[ -](?:based (?:candidates|applicants|only)|(?:residents|citizens|nationals|candidates) only|citizenship (?:is )?required|work authori[sz]ation)`,
+  ].join("|"),
+  "gu",
+)
+const TIME_ZONE = /time ?zone|hours/
+
+const OPEN_TO_THE_WORLD =
+  /anywhere in the world|work from anywhere(?! (?:in|within))|(?:hire|hiring|candidates|applicants|remote)\W+(?:\p{L}+ ){0,3}(?:globally|worldwide|any country)/u
+
+/** Terms of employment that only a resident of the United States or Canada can be offered. */
+const NORTH_AMERICAN_PAYROLL = /401 ?\(?k|403 ?\(?b|\bw-?2\b|e-verify|security clearance|\brrsp\b/
+
+/** Lower case would turn the country into the pronoun, and its full stops would end a sentence. */
+const normalizeCountryNames = (text: string) =>
+  normalizeText(text.replace(/\bU\.?S\b(?:\.?A\b)?\.?/g, "USA")).text
+
+const isAbroad = (location: string) => FOREIGN_PLACE.test(location) || FOREIGN_CODE.test(location)
+
+export const isForeignLocation = (location: string) => isAbroad(normalizeCountryNames(location))
+
+/** Applies what the ad says about where applicants must live. Returns null if it says nothing. */
+const judgeResidenceRules = (adText: string): Eligibility | null => {
+  const rules = (adText.match(RESIDENCE_RULE) ?? []).filter((rule) => !TIME_ZONE.test(rule))
+  if (rules.some((rule) => AREA_WITH_EGYPT.test(rule))) return "eligible"
+  return rules.some((rule) => FOREIGN_PLACE.test(rule)) ? "ineligible" : null
+}
+
+/** "Riyadh, Saudi Arabia" is where the employer is; "Canada, USA" is where applicants must be. */
+const isOfficeAddress = (location: string) => {
+  const [city = "", country = "", ...otherParts] = location.split(/\s*,\s*/)
+  const isCity = !FOREIGN_AREA.test(city) && !city.includes("remote")
+  return isCity && FOREIGN_AREA.test(country) && otherParts.length === 0
+}
+
+const judgeRemoteJob = (location: string, adText: string): Eligibility => {
+  const statedEligibility = judgeResidenceRules(adText)
+  if (statedEligibility === "ineligible") return statedEligibility
+  if (AREA_WITH_EGYPT.test(location)) return "eligible"
+
+  const isOpen = statedEligibility === "eligible" || OPEN_TO_THE_WORLD.test(adText)
+  if (isAbroad(location) && !isOfficeAddress(location)) return "ineligible"
+  if (isOpen) return "eligible"
+  return NORTH_AMERICAN_PAYROLL.test(adText) ? "ineligible" : "unclear"
+}
+
+/** Decides whether someone who lives in Egypt can take a job. */
+export const judgeEligibility = (facts: EligibilityFacts): Eligibility => {
+  if (facts.isInEgypt) return "eligible"
+  const location = normalizeCountryNames(facts.location)
+  const adText = normalizeCountryNames(facts.adText)
+  if (facts.isRemote) return judgeRemoteJob(location, adText)
+  if (isAbroad(location)) return "ineligible"
+  return judgeResidenceRules(adText) ?? "unclear"
+}

@@ -1,0 +1,53 @@
+import type { LocalizedText } from "@sekka/contract"
+import { formatCount } from "#platform/plurals.ts"
+
+const joinNames = (names: LocalizedText[]): LocalizedText => ({
+  en: names.map((name) => name.en).join(" and "),
+  ar: names.map((name) => name.ar).join(" و"),
+})
+
+/** Clauses of the sentence that says why a job fits. */
+export const reasons = {
+  both: (first: LocalizedText, second: LocalizedText) => ({
+    en: `${first.en}${/,| and /.test(first.en) ? "," : ""} and ${second.en}`,
+    ar: `${first.ar}، و${second.ar}`,
+  }),
+  relatedTo: (work: LocalizedText) => ({
+    en: `close to ${work.en} work`,
+    ar: `قريبة من شغل ${work.ar}`,
+  }),
+  takesBeginners: { en: "takes fresh graduates", ar: "بيقبلوا حديثي التخرج" },
+  isEntryLevel: { en: "suits the start of a career", ar: "مناسبة لبداية المشوار" },
+  hasYears: (years: number) =>
+    formatCount(years, {
+      en: {
+        one: "asks for a year's experience, which you have",
+        other: "asks for # years' experience, which you have",
+      },
+      ar: {
+        one: "طالبين سنة خبرة، ودي عندك",
+        two: "طالبين سنتين خبرة، ودول عندك",
+        few: "طالبين # سنين خبرة، ودول عندك",
+        other: "طالبين # سنة خبرة، ودول عندك",
+      },
+    }),
+  asksFor: (skills: LocalizedText[]) => ({
+    en: `asks for ${joinNames(skills).en}`,
+    ar: `طالبين ${joinNames(skills).ar}`,
+  }),
+  asksForOwnSkills: (skills: LocalizedText[]) => ({
+    en: `asks for ${joinNames(skills).en}, which you have`,
+    ar: `طالبين ${joinNames(skills).ar}، ${skills.length > 1 ? "ودول" : "وده"} عندك`,
+  }),
+  matchesSkills: (skillCount: number) => ({
+    en: `matches ${skillCount} of your skills`,
+    ar: `مناسبة لـ${skillCount} من مهاراتك`,
+  }),
+  paysEnough: { en: "pays what you asked", ar: "المرتب زي ما طلبت" },
+  isNear: (town: LocalizedText) => ({
+    en: `a short commute from ${town.en}`,
+    ar: `مشوارها قريب من ${town.ar}`,
+  }),
+  isRemote: { en: "can be done from home", ar: "الشغل من البيت" },
+  isInHomeCity: { en: "based in your governorate", ar: "في محافظتك" },
+}

@@ -1,0 +1,68 @@
+import type { GovernorateId, JobQuery } from "@sekka/contract"
+import { millisecondsInDay } from "date-fns/constants"
+import { getPlaceFit } from "./placeFit.ts"
+import type { RankableJob } from "./rankableJob.ts"
+import { createRelevanceScorer } from "./relevance.ts"
+import { getExclusionFit, getJobTypeFit, getLevelFit, getPayFit } from "./termsFit.ts"
+
+/** What is known of the person, apart from the query. It orders results and never removes any. */
+export interface SeekerPreferences {
+  homeCity: GovernorateId | null
+  skillIds: string[]
+}
+
+export interface JobScore {
+  /** Higher is better; 0 means that the job must not be offered. */
+  score: number
+  /** Whether the job is the work asked for, rather than related work. */
+  isDirectMatch: boolean
+}
+
+const NO_MATCH: JobScore = { score: 0, isDirectMatch: false }
+
+const MIN_RELEVANCE = 0.24
+const MIN_DIRECT_RELEVANCE = 0.7
+const ELIGIBILITY_FIT = { eligible: 1, unclear: 0.85, ineligible: 0 }
+const SCAM_SIGN_FIT = 0.5
+const BONUS_PER_OWN_SKILL = 0.02
+const MAX_OWN_SKILLS = 4
+const MAX_AGE_PENALTY = 0.15
+const AGE_PENALTY_HALF_LIFE_DAYS = 21
+
+const getFreshness = (job: RankableJob, now: Date) => {
+  const ageDays = Math.max(
+    0,
+    Math.floor((now.getTime() - job.postedAt.getTime()) / millisecondsInDay),
+  )
+  return 1 - MAX_AGE_PENALTY * (1 - 0.5 ** (ageDays / AGE_PENALTY_HALF_LIFE_DAYS))
+}
+
+const getOwnSkillsBonus = (job: RankableJob, skillIds: string[]) => {
+  const sharedCount = skillIds.filter((id) => id in job.tags).length
+  return 1 + BONUS_PER_OWN_SKILL * Math.min(sharedCount, MAX_OWN_SKILLS)
+}
+
+/** Prepares a query once and returns a pure function that scores any job against it. */
+export const createJobScorer = (query: JobQuery, preferences: SeekerPreferences, now: Date) => {
+  const getRelevance = createRelevanceScorer(query)
+
+  return (job: RankableJob): JobScore => {
+    const fit =
+      ELIGIBILITY_FIT[job.eligibility] *
+      getPlaceFit(job, query, preferences.homeCity) *
+      getLevelFit(job, query) *
+      getJobTypeFit(job, query) *
+      getPayFit(job, query) *
+      getExclusionFit(job, query)
+    if (fit === 0) return NO_MATCH
+
+    const relevance = getRelevance(job)
+    if (relevance < MIN_RELEVANCE) return NO_MATCH
+
+    const appeal =
+      getFreshness(job, now) *
+      getOwnSkillsBonus(job, preferences.skillIds) *
+      (job.scamSigns.length > 0 ? SCAM_SIGN_FIT : 1)
+    return { score: relevance * fit * appeal, isDirectMatch: relevance >= MIN_DIRECT_RELEVANCE }
+  }
+}
