@@ -61,6 +61,53 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_not_self" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "digest_log" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"last_sent" date NOT NULL,
+	"new_since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "digests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sent_on" date NOT NULL,
+	"job_ids" uuid[] NOT NULL,
+	"queries" jsonb NOT NULL,
+	"has_profile_match" boolean NOT NULL,
+	CONSTRAINT "digests_userId_sentOn_unique" UNIQUE("user_id","sent_on")
+);
+--> statement-breakpoint
+CREATE TABLE "hidden_jobs" (
+	"user_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"trait_ids" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "hidden_jobs_user_id_job_id_pk" PRIMARY KEY("user_id","job_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_arrivals" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
+	"registered_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "muted_traits" (
+	"user_id" uuid NOT NULL,
+	"trait_id" text NOT NULL,
+	"label" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "muted_traits_user_id_trait_id_pk" PRIMARY KEY("user_id","trait_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"query_key" text NOT NULL,
+	"query" jsonb NOT NULL,
+	"text" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_searches_userId_queryKey_unique" UNIQUE("user_id","query_key")
+);
+--> statement-breakpoint
 CREATE TABLE "freelancer_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"rate_egp" integer
@@ -214,6 +261,13 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "digest_log" ADD CONSTRAINT "digest_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "digests" ADD CONSTRAINT "digests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_jobs" ADD CONSTRAINT "hidden_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_jobs" ADD CONSTRAINT "hidden_jobs_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_arrivals" ADD CONSTRAINT "job_arrivals_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_traits" ADD CONSTRAINT "muted_traits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "freelancer_profiles" ADD CONSTRAINT "freelancer_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +285,9 @@ CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "digests_sent_on_index" ON "digests" USING btree ("sent_on");--> statement-breakpoint
+CREATE INDEX "hidden_jobs_job_id_index" ON "hidden_jobs" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "job_arrivals_registered_at_index" ON "job_arrivals" USING btree ("registered_at");--> statement-breakpoint
 CREATE INDEX "jobs_owner_id_posted_at_index" ON "jobs" USING btree ("owner_id","posted_at") WHERE "jobs"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");--> statement-breakpoint
 CREATE INDEX "jobs_tagging_version_index" ON "jobs" USING btree ("tagging_version");--> statement-breakpoint
