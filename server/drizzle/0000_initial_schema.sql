@@ -110,7 +110,50 @@ CREATE TABLE "saved_searches" (
 --> statement-breakpoint
 CREATE TABLE "freelancer_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"rate_egp" integer
+	"photo_id" uuid,
+	"headline" text DEFAULT '' NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"skills" text[] DEFAULT '{}' NOT NULL,
+	"services" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"rate_egp" integer,
+	"rate_unit" text DEFAULT 'job' NOT NULL,
+	"availability" text DEFAULT 'available' NOT NULL,
+	"portfolio_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"is_published" boolean DEFAULT false NOT NULL,
+	"first_published_at" timestamp (3) with time zone,
+	"rating_average" double precision,
+	"review_count" integer DEFAULT 0 NOT NULL,
+	"client_count" integer DEFAULT 0 NOT NULL,
+	"finished_job_count" integer DEFAULT 0 NOT NULL,
+	"usual_reply_seconds" integer,
+	"work_tags" jsonb DEFAULT '{"services":[],"samples":{}}'::jsonb NOT NULL,
+	"index_version" text DEFAULT '' NOT NULL,
+	CONSTRAINT "freelancer_profiles_portfolio_size" CHECK (cardinality("freelancer_profiles"."portfolio_ids") <= 12),
+	CONSTRAINT "freelancer_profiles_publishable" CHECK (not "freelancer_profiles"."is_published" or ("freelancer_profiles"."headline" <> '' and cardinality("freelancer_profiles"."skills") > 0 and "freelancer_profiles"."rate_egp" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "freelancer_terms" (
+	"user_id" uuid NOT NULL,
+	"term" text NOT NULL,
+	"fit" smallint NOT NULL,
+	"is_rated" boolean NOT NULL,
+	"score" integer NOT NULL,
+	"price_egp" integer NOT NULL,
+	"rating_tenths" smallint NOT NULL,
+	"city" text,
+	CONSTRAINT "freelancer_terms_user_id_term_pk" PRIMARY KEY("user_id","term")
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"client_id" text,
+	"width" smallint NOT NULL,
+	"height" smallint NOT NULL,
+	"blurhash" text NOT NULL,
+	"caption" text DEFAULT '' NOT NULL,
+	"is_retained" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "jobs" (
@@ -269,6 +312,8 @@ ALTER TABLE "job_arrivals" ADD CONSTRAINT "job_arrivals_job_id_jobs_id_fk" FOREI
 ALTER TABLE "muted_traits" ADD CONSTRAINT "muted_traits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "freelancer_profiles" ADD CONSTRAINT "freelancer_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "freelancer_terms" ADD CONSTRAINT "freelancer_terms_user_id_freelancer_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."freelancer_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -288,6 +333,13 @@ CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("bloc
 CREATE INDEX "digests_sent_on_index" ON "digests" USING btree ("sent_on");--> statement-breakpoint
 CREATE INDEX "hidden_jobs_job_id_index" ON "hidden_jobs" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "job_arrivals_registered_at_index" ON "job_arrivals" USING btree ("registered_at");--> statement-breakpoint
+CREATE INDEX "freelancer_profiles_index_version_index" ON "freelancer_profiles" USING btree ("index_version");--> statement-breakpoint
+CREATE INDEX "freelancer_terms_by_match" ON "freelancer_terms" USING btree ("term","is_rated","fit","score","user_id","price_egp","rating_tenths","city");--> statement-breakpoint
+CREATE INDEX "freelancer_terms_by_city" ON "freelancer_terms" USING btree ("term","city","is_rated","fit","score","user_id","price_egp","rating_tenths");--> statement-breakpoint
+CREATE INDEX "freelancer_terms_by_rating" ON "freelancer_terms" USING btree ("term","is_rated","score","user_id","price_egp","rating_tenths","fit","city");--> statement-breakpoint
+CREATE INDEX "freelancer_terms_by_price" ON "freelancer_terms" USING btree ("term","price_egp","user_id","score","rating_tenths","fit","is_rated","city");--> statement-breakpoint
+CREATE UNIQUE INDEX "images_owner_id_client_id_index" ON "images" USING btree ("owner_id","client_id");--> statement-breakpoint
+CREATE INDEX "images_expires_at_index" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "jobs_owner_id_posted_at_index" ON "jobs" USING btree ("owner_id","posted_at") WHERE "jobs"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");--> statement-breakpoint
 CREATE INDEX "jobs_tagging_version_index" ON "jobs" USING btree ("tagging_version");--> statement-breakpoint

@@ -1,1 +1,6 @@
+export * from "./browse.ts"
 export * from "./endpoints.ts"
+export * from "./image.ts"
+export * from "./person.ts"
+export * from "./profile.ts"
+export * from "./profileInput.ts"

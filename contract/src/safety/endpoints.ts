@@ -1,1 +1,3 @@
-export const safetyEndpoints = {}
+import { blockEndpoints } from "./blocks.ts"
+
+export const safetyEndpoints = { ...blockEndpoints }

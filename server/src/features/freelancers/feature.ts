@@ -1,3 +1,24 @@
+import { eq } from "drizzle-orm"
+import { users } from "#features/accounts/tables.ts"
+import { getOnlyRow } from "#platform/database/rows.ts"
 import type { Feature } from "#platform/feature.ts"
+import { presentOwnProfile } from "./presentProfile.ts"
+import { findProfile } from "./profiles.ts"
+import { freelancerRoutes } from "./routes.ts"
+import { reindexStaleProfiles } from "./search/indexProfile.ts"
+import { freelancerProfiles } from "./tables.ts"
 
-export const freelancersFeature: Feature = {}
+export const freelancersFeature: Feature = {
+  routes: freelancerRoutes,
+  sweeps: [{ name: "reindex_stale_profiles", schedule: "* * * * *", run: reindexStaleProfiles }],
+
+  async exportPersonalData(context, userId) {
+    const profile = await findProfile(context, userId)
+    const owner = getOnlyRow(await context.db.select().from(users).where(eq(users.id, userId)))
+    return { freelancer_profile: profile ? await presentOwnProfile(context, profile, owner) : null }
+  },
+
+  async erasePersonalData({ db }, userId) {
+    await db.delete(freelancerProfiles).where(eq(freelancerProfiles.userId, userId))
+  },
+}

@@ -1,0 +1,26 @@
+import type { Person } from "@sekka/contract"
+import { eq, inArray } from "drizzle-orm"
+import { users } from "#features/accounts/tables.ts"
+import { presentImage } from "#features/images/loadImages.ts"
+import { images } from "#features/images/tables.ts"
+import type { ServerContext } from "#platform/context.ts"
+import { freelancerProfiles } from "./tables.ts"
+
+/**
+ * Loads names and photos in one query, and returns a function that looks a person up by id.
+ * It applies no visibility rule: the caller decides whose summary the viewer may have.
+ */
+export const loadPeople = async (context: ServerContext, userIds: string[]) => {
+  const rows = await context.db
+    .select({ id: users.id, name: users.name, photo: images })
+    .from(users)
+    .leftJoin(freelancerProfiles, eq(freelancerProfiles.userId, users.id))
+    .leftJoin(images, eq(images.id, freelancerProfiles.photoId))
+    .where(inArray(users.id, userIds))
+  const rowsById = new Map(rows.map((row) => [row.id, row]))
+
+  return (id: string): Person => {
+    const { name = null, photo = null } = rowsById.get(id) ?? {}
+    return { id, name, photo: photo && presentImage(context, photo) }
+  }
+}

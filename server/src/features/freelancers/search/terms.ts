@@ -1,0 +1,17 @@
+import { isStopWord, splitWords, stemWord } from "#language/index.ts"
+import { listNameKeys } from "./nameKey.ts"
+
+/** Every published profile has this term. */
+export const EVERYONE_TERM = "everyone"
+
+/** Profiles whose main work needs no visit have this term. */
+export const REMOTE_TERM = "remote"
+
+export const toConceptTerm = (conceptId: string) => `c:${conceptId}`
+
+export const listNameTerms = (name: string) => listNameKeys(name).map((key) => `n:${key}`)
+
+export const listWordTerms = (text: string) =>
+  splitWords(text)
+    .filter((word) => /\p{L}{2}/u.test(word) && !isStopWord(word))
+    .map((word) => `w:${stemWord(word)}`)

@@ -1,0 +1,28 @@
+import { getConcept, getOccupationIdsUsingSkill, isKindOf } from "#language/index.ts"
+
+const isService = (conceptId: string) => getConcept(conceptId)?.skillType === "service"
+
+/** Returns the services that an occupation typically sells, most characteristic first. */
+export const listTypicalServiceIds = (occupationId: string) =>
+  getConcept(occupationId)?.skillIds.filter(isService) ?? []
+
+/** Returns the occupations of which a skill is most characteristic: plumber for leak repair. */
+export const listProviderIds = (skillId: string) => {
+  const getRank = (occupationId: string) => getConcept(occupationId)?.skillIds.indexOf(skillId) ?? 0
+  const occupationIds = getOccupationIdsUsingSkill(skillId)
+  const bestRank = isService(skillId) ? Math.min(...occupationIds.map(getRank)) : 0
+  return occupationIds.filter((occupationId) => getRank(occupationId) === bestRank)
+}
+
+/** Whether a service is what an occupation means to a client: logo design for a logo designer. */
+export const isDefiningService = (serviceId: string, occupationId: string) =>
+  isService(serviceId) && getConcept(occupationId)?.skillIds[0] === serviceId
+
+/** Whether an occupation, or the occupation that sells a service, has to visit the client. */
+export const isInPersonWork = (conceptId: string) =>
+  [conceptId, ...listProviderIds(conceptId)].some((id) => getConcept(id)?.isInPerson)
+
+/** Whether a service or sample tagged with `tagIds` is the work that `conceptId` asks for. */
+export const isMatchingWork = (tagIds: string[] | undefined, conceptId: string) =>
+  tagIds?.some((tagId) => isKindOf(tagId, conceptId) || isDefiningService(tagId, conceptId)) ??
+  false

@@ -1,0 +1,48 @@
+import type { PortfolioItem } from "@sekka/contract"
+import { and, eq, isNull, sql } from "drizzle-orm"
+import type { ServerContext } from "#platform/context.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
+import { getFileKey, IMAGES_PATH, type ImageSize } from "./imageFiles.ts"
+import { images, type ImageRow } from "./tables.ts"
+
+export const presentImage = ({ settings }: ServerContext, image: ImageRow): PortfolioItem => {
+  const getUrl = (size: ImageSize) =>
+    `${settings.publicUrl}${IMAGES_PATH}/${getFileKey(image.id, size)}`
+  return {
+    id: image.id,
+    image_url: getUrl("large"),
+    thumbnail_url: getUrl("thumbnail"),
+    blurhash: image.blurhash,
+    width: image.width,
+    height: image.height,
+    caption: image.caption,
+  }
+}
+
+const getImagesQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(images)
+    .where(and(sql`${images.id} = any(${sql.placeholder("imageIds")})`, isNull(images.expiresAt)))
+    .prepare("load_images"),
+)
+
+/** Loads images in one query, and returns functions that look them up and omit deleted ones. */
+export const loadImages = async (context: ServerContext, imageIds: (string | null)[]) => {
+  const rows = imageIds.some(Boolean) ? await getImagesQuery(context.db).execute({ imageIds }) : []
+  const imagesById = new Map(rows.map((row) => [row.id, presentImage(context, row)]))
+  return {
+    findImage: (id: string | null) => (id === null ? null : (imagesById.get(id) ?? null)),
+    listImages: (ids: string[]) => ids.flatMap((id) => imagesById.get(id) ?? []),
+  }
+}
+
+export type ImageLookup = Awaited<ReturnType<typeof loadImages>>
+
+export const listOwnedImages = async (context: ServerContext, ownerId: string) => {
+  const rows = await context.db
+    .select()
+    .from(images)
+    .where(and(eq(images.ownerId, ownerId), isNull(images.expiresAt)))
+  return rows.map((row) => presentImage(context, row))
+}
