@@ -1,10 +1,6 @@
 import { z } from "zod"
-import {
-  createTextSchema,
-  createWholeNumberSchema,
-  priceSchema,
-  withMessage,
-} from "../core/index.ts"
+import { createOptionalPublicTextSchema, createPublicTextSchema } from "../contacts/index.ts"
+import { createWholeNumberSchema, priceSchema, withMessage } from "../core/index.ts"
 import { conceptIdSchema } from "../vocabulary/index.ts"
 import { availabilitySchema, rateUnitSchema } from "./profile.ts"
 
@@ -28,18 +24,18 @@ const PUBLISHING_MESSAGES = {
   rate_egp: { en: "Set your rate to publish", ar: "محتاجين سعرك عشان ننشر البروفايل" },
 }
 
-export const captionSchema = z.string().trim().max(PROFILE_LIMITS.captionLength)
+export const captionSchema = createOptionalPublicTextSchema(PROFILE_LIMITS.captionLength)
 
 export const serviceInputSchema = z.object({
-  name: createTextSchema(PROFILE_LIMITS.serviceNameLength),
+  name: createPublicTextSchema(PROFILE_LIMITS.serviceNameLength),
   price_egp: priceSchema,
   delivery_days: createWholeNumberSchema(1, PROFILE_LIMITS.deliveryDays).nullable().default(null),
 })
 
 export const profileInputSchema = z
   .object({
-    headline: z.string().trim().max(PROFILE_LIMITS.headlineLength).default(""),
-    bio: z.string().trim().max(PROFILE_LIMITS.bioLength).default(""),
+    headline: createOptionalPublicTextSchema(PROFILE_LIMITS.headlineLength).default(""),
+    bio: createOptionalPublicTextSchema(PROFILE_LIMITS.bioLength).default(""),
     skills: z.array(conceptIdSchema).max(PROFILE_LIMITS.skillCount).default([]),
     services: z.array(serviceInputSchema).max(PROFILE_LIMITS.serviceCount).default([]),
     rate_egp: priceSchema.nullable().default(null),
