@@ -208,7 +208,7 @@ CREATE TABLE "notifications" (
 CREATE TABLE "plan_steps" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"tracker_id" uuid NOT NULL,
-	"position" integer NOT NULL,
+	"position" double precision NOT NULL,
 	"template_key" text,
 	"kind" text NOT NULL,
 	"stage" text,

@@ -35,7 +35,7 @@ const Screen = ({
   children,
 }: ScreenProps) => {
   const insets = useSafeAreaInsets()
-  // Inside the tabs, the tab bar covers the bottom inset.
+  // Inside the tabs, the navigator's header and tab bar cover the insets.
   const isInTabs = use(BottomTabBarHeightContext) !== undefined
   const bottomInset = isInTabs ? 0 : insets.bottom
 
@@ -43,7 +43,7 @@ const Screen = ({
     <View
       testID={testID}
       className="flex-1 bg-white"
-      style={{ paddingTop: isFullBleed ? 0 : insets.top, paddingBottom: bottomInset }}
+      style={{ paddingTop: isFullBleed || isInTabs ? 0 : insets.top, paddingBottom: bottomInset }}
     >
       {header}
       {isScrollable ? (

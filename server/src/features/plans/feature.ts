@@ -1,3 +1,5 @@
 import type { Feature } from "#platform/feature.ts"
+import { planRoutes } from "./routes.ts"
 
-export const plansFeature: Feature = {}
+/** Plans are exported and erased with their trackers. */
+export const plansFeature: Feature = { routes: planRoutes }

@@ -1,5 +1,14 @@
 import type { LocalizedText, Stage, StepKind } from "@sekka/contract"
-import { boolean, date, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core"
+import {
+  boolean,
+  date,
+  doublePrecision,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core"
 import { trackers } from "#features/trackers/tables.ts"
 import { idColumn, instantColumn } from "#platform/database/columns.ts"
 
@@ -19,7 +28,8 @@ export const planSteps = pgTable(
     trackerId: uuid()
       .notNull()
       .references(() => plans.trackerId, { onDelete: "cascade" }),
-    position: integer().notNull(),
+    /** Fractional, so that a step fits between two others without renumbering. */
+    position: doublePrecision().notNull(),
     /** Names the template that generated the step; null for the person's own steps. */
     templateKey: text(),
     kind: text().$type<StepKind>().notNull(),

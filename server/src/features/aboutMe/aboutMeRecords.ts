@@ -1,0 +1,47 @@
+import { EMPTY_ABOUT_ME, type AboutMe, type AboutMeInput } from "@sekka/contract"
+import { eq } from "drizzle-orm"
+import { uniq, uniqBy } from "es-toolkit"
+import { getConcept, toConcepts } from "#language/index.ts"
+import type { DataContext } from "#platform/context.ts"
+import { InvalidInputError } from "#platform/http/apiErrors.ts"
+import { messages } from "./messages.ts"
+import { aboutMeRecords } from "./tables.ts"
+
+export const loadAboutMe = async ({ db }: DataContext, userId: string): Promise<AboutMe> => {
+  const [row] = await db.select().from(aboutMeRecords).where(eq(aboutMeRecords.userId, userId))
+  if (!row) return EMPTY_ABOUT_ME
+  const { education, experienceYears, experience, skills, languages } = row
+  return {
+    education,
+    experience_years: experienceYears,
+    experience,
+    skills: toConcepts(skills),
+    languages,
+  }
+}
+
+export const storeAboutMe = async ({ db }: DataContext, userId: string, aboutMe: AboutMe) => {
+  const { education, experience_years: experienceYears, experience, skills, languages } = aboutMe
+  const values = {
+    education,
+    experienceYears,
+    experience,
+    skills: skills.map(({ id }) => id),
+    languages,
+  }
+  await db
+    .insert(aboutMeRecords)
+    .values({ userId, ...values })
+    .onConflictDoUpdate({ target: aboutMeRecords.userId, set: values })
+}
+
+/** Looks up the skills of `input`, and throws InvalidInputError for an id that is not one. */
+export const resolveAboutMeInput = (input: AboutMeInput): AboutMe => {
+  if (!input.skills.every(getConcept))
+    throw new InvalidInputError({ skills: messages.unknownSkill })
+  return {
+    ...input,
+    skills: toConcepts(uniq(input.skills)),
+    languages: uniqBy(input.languages, ({ id }) => id),
+  }
+}

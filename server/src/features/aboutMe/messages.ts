@@ -1,0 +1,3 @@
+export const messages = {
+  unknownSkill: { en: "Choose skills from the list", ar: "اختار المهارات من القايمة" },
+}

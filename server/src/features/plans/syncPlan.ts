@@ -1,0 +1,105 @@
+import { hasReachedStage, STAGES, toCairoDate, type Stage } from "@sekka/contract"
+import { max } from "date-fns"
+import { and, desc, eq, inArray } from "drizzle-orm"
+import { trackers, type TrackerRow } from "#features/trackers/tables.ts"
+import type { DataContext } from "#platform/context.ts"
+import { loadPlanBrief } from "./loadPlanBrief.ts"
+import { loadStepRows } from "./loadPlans.ts"
+import { plans, planSteps } from "./tables.ts"
+import { generateSteps } from "./writing/generateSteps.ts"
+
+/** Bounds the work of saving About me. An older plan is refreshed when it next changes. */
+const REFRESHED_PLAN_COUNT = 20
+
+/** Every plan has these stages' steps from the start. */
+export const INITIAL_STAGES: Stage[] = ["saved", "applied"]
+
+/**
+ * Brings a plan's generated steps in line with its tracker and About me, and adds the steps of
+ * `stagesToAdd`. Ticks, edits, removals and the steps of past stages stay as they are.
+ */
+export const syncPlan = async (
+  context: DataContext,
+  tracker: TrackerRow,
+  stagesToAdd: Stage[] = [],
+) => {
+  const [plan] = await context.db.select().from(plans).where(eq(plans.trackerId, tracker.id))
+  const brief = plan && (await loadPlanBrief(context, tracker))
+  if (!brief) return
+
+  const rows = await loadStepRows(context, [tracker.id])
+  const dates = {
+    start: toCairoDate(max([plan.createdAt, tracker.stageChangedAt])),
+    interview: tracker.interviewDate,
+  }
+  const savedSteps = generateSteps(brief, "saved", dates)
+  // Until the person applies, follow-ups count from the day they mean to.
+  const plannedApplyDate = [...rows, ...savedSteps].find(({ kind }) => kind === "apply")?.due
+  const applyDate = (tracker.stage === "saved" && plannedApplyDate) || dates.start
+  const steps = [
+    ...savedSteps,
+    ...generateSteps(brief, "applied", { ...dates, start: applyDate }),
+    ...generateSteps(brief, "interview", dates),
+    ...generateSteps(brief, "offer", dates),
+  ]
+
+  for (const row of rows) {
+    const step = steps.find(({ templateKey }) => templateKey === row.templateKey)
+    if (!step || row.done || !hasReachedStage(step.stage, tracker.stage)) continue
+    const { text, draft } = row.isWordingEdited ? row : step
+    const due = row.isDueEdited || step.stage === "saved" ? row.due : step.due
+    await context.db
+      .update(planSteps)
+      .set({ text, draft, due, detail: row.isWordingEdited ? row.detail : step.detail })
+      .where(eq(planSteps.id, row.id))
+  }
+
+  const newSteps = steps
+    .filter(({ stage }) => stagesToAdd.includes(stage))
+    .map((step) => ({
+      ...step,
+      trackerId: tracker.id,
+      done: step.kind === "apply" && tracker.stage !== "saved",
+    }))
+  if (newSteps.length > 0) await context.db.insert(planSteps).values(newSteps).onConflictDoNothing()
+}
+
+/** Updates the plan of a tracker that has just moved from `previousStage`. */
+export const syncPlanWithStage = async (
+  context: DataContext,
+  tracker: TrackerRow,
+  previousStage: Stage,
+) => {
+  const isOwnStep = eq(planSteps.trackerId, tracker.id)
+  await context.db
+    .update(planSteps)
+    .set({ done: tracker.stage !== "saved" })
+    .where(and(isOwnStep, eq(planSteps.kind, "apply")))
+
+  const unreachedStages = STAGES.filter(
+    (stage) => !INITIAL_STAGES.includes(stage) && !hasReachedStage(tracker.stage, stage),
+  )
+  const isUntouched = and(eq(planSteps.done, false), eq(planSteps.isWordingEdited, false))
+  await context.db
+    .delete(planSteps)
+    .where(and(isOwnStep, inArray(planSteps.stage, unreachedStages), isUntouched))
+
+  const addsSteps =
+    hasReachedStage(tracker.stage, previousStage) && !INITIAL_STAGES.includes(tracker.stage)
+  await syncPlan(context, tracker, addsSteps ? [tracker.stage] : [])
+}
+
+/** Rewrites the plans of jobs not yet applied for, after About me has changed. */
+export const refreshUnsentPlans = async (context: DataContext, userId: string) => {
+  const rows = await context.db
+    .select({ tracker: trackers })
+    .from(trackers)
+    .innerJoin(plans, eq(plans.trackerId, trackers.id))
+    .where(
+      and(eq(trackers.userId, userId), eq(trackers.stage, "saved"), eq(trackers.archived, false)),
+    )
+    .orderBy(desc(trackers.updatedAt))
+    .limit(REFRESHED_PLAN_COUNT)
+    .for("update", { of: trackers })
+  for (const { tracker } of rows) await syncPlan(context, tracker)
+}

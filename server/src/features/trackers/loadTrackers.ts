@@ -1,0 +1,101 @@
+import { idSchema, listNextSteps, type Language, type Tracker } from "@sekka/contract"
+import { and, desc, eq, sql, type SQL } from "drizzle-orm"
+import { z } from "zod"
+import { loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
+import { loadPlans, type PlanReadContext } from "#features/plans/loadPlans.ts"
+import { requireFound } from "#platform/http/apiErrors.ts"
+import { decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { isOwnTracker, type TrackerKey } from "./ownTracker.ts"
+import { trackers, type TrackerRow } from "./tables.ts"
+
+/** Large, because the app reads every page to have all of My jobs offline. */
+const TRACKER_PAGE_SIZE = 100
+
+const cursorSchema = z.tuple([z.iso.datetime(), idSchema])
+
+const selectTrackers = ({ db }: PlanReadContext, condition: SQL | undefined) =>
+  db.select().from(trackers).where(condition).orderBy(desc(trackers.createdAt), desc(trackers.id))
+
+/** Adds each tracker's job and plan, and leaves out those whose job is hidden from the user. */
+const presentTrackers = async (
+  context: PlanReadContext,
+  userId: string,
+  rows: TrackerRow[],
+  language: Language,
+) => {
+  if (rows.length === 0) return []
+  const jobs = await loadVisibleJobs(
+    context,
+    userId,
+    rows.map(({ jobId }) => jobId),
+  )
+  const jobsById = new Map(jobs.map((job) => [job.id, job]))
+  const plansByTrackerId = await loadPlans(
+    context,
+    rows.map(({ id }) => id),
+    language,
+  )
+
+  return rows.flatMap((row): Tracker[] => {
+    const job = jobsById.get(row.jobId)
+    if (!job) return []
+    return [
+      {
+        id: row.id,
+        user_id: row.userId,
+        job_id: row.jobId,
+        stage: row.stage,
+        note: row.note,
+        interview_date: row.interviewDate,
+        archived: row.archived,
+        stage_changed_at: row.stageChangedAt.toISOString(),
+        updated_at: row.updatedAt.toISOString(),
+        job,
+        plan: plansByTrackerId.get(row.id) ?? null,
+      },
+    ]
+  })
+}
+
+export const getTracker = async (context: PlanReadContext, key: TrackerKey, language: Language) => {
+  const [tracker] = await presentTrackers(
+    context,
+    key.userId,
+    await selectTrackers(context, isOwnTracker(key)),
+    language,
+  )
+  return requireFound(tracker)
+}
+
+export const loadTrackerPage = async (
+  context: PlanReadContext,
+  userId: string,
+  language: Language,
+  cursor?: string,
+) => {
+  const position = decodeCursor(cursorSchema, cursor)
+  const isAfterCursor = position
+    ? sql`(${trackers.createdAt}, ${trackers.id}) < (${position[0]}, ${position[1]})`
+    : undefined
+  const rows = await selectTrackers(context, and(eq(trackers.userId, userId), isAfterCursor)).limit(
+    TRACKER_PAGE_SIZE + 1,
+  )
+  const page = toPage(rows, TRACKER_PAGE_SIZE, ({ createdAt, id }) => [createdAt, id])
+  return { ...page, items: await presentTrackers(context, userId, page.items, language) }
+}
+
+export const loadAllTrackers = async (
+  context: PlanReadContext,
+  userId: string,
+  language: Language,
+) =>
+  presentTrackers(
+    context,
+    userId,
+    await selectTrackers(context, eq(trackers.userId, userId)),
+    language,
+  )
+
+/** Returns the next step of each of the user's jobs, the earliest due first. */
+export const loadNextSteps = async (context: PlanReadContext, userId: string, language: Language) =>
+  listNextSteps(await loadAllTrackers(context, userId, language))
