@@ -11,10 +11,12 @@ import { DEV_ACTIONS } from "./actions/index.ts"
 import { runSweeps } from "./backgroundWork.ts"
 import type { Inbox } from "./inbox.ts"
 import type { MovableClock } from "./movableClock.ts"
+import { findSamplePage } from "./sampleSites/samplePages.ts"
 import { TEST_LOGINS } from "./testLogins.ts"
 
 const inboxQuerySchema = z.object({ to: identifierSchema.optional() })
 const clockBodySchema = z.object({ now: z.coerce.date() })
+const samplePageQuerySchema = z.object({ url: z.url() })
 const loginBodySchema = z.object({ identifier: identifierSchema })
 
 /** The routes under /dev that the preview's tools and the journeys use. */
@@ -53,6 +55,11 @@ export const createDevRouter = (context: ServerContext, inbox: Inbox, clock: Mov
   router.post("/actions/:id", async (request, response) => {
     const action = requireFound(DEV_ACTIONS.find(({ id }) => id === request.params.id))
     response.json({ message: await action.run(context, clock) })
+  })
+
+  router.get("/sample-page", async (request, response) => {
+    const { url } = parseInput(samplePageQuerySchema, request.query)
+    response.send(requireFound(await findSamplePage(new URL(url))))
   })
 
   return router.use(createErrorHandler(context))

@@ -17,6 +17,7 @@ import { createDevRouter } from "./devRouter.ts"
 import { createInbox } from "./inbox.ts"
 import { createDatabaseIfMissing } from "./localDatabase.ts"
 import { createMovableClock, type MovableClock } from "./movableClock.ts"
+import { createSampleFetcher } from "./sampleSites/sampleFetcher.ts"
 import { seedSamples } from "./seed/seedSamples.ts"
 
 const FILES_DIRECTORY = fileURLToPath(new URL("../../.data/files", import.meta.url))
@@ -55,6 +56,7 @@ export const startDevServer = async (options: DevServerOptions) => {
       mail: inbox,
       sms: inbox,
       files: createDirectoryStorage(FILES_DIRECTORY),
+      feedFetcher: createSampleFetcher(),
       model: null,
       crashReporter: { report: (error) => console.error(error) },
       logger: createLogger("warn"),

@@ -244,6 +244,46 @@ CREATE TABLE "job_postings" (
 	"area" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "fetched_pages" (
+	"url_hash" text PRIMARY KEY NOT NULL,
+	"version" text NOT NULL,
+	"page" json NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_listings" (
+	"key" text PRIMARY KEY NOT NULL,
+	"source_id" uuid,
+	"job_id" uuid NOT NULL,
+	"is_duplicate" boolean NOT NULL,
+	"vacancy_key" text NOT NULL,
+	"traits" jsonb NOT NULL,
+	"posting" jsonb NOT NULL,
+	"content_hash" text NOT NULL,
+	"posted_text" text,
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"is_open" boolean NOT NULL,
+	"is_missing" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"url" text NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	"interval_minutes" integer NOT NULL,
+	"next_poll_at" timestamp (3) with time zone NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"etag" text,
+	"last_modified" text,
+	"last_polled_at" timestamp (3) with time zone,
+	"last_result" text,
+	CONSTRAINT "job_sources_name_unique" UNIQUE("name"),
+	CONSTRAINT "job_sources_url_unique" UNIQUE("url")
+);
+--> statement-breakpoint
 CREATE TABLE "thread_messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"thread_id" uuid NOT NULL,
@@ -320,6 +360,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" 
 ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_tracker_id_plans_tracker_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."plans"("tracker_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_documents" ADD CONSTRAINT "job_documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_listings" ADD CONSTRAINT "job_listings_source_id_job_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."job_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_listings" ADD CONSTRAINT "job_listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_messages" ADD CONSTRAINT "thread_messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -352,6 +394,11 @@ CREATE INDEX "job_documents_posted_at_index" ON "job_documents" USING btree ("po
 CREATE INDEX "job_postings_by_area" ON "job_postings" USING btree ("term","area","posted_at","job_id","facets");--> statement-breakpoint
 CREATE INDEX "job_postings_anywhere" ON "job_postings" USING btree ("term","posted_at","job_id","facets") WHERE "job_postings"."is_first_area";--> statement-breakpoint
 CREATE INDEX "job_postings_job_id_index" ON "job_postings" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "fetched_pages_fetched_at_index" ON "fetched_pages" USING btree ("fetched_at");--> statement-breakpoint
+CREATE INDEX "job_listings_job_id_index" ON "job_listings" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "job_listings_source_id_index" ON "job_listings" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "job_listings_vacancy_key_posted_at_index" ON "job_listings" USING btree ("vacancy_key","posted_at") WHERE "job_listings"."is_open";--> statement-breakpoint
+CREATE INDEX "job_listings_expires_at_index" ON "job_listings" USING btree ("expires_at") WHERE "job_listings"."is_open";--> statement-breakpoint
 CREATE INDEX "thread_messages_thread_id_position_index" ON "thread_messages" USING btree ("thread_id","position");--> statement-breakpoint
 CREATE INDEX "threads_user_id_updated_at_id_index" ON "threads" USING btree ("user_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "milestones_tracker_id_index" ON "milestones" USING btree ("tracker_id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { mapValues } from "es-toolkit"
 import { systemClock } from "#platform/clock.ts"
 import { parseEnvironment } from "#platform/environment.ts"
+import { createGuardedFeedFetcher } from "#platform/feeds/guardedFeedFetcher.ts"
 import { createFileStorageFromEnvironment } from "#platform/files/fileStorageFromEnvironment.ts"
 import { createSmtpMailSender } from "#platform/mail/smtpMailSender.ts"
 import { createModelFromEnvironment } from "#platform/model/modelFromEnvironment.ts"
@@ -29,6 +30,7 @@ await runEntryPoint(async () => {
     ),
     sms: environment.SMS_URL ? createHttpSmsSender(environment.SMS_URL) : null,
     files: createFileStorageFromEnvironment(),
+    feedFetcher: createGuardedFeedFetcher(),
     model: createModelFromEnvironment(),
     crashReporter: createSentryCrashReporter(environment.SENTRY_DSN),
     logger: createLogger(environment.LOG_LEVEL),

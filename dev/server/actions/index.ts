@@ -1,4 +1,5 @@
 import type { DevAction } from "./devAction.ts"
 import { moveToTomorrowMorning } from "./moveToTomorrowMorning.ts"
+import { publishSampleJobs } from "./publishSampleJobs.ts"
 
-export const DEV_ACTIONS: DevAction[] = [moveToTomorrowMorning]
+export const DEV_ACTIONS: DevAction[] = [publishSampleJobs, moveToTomorrowMorning]

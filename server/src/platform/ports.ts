@@ -1,5 +1,6 @@
 import type { Logger } from "pino"
 import type { Clock } from "./clock.ts"
+import type { FeedFetcher } from "./feeds/feedFetcher.ts"
 import type { FileStorage } from "./files/fileStorage.ts"
 import type { MailSender } from "./mail/mailSender.ts"
 import type { LanguageModel } from "./model/languageModel.ts"
@@ -13,6 +14,7 @@ export interface ServerPorts {
   /** Null when no gateway is configured; sign-in is then by e-mail only. */
   sms: SmsSender | null
   files: FileStorage
+  feedFetcher: FeedFetcher
   /** Null when no model is configured; the built-in coach then takes every turn. */
   model: LanguageModel | null
   crashReporter: CrashReporter

@@ -1,0 +1,16 @@
+/** A record's values under the names that its source gave them. */
+export type SourceFields = Record<string, unknown>
+
+/** What every format is read into. `position` tells the operator where: "line 7" or "record 3". */
+export type SourceRecord = { position: string } & (
+  | {
+      kind: "posting"
+      fields: SourceFields
+      /** Set for an item of RSS, Atom or JSON Feed, which may hold only an excerpt. */
+      feed?: { title: string }
+    }
+  | { kind: "page" | "sitemap"; url: string; modifiedAt: string }
+  | { kind: "malformed"; reason: string }
+)
+
+export type TextChunks = AsyncIterable<string>
