@@ -1,0 +1,9 @@
+import type { Area } from "#navigation/Area.ts"
+
+export type JobsStackParams = {
+  JobDetail: { jobId: string }
+}
+
+export const jobsArea: Area = {
+  screens: {},
+}

@@ -1,0 +1,31 @@
+import { once } from "es-toolkit"
+import { getRandomValues } from "expo-crypto"
+import { createMMKV } from "react-native-mmkv"
+import type { KeyValueStorage } from "#ports/AppPorts.ts"
+import { readSecret, writeSecret } from "./keychain.ts"
+
+// Hermes has this, but React Native's types do not declare it.
+declare const btoa: (binary: string) => string
+
+const ENCRYPTION_KEY_SERVICE = "sekka.storage-key"
+// In base64 these are 32 characters, the longest key that MMKV accepts.
+const ENCRYPTION_KEY_BYTES = 24
+
+const loadEncryptionKey = async () => {
+  const savedKey = await readSecret(ENCRYPTION_KEY_SERVICE)
+  if (savedKey) return savedKey
+  const key = btoa(String.fromCharCode(...getRandomValues(new Uint8Array(ENCRYPTION_KEY_BYTES))))
+  await writeSecret(ENCRYPTION_KEY_SERVICE, key)
+  return key
+}
+
+const openStorage = once(async () =>
+  createMMKV({ id: "sekka", encryptionType: "AES-256", encryptionKey: await loadEncryptionKey() }),
+)
+
+/** MMKV, encrypted with a key that only this device's keychain holds. */
+export const encryptedStorage: KeyValueStorage = {
+  getItem: async (key) => (await openStorage()).getString(key) ?? null,
+  setItem: async (key, value) => (await openStorage()).set(key, value),
+  removeItem: async (key) => void (await openStorage()).remove(key),
+}

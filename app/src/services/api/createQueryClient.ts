@@ -1,0 +1,42 @@
+import { MutationCache, QueryClient } from "@tanstack/react-query"
+import { difference } from "es-toolkit"
+import { isTransientError, type ApiError } from "./ApiError.ts"
+import { invalidateEndpoints } from "./queryKeys.ts"
+
+const STALE_TIME_MS = 30_000
+const MAX_QUERY_RETRIES = 3
+
+/** `onMutationError` receives the failures that no screen handles itself. */
+export const createQueryClient = (onMutationError: (error: ApiError) => void) => {
+  const mutationCache = new MutationCache({
+    onError: (error, _input, _snapshot, mutation) => {
+      if (!mutation.meta?.isErrorHandled) onMutationError(error)
+    },
+  })
+
+  const queryClient = new QueryClient({
+    mutationCache,
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => isTransientError(error) && failureCount < MAX_QUERY_RETRIES,
+      },
+      // Unless it is queued, a mutation made offline fails at once instead of waiting unseen.
+      mutations: { networkMode: "always" },
+    },
+  })
+
+  mutationCache.subscribe((event) => {
+    if (event.type !== "updated" || event.mutation.state.status === "pending") return
+    // A refetch now would undo the optimistic updates of pending mutations, so it is left to them.
+    const deferredNames = mutationCache
+      .findAll({ status: "pending" })
+      .flatMap((mutation) => mutation.meta?.invalidates ?? [])
+    invalidateEndpoints(
+      queryClient,
+      difference(event.mutation.meta?.invalidates ?? [], deferredNames),
+    )
+  })
+
+  return queryClient
+}
