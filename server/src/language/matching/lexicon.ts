@@ -1,56 +1,33 @@
 import { once, uniq } from "es-toolkit"
-import { distance } from "fastest-levenshtein"
 import { isArabicWord } from "../text/fold.ts"
 import {
   getEnglishRoot,
-  guessArabicSingulars,
+  guessArabicBaseForms,
+  isPlural,
   removeArabicPrefixes,
   stemWord,
 } from "../text/stem.ts"
+import { addCost, COSTS, keepBestCandidates, markLoose, type WordCandidate } from "./candidates.ts"
 import { createMultiIndex } from "./multiIndex.ts"
+import { listRoleSynonyms, RANK_WORDS } from "./roleWords.ts"
 import { FRANCO_RULES, LOAN_WORD_RULES } from "./spellingRules.ts"
 import { createTransliterator } from "./transliterate.ts"
+import { createTypoFinder } from "./typos.ts"
 
 /**
- * How freely words are matched. Each mode includes the one before it.
+ * How freely words are matched.
  * - prose: prefixes, feminine forms and plurals.
- * - title: word families, irregular plurals and typos.
- * - query: Franco, and English in Arabic letters.
+ * - title: also word families, synonyms of roles, irregular plurals and typos.
+ * - query: also Franco, and English in Arabic letters.
  */
 export type MatchMode = "prose" | "title" | "query"
 
-/** A known word that a written word may stand for. `cost` is 0 for an exact match, up to 1. */
-export interface WordCandidate {
-  word: string
-  cost: number
-}
+const FRANCO_PREFIX = /^(?:[wfbl3]?[aei]l|[wfbl]l|w)(?=.{4})/
 
-export const COSTS = {
-  inflection: 0.08,
-  prefix: 0.1,
-  transliteration: 0.15,
-  derivation: 0.25,
-  typo: 0.45,
-}
+export const MAX_WORD_LENGTH = 24
 
-const FRANCO_PREFIX = /^(?:[wfbl3]?[aei]l|[wfbl]l?)(?=.{4})/
-const MIN_LENGTH_FOR_ONE_TYPO = 5
-const MIN_LENGTH_FOR_TWO_TYPOS = 9
-const MAX_WORD_LENGTH = 30
-
-export const addCost = <Item extends { cost: number }>(items: Item[], cost: number) =>
-  items.map((item) => ({ ...item, cost: item.cost + cost }))
-
-const toCandidates = (words: string[], cost: number) => words.map((word) => ({ word, cost }))
-
-const sortLetters = (word: string) => [...word].sort().join("")
-
-const isTypoOf = (word: string, knownWord: string) => {
-  if (Math.abs(word.length - knownWord.length) > 2) return false
-  const editCount = distance(word, knownWord)
-  if (editCount !== 2) return editCount === 1
-  return word.length >= MIN_LENGTH_FOR_TWO_TYPOS || sortLetters(word) === sortLetters(knownWord)
-}
+const toCandidates = (words: string[], cost: number): WordCandidate[] =>
+  words.map((word) => ({ word, cost, isLoose: false }))
 
 /** A listed phrase may attach a prefix to a word, as «استيراد وتصدير» does. */
 const listIndexStems = (word: string) =>
@@ -66,10 +43,9 @@ const listInflections = (word: string) => {
 export const createLexicon = (words: ReadonlySet<string>) => {
   const arabicWords = [...words].filter(isArabicWord)
   const latinWords = [...words].filter((word) => !isArabicWord(word))
-  const longWords = [...words].filter((word) => word.length >= MIN_LENGTH_FOR_ONE_TYPO)
   const getByStem = createMultiIndex(words, listIndexStems)
   const getByRoot = createMultiIndex(latinWords, (word) => [getEnglishRoot(word)])
-  const getLongByInitial = createMultiIndex(longWords, (word) => [word.charAt(0)])
+  const findSimilarWords = createTypoFinder(words)
   const getFrancoTransliterator = once(() =>
     createTransliterator(FRANCO_RULES, "latin", arabicWords.flatMap(listInflections)),
   )
@@ -81,21 +57,21 @@ export const createLexicon = (words: ReadonlySet<string>) => {
     getByStem(stemWord(word)).map((knownWord) => ({
       word: knownWord,
       cost: knownWord === word ? 0 : COSTS.inflection,
+      // A word listed in the plural can mean something else in the singular: «حسابات», "sales".
+      isLoose: isPlural(knownWord) && !isPlural(word),
     }))
 
   const findDerivations = (word: string) =>
-    toCandidates(
-      isArabicWord(word)
-        ? guessArabicSingulars(word).flatMap(getByStem)
-        : getByRoot(getEnglishRoot(word)),
-      COSTS.derivation,
-    )
+    isArabicWord(word)
+      ? toCandidates(
+          guessArabicBaseForms(word)
+            .flatMap(getByStem)
+            .filter((known) => !isPlural(known)),
+          COSTS.derivation,
+        )
+      : markLoose(toCandidates(getByRoot(getEnglishRoot(word)), COSTS.derivation))
 
-  const findTypos = (word: string) => {
-    if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word)) return []
-    const similarWords = getLongByInitial(word.charAt(0)).filter((known) => isTypoOf(word, known))
-    return toCandidates(similarWords, COSTS.typo)
-  }
+  const findTypos = (word: string) => toCandidates(findSimilarWords(word), COSTS.typo)
 
   const findTransliterations = (word: string) => {
     const transliterator = isArabicWord(word)
@@ -107,13 +83,12 @@ export const createLexicon = (words: ReadonlySet<string>) => {
   }
 
   const listBareForms = (word: string, mode: MatchMode) => {
-    if (words.has(word) && !word.startsWith("و")) return []
+    if (words.has(word) && !/^(و|لل|بال)/.test(word)) return []
     if (isArabicWord(word)) return uniq(removeArabicPrefixes(word))
     return mode === "query" && FRANCO_PREFIX.test(word) ? [word.replace(FRANCO_PREFIX, "")] : []
   }
 
   const findCandidates = (word: string, mode: MatchMode): WordCandidate[] => {
-    if (word.length > MAX_WORD_LENGTH) return []
     const bareForms = listBareForms(word, mode)
     const findInAllForms = (find: (form: string) => WordCandidate[]) => [
       ...find(word),
@@ -121,23 +96,33 @@ export const createLexicon = (words: ReadonlySet<string>) => {
     ]
     const inflections = findInAllForms(findInflections)
     if (mode === "prose" || /^\d+$/.test(word)) return inflections
-    return [
-      ...inflections,
+
+    const isKnown = inflections.length > 0
+    const guesses = [
       ...findInAllForms(findDerivations),
-      ...(inflections.length === 0 ? findInAllForms(findTypos) : []),
+      ...(isKnown ? [] : findInAllForms(findTypos)),
       ...(mode === "query" ? findInAllForms(findTransliterations) : []),
     ]
+    const spellings = [...inflections, ...(isKnown ? markLoose(guesses) : guesses)]
+    const synonyms = spellings.flatMap((spelling) =>
+      toCandidates(listRoleSynonyms(spelling.word), spelling.cost + COSTS.synonym),
+    )
+    if (mode === "title" && RANK_WORDS.has(word)) {
+      synonyms.push(...toCandidates(["specialist"], COSTS.derivation))
+    }
+    return keepBestCandidates([...spellings, ...markLoose(synonyms)])
   }
+
+  const listFrancoPrefixes = (prefix: string) =>
+    [...getFrancoTransliterator().findPrefixes(prefix.slice(0, MAX_WORD_LENGTH)).keys()].filter(
+      (arabicPrefix) => arabicPrefix.length > 1,
+    )
 
   return {
     hasWord: (word: string) => words.has(word),
     findCandidates,
-    findInflections,
     findTransliterations,
-    listFrancoPrefixes: (prefix: string) =>
-      [...getFrancoTransliterator().findPrefixes(prefix.slice(0, MAX_WORD_LENGTH)).keys()].filter(
-        (arabic) => arabic.length > 1,
-      ),
+    listFrancoPrefixes,
   }
 }
 

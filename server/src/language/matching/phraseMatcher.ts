@@ -1,6 +1,8 @@
+import { sumBy } from "es-toolkit"
 import { splitWords, type Span, type Token } from "../text/tokenize.ts"
 import { createLexicon, type MatchMode } from "./lexicon.ts"
-import { CONNECTORS, listReadings } from "./readings.ts"
+import { CONNECTORS, createReadingFinder } from "./readings.ts"
+import { listWordOrders, ROLE_WORDS } from "./roleWords.ts"
 
 export interface PhraseEntry<Value> {
   phrase: string
@@ -20,76 +22,78 @@ interface TrieNode<Value> {
   entries?: PhraseEntry<Value>[]
 }
 
+type TokenRange = Pick<PhraseMatch<unknown>, "startIndex" | "endIndex" | "cost">
+
 /** Short words resemble many others, so the cost that a match may have grows with its letters. */
 const MAX_COST_PER_LETTER = 0.085
 
 export const splitPhraseWords = (phrase: string) => {
   const words = splitWords(phrase)
-  const contentWords = words.filter((word) => !CONNECTORS.has(word))
-  return contentWords.length > 0 ? contentWords : words
+  // A final connector stays, or "out of" would become "out".
+  return words.filter((word, index) => !CONNECTORS.has(word) || index === words.length - 1)
 }
 
-const countLetters = (tokens: Token[]) => tokens.reduce((sum, token) => sum + token.text.length, 0)
+const buildTrie = <Value>(entries: PhraseEntry<Value>[]) => {
+  const root: TrieNode<Value> = {}
+  const knownWords = new Set(ROLE_WORDS)
+  for (const entry of entries) {
+    for (const words of listWordOrders(splitPhraseWords(entry.phrase))) {
+      let node = root
+      for (const word of words) {
+        knownWords.add(word)
+        const child = node.children?.get(word) ?? {}
+        node.children = (node.children ?? new Map<string, TrieNode<Value>>()).set(word, child)
+        node = child
+      }
+      node.entries = [...(node.entries ?? []), entry]
+    }
+  }
+  return { root, knownWords }
+}
 
 /** Indexes phrases to find them in text, however their words are inflected or spelled. */
 export const createPhraseMatcher = <Value>(entries: PhraseEntry<Value>[]) => {
-  const root: TrieNode<Value> = {}
-  const knownWords = new Set<string>()
-  for (const entry of entries) {
-    let node = root
-    for (const word of splitPhraseWords(entry.phrase)) {
-      knownWords.add(word)
-      const child = node.children?.get(word) ?? {}
-      node.children = (node.children ?? new Map<string, TrieNode<Value>>()).set(word, child)
-      node = child
-    }
-    node.entries = [...(node.entries ?? []), entry]
-  }
+  const { root, knownWords } = buildTrie(entries)
   const lexicon = createLexicon(knownWords)
+  const listReadings = createReadingFinder(lexicon)
 
   const followWords = (node: TrieNode<Value>, words: string[]) =>
     words.reduce<TrieNode<Value> | undefined>((parent, word) => parent?.children?.get(word), node)
 
   /** Returns every match in order of position, overlapping ones included. */
   const findMatches = (tokens: Token[], mode: MatchMode) => {
-    const readings = listReadings(lexicon, tokens, mode)
+    const readings = listReadings(tokens, mode)
     const matches: PhraseMatch<Value>[] = []
 
-    const addMatches = (
-      node: TrieNode<Value>,
-      startIndex: number,
-      endIndex: number,
-      cost: number,
-    ) => {
-      if (!node.entries) return
-      const matchedTokens = tokens.slice(startIndex, endIndex)
-      if (cost > countLetters(matchedTokens) * MAX_COST_PER_LETTER) return
-      const start = matchedTokens[0]?.start ?? 0
-      const end = matchedTokens.at(-1)?.end ?? 0
-      for (const entry of node.entries) {
-        matches.push({ ...entry, start, end, startIndex, endIndex, cost })
-      }
+    const addMatches = (phraseEntries: PhraseEntry<Value>[], range: TokenRange) => {
+      const matchedTokens = tokens.slice(range.startIndex, range.endIndex)
+      const letterCount = sumBy(matchedTokens, (token) => token.text.length)
+      if (range.cost > letterCount * MAX_COST_PER_LETTER) return
+      const span = { start: matchedTokens[0]?.start ?? 0, end: matchedTokens.at(-1)?.end ?? 0 }
+      for (const entry of phraseEntries) matches.push({ ...entry, ...range, ...span })
     }
 
-    const extendMatch = (
-      node: TrieNode<Value>,
-      startIndex: number,
-      index: number,
-      cost: number,
-    ) => {
-      const token = tokens[index]
-      if (!token || (node !== root && token.startsClause)) return
-      if (node !== root && CONNECTORS.has(token.text))
-        extendMatch(node, startIndex, index + 1, cost)
-      for (const reading of readings[index] ?? []) {
+    const extendMatch = (node: TrieNode<Value>, { startIndex, endIndex, cost }: TokenRange) => {
+      const token = tokens[endIndex]
+      const isFirstWord = node === root
+      if (!token || !node.children || (!isFirstWord && token.startsClause)) return
+      if (!isFirstWord && CONNECTORS.has(token.text)) {
+        extendMatch(node, { startIndex, endIndex: endIndex + 1, cost })
+      }
+      for (const reading of readings[endIndex] ?? []) {
         const child = followWords(node, reading.words)
         if (!child) continue
-        addMatches(child, startIndex, index + reading.tokenCount, cost + reading.cost)
-        extendMatch(child, startIndex, index + reading.tokenCount, cost + reading.cost)
+        const range = {
+          startIndex,
+          endIndex: endIndex + reading.tokenCount,
+          cost: cost + reading.cost,
+        }
+        if (child.entries && !(isFirstWord && reading.isLoose)) addMatches(child.entries, range)
+        extendMatch(child, range)
       }
     }
 
-    tokens.forEach((_, index) => extendMatch(root, index, index, 0))
+    tokens.forEach((_, index) => extendMatch(root, { startIndex: index, endIndex: index, cost: 0 }))
     return matches
   }
 

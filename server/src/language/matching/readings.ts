@@ -1,45 +1,49 @@
 import { isArabicWord } from "../text/fold.ts"
+import { isStopWord } from "../text/stopWords.ts"
 import { splitPhrases, type Token } from "../text/tokenize.ts"
-import { addCost, COSTS, type Lexicon, type MatchMode, type WordCandidate } from "./lexicon.ts"
+import { addCost, COSTS, type Confidence, type WordCandidate } from "./candidates.ts"
+import { MAX_WORD_LENGTH, type Lexicon, type MatchMode } from "./lexicon.ts"
 import { LETTERS_BY_NAME } from "./spellingRules.ts"
 
 /** One interpretation of `tokenCount` consecutive tokens as known words. */
-export interface Reading {
+export interface Reading extends Confidence {
   words: string[]
   tokenCount: number
-  cost: number
 }
 
 /** Articles and conjunctions, which a phrase matches with or without. */
-export const CONNECTORS = new Set(splitPhrases("the, of, and, el, al, il, w, ال, و"))
+export const CONNECTORS = new Set(splitPhrases("the, of, and, el, al, il, w, we, wel, ال, و"))
 
 const MAX_ACRONYM_LENGTH = 4
 const MIN_COMPOUND_PART_LENGTH = 2
+const MAX_CACHED_WORDS = 20_000
 const ARTICLE_WITH_PREFIX = /^(?:[وبف]?ال|لل)(?=..)/
 
 const toReadings = (candidates: WordCandidate[], tokenCount: number): Reading[] =>
-  candidates.map(({ word, cost }) => ({ words: [word], tokenCount, cost }))
+  candidates.map(({ word, cost, isLoose }) => ({ words: [word], tokenCount, cost, isLoose }))
 
 /** "helpdesk" read as "help desk". */
 const readAsTwoWords = (lexicon: Lexicon, word: string) => {
   const readings: Reading[] = []
   const lastIndex = word.length - MIN_COMPOUND_PART_LENGTH
   for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastIndex; index++) {
-    const firstWord = word.slice(0, index)
-    if (!lexicon.hasWord(firstWord) || !lexicon.hasWord(word.slice(index))) continue
-    readings.push({ words: [firstWord, word.slice(index)], tokenCount: 1, cost: COSTS.inflection })
+    const words = [word.slice(0, index), word.slice(index)]
+    if (!words.every(lexicon.hasWord)) continue
+    readings.push({ words, tokenCount: 1, cost: COSTS.inflection, isLoose: false })
   }
   return readings
 }
 
 /** "tele sales" read as "telesales", and «سوفت وير» as "software". */
-const readAsOneWord = (lexicon: Lexicon, [first, second]: string[], mode: MatchMode) => {
-  if (!first || !second || first.length < 2 || second.length < 2) return []
-  const candidates = lexicon.findInflections(first + second)
-  if (mode === "query" && isArabicWord(first) && isArabicWord(second)) {
-    const compound = first.replace(ARTICLE_WITH_PREFIX, "") + second
-    candidates.push(...lexicon.findTransliterations(compound))
+const readAsOneWord = (lexicon: Lexicon, [first = "", second = ""]: string[], mode: MatchMode) => {
+  const isPart = (word: string) => word.length >= MIN_COMPOUND_PART_LENGTH && !isStopWord(word)
+  if (!isPart(first) || !isPart(second)) return []
+  if (lexicon.hasWord(first + second)) {
+    return [{ words: [first + second], tokenCount: 2, cost: COSTS.inflection, isLoose: false }]
   }
+  const mayBeLoanWord = mode === "query" && isArabicWord(first) && isArabicWord(second)
+  if (!mayBeLoanWord) return []
+  const candidates = lexicon.findTransliterations(first.replace(ARTICLE_WITH_PREFIX, "") + second)
   return addCost(toReadings(candidates, 2), COSTS.inflection)
 }
 
@@ -51,8 +55,11 @@ const readAsAcronym = (lexicon: Lexicon, words: string[]) => {
     const letterName = index === 0 ? word.replace(ARTICLE_WITH_PREFIX, "") : word
     const letters = [...(LETTERS_BY_NAME.get(letterName) ?? "")]
     spellings = spellings.flatMap((spelling) => letters.map((letter) => spelling + letter))
-    for (const acronym of index > 0 ? spellings.filter(lexicon.hasWord) : []) {
-      readings.push({ words: [acronym], tokenCount: index + 1, cost: COSTS.transliteration })
+    // «في اي» and «او اي» are ordinary words far more often than letters.
+    if (index === 0 || words.slice(0, index + 1).every(isStopWord)) continue
+    for (const acronym of spellings.filter(lexicon.hasWord)) {
+      const cost = COSTS.transliteration
+      readings.push({ words: [acronym], tokenCount: index + 1, cost, isLoose: false })
     }
   }
   return readings
@@ -67,14 +74,32 @@ const listClauseWords = (tokens: Token[], startIndex: number, maxCount: number) 
   return words
 }
 
-/** Returns, for each token, every reading that starts at it. */
-export const listReadings = (lexicon: Lexicon, tokens: Token[], mode: MatchMode) =>
-  tokens.map((token, index): Reading[] => {
-    const words = listClauseWords(tokens, index, MAX_ACRONYM_LENGTH)
-    return [
-      ...toReadings(lexicon.findCandidates(token.text, mode), 1),
-      ...readAsOneWord(lexicon, words, mode),
-      ...readAsTwoWords(lexicon, token.text),
-      ...(mode === "query" ? readAsAcronym(lexicon, words) : []),
+/** Creates a function that returns, for each token, every reading that starts at it. */
+export const createReadingFinder = (lexicon: Lexicon) => {
+  const cache = new Map<string, Reading[]>()
+
+  const readWord = (word: string, mode: MatchMode) => {
+    if (word.length > MAX_WORD_LENGTH) return []
+    const cacheKey = `${mode} ${word}`
+    const cachedReadings = cache.get(cacheKey)
+    if (cachedReadings) return cachedReadings
+
+    const readings = [
+      ...toReadings(lexicon.findCandidates(word, mode), 1),
+      ...readAsTwoWords(lexicon, word),
     ]
-  })
+    if (cache.size >= MAX_CACHED_WORDS) cache.clear()
+    cache.set(cacheKey, readings)
+    return readings
+  }
+
+  return (tokens: Token[], mode: MatchMode) =>
+    tokens.map((token, index): Reading[] => {
+      const words = listClauseWords(tokens, index, MAX_ACRONYM_LENGTH)
+      return [
+        ...readWord(token.text, mode),
+        ...readAsOneWord(lexicon, words, mode),
+        ...(mode === "query" ? readAsAcronym(lexicon, words) : []),
+      ]
+    })
+}

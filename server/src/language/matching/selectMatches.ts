@@ -1,8 +1,8 @@
 import { groupBy } from "es-toolkit"
 import type { PhraseMatch } from "./phraseMatcher.ts"
 
-/** Makes one phrase of two words worth more than the same two words matched separately. */
-const BONUS_PER_EXTRA_WORD = 0.5
+/** Makes one long phrase worth more than the same words matched as shorter phrases. */
+const LENGTH_EXPONENT = 1.4
 
 interface Selection<Value> {
   score: number
@@ -10,10 +10,8 @@ interface Selection<Value> {
   previous?: Selection<Value>
 }
 
-const scoreMatch = ({ startIndex, endIndex, cost }: PhraseMatch<unknown>) => {
-  const tokenCount = endIndex - startIndex
-  return tokenCount + (tokenCount - 1) * BONUS_PER_EXTRA_WORD - cost
-}
+const scoreMatch = ({ startIndex, endIndex, cost }: PhraseMatch<unknown>) =>
+  (endIndex - startIndex) ** LENGTH_EXPONENT - cost
 
 /**
  * Chooses the matches that explain the most text without overlapping, in order of position.

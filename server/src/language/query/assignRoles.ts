@@ -30,7 +30,9 @@ const getRoleAfter = (term: Term, role: Role, hasContent: boolean): Role => {
 
 /** An exclusion extends only over a list of like terms: "not sales or marketing, in Giza". */
 const continuesExclusion = (term: Term, lastContent: Term) =>
-  term.type === "conjunction" || term.type === lastContent.type
+  term.type === "conjunction" ||
+  term.type === lastContent.type ||
+  (lastContent.type === "unknown" && term.type === "concept")
 
 export const assignRoles = (terms: Term[]): TermWithRole[] => {
   let role: Role = "requested"

@@ -25,7 +25,6 @@ const MARKER_PHRASES = {
   only: `only, just, بس, فقط, bas, bs`,
   also: `also, too, as well, plus, add, include, كمان, برضه, برضو, بردو, ضيف, ايضا`,
   years: `years, year, yrs, yr, سنه, سنين, سنوات, اعوام`,
-  thousand: `k, thousand, الف, الاف, تلاف`,
   remote: `remote, remotely, from home, at home, wfh, work from home, home based, online,
     من البيت, في البيت, من بيتي, من المنزل, عن بعد, ريموت, ريموتلي, اونلاين, اون لاين,
     من غير ما انزل, من غير ما انزل مكتب, من غير نزول, مش عايز انزل`,
@@ -42,8 +41,9 @@ const LEVEL_PHRASES: Record<JobLevel, string> = {
     جونيور, فريش, مبتدئ, اول شغل, اول وظيفه, من غير خبره, بدون خبره, معنديش خبره, ماعنديش خبره,
     ما عنديش خبره, مفيش خبره, مش محتاج خبره, معنديش اي خبره, خبره بسيطه, خبره قليله, طالب`,
   mid: `mid level, midlevel, intermediate, خبره متوسطه, ميد ليفل`,
-  senior: `senior, sr, experienced, expert, lead, سينيور, سنيور, خبره كبيره, خبره طويله, خبير`,
-  manager: `manager position, manager role, management position, management role, manager level,
+  senior: `senior, sr, experienced, expert, lead, supervisor, team leader, مشرف, تيم ليدر,
+    سينيور, سنيور, خبره كبيره, خبره طويله, خبير`,
+  manager: `manager, director, مدير, مانجر, management position, management role, manager level,
     managerial, leadership role, منصب اداري, منصب قيادي, منصب مدير`,
 }
 
@@ -60,17 +60,18 @@ const NEW_GRADUATE_PHRASES = `fresh graduate, fresh grad, new grad, new graduate
   just graduated, recently graduated, لسه متخرج, لسه خريج, لسه مخلص, حديث التخرج, حديثي التخرج,
   خريج جديد, متخرج جديد`
 
-const NUMBER_PHRASES = [
-  "one, واحد",
-  "two, اتنين",
-  "three, تلات, ثلاث",
-  "four, اربع",
-  "five, خمس",
-  "six, ست",
-  "seven, سبع",
-  "eight, تمن, تمان",
-  "nine, تسع",
-  "ten, عشر",
+/** The index of each is one less than its number of years. */
+const SPELLED_YEARS = [
+  "one year, a year, سنه خبره, خبره سنه",
+  "two years, سنتين",
+  "three years, تلات سنين, ثلاث سنوات",
+  "four years, اربع سنين, اربع سنوات",
+  "five years, خمس سنين, خمس سنوات",
+  "six years, ست سنين",
+  "seven years, سبع سنين",
+  "eight years, تمن سنين, تمان سنين",
+  "nine years, تسع سنين",
+  "ten years, عشر سنين, عشر سنوات",
 ]
 
 export type Marker = keyof typeof MARKER_PHRASES
@@ -79,7 +80,6 @@ export type Cue =
   | { type: Marker | "newGraduate" }
   | { type: "level"; level: JobLevel }
   | { type: "jobType"; jobType: JobType }
-  | { type: "number"; value: number }
   | { type: "experience"; years: number }
 
 const toEntries = (phrases: string, value: Cue) =>
@@ -93,8 +93,7 @@ export const CUE_PHRASES: PhraseEntry<Cue>[] = [
   ...expandTable(LEVEL_PHRASES, (level) => ({ type: "level", level })),
   ...expandTable(JOB_TYPE_PHRASES, (jobType) => ({ type: "jobType", jobType })),
   ...toEntries(NEW_GRADUATE_PHRASES, { type: "newGraduate" }),
-  ...toEntries("سنتين", { type: "experience", years: 2 }),
-  ...NUMBER_PHRASES.flatMap((phrases, index) =>
-    toEntries(phrases, { type: "number", value: index + 1 }),
+  ...SPELLED_YEARS.flatMap((phrases, index) =>
+    toEntries(phrases, { type: "experience", years: index + 1 }),
   ),
 ]

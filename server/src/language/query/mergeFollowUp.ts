@@ -24,7 +24,7 @@ const mergeLocation = (previous: Location, next: Location, isAddition: boolean):
  */
 export const mergeFollowUp = (previous: JobQuery, text: string): JobQuery => {
   const terms = readTerms(text)
-  const next = buildJobQuery(terms)
+  const next = buildJobQuery(text, terms)
   const isAddition = terms[0]?.type === "conjunction" || terms.some(({ type }) => type === "also")
   const isAnywhere = terms.some(({ type }) => type === "anywhere")
   const changesWork = !isAddition && next.concepts.some((id) => getConcept(id)?.kind !== "skill")

@@ -1,6 +1,6 @@
-import { createJobQuery, type JobLevel, type JobQuery } from "@sekka/contract"
+import { createJobQuery, toLatinDigits, type JobLevel, type JobQuery } from "@sekka/contract"
 import { difference, uniq } from "es-toolkit"
-import { getTown } from "../places/geography.ts"
+import { parsePayField } from "../pay.ts"
 import { assignRoles, type TermWithRole } from "./assignRoles.ts"
 import { readTerms, type Term } from "./readTerms.ts"
 
@@ -10,7 +10,7 @@ const MIN_MONTHLY_PAY = 1000
 const MAX_MONTHLY_PAY = 1_000_000
 /** A larger number of years is more likely to be the person's age. */
 const MAX_EXPERIENCE_YEARS = 17
-const CALENDAR_YEAR = /^(19[6-9]\d|20(0[1-9]|[1-3]\d))$/
+const CALENDAR_YEAR = /\b(?:19[6-9]\d|20(?:0[1-9]|[1-3]\d))\b/g
 
 const CONCEPT_FIELDS = {
   requested: "concepts",
@@ -23,15 +23,20 @@ export const getLevelForYears = (years: number): JobLevel => {
   return years < 5 ? "mid" : "senior"
 }
 
-const applyNumber = (query: JobQuery, term: Term & { type: "number" }, nextTerm?: Term) => {
-  if (nextTerm?.type === "years") {
-    if (term.value <= MAX_EXPERIENCE_YEARS) query.experience_years = term.value
-    return
-  }
-  const amount = nextTerm?.type === "thousand" ? term.value * 1000 : term.value
-  const isPay = amount >= MIN_MONTHLY_PAY && amount <= MAX_MONTHLY_PAY
-  if (isPay && !CALENDAR_YEAR.test(term.phrase)) query.min_pay ??= amount
+/** Finds the monthly pay asked for. A bare figure counts unless it reads as a year. */
+const findMinPay = (text: string) => {
+  const pay = parsePayField(text.replace(CALENDAR_YEAR, "    "))
+  if (!pay || (pay.currency ?? "EGP") !== "EGP" || (pay.period ?? "month") !== "month") return null
+  return pay.min >= MIN_MONTHLY_PAY && pay.min <= MAX_MONTHLY_PAY ? pay : null
 }
+
+/** In "Mansoura, Dakahlia" the governorate only says where the town is. */
+const isGovernorateOfTown = (term: Term, neighbor: Term | undefined) =>
+  term.type === "place" &&
+  neighbor?.type === "place" &&
+  term.place.townId === null &&
+  neighbor.place.townId !== null &&
+  neighbor.place.governorateId === term.place.governorateId
 
 const applyTerm = (query: JobQuery, term: TermWithRole, nextTerm?: Term) => {
   const isExcluded = term.role === "excluded"
@@ -65,7 +70,8 @@ const applyTerm = (query: JobQuery, term: TermWithRole, nextTerm?: Term) => {
       query.experience_years = term.years
       break
     case "number":
-      applyNumber(query, term, nextTerm)
+      if (nextTerm?.type !== "years" || term.value > MAX_EXPERIENCE_YEARS) break
+      query.experience_years = term.value
       break
     case "unknown":
       if (!isExcluded && term.phrase.length >= MIN_KEYWORD_LENGTH) query.keywords.push(term.phrase)
@@ -78,13 +84,12 @@ const limitList = <Item>(items: Item[]) => uniq(items).slice(0, MAX_LIST_LENGTH)
 /** Removes repeats and contradictions, and bounds each list so that searching stays cheap. */
 export const normalizeJobQuery = (query: JobQuery): JobQuery => {
   const concepts = limitList(difference(query.concepts, query.exclusions))
-  const townCities = query.towns.flatMap((townId) => getTown(townId)?.governorateId ?? [])
   return {
     ...query,
     concepts,
     background: limitList(difference(query.background, [...concepts, ...query.exclusions])),
     exclusions: limitList(query.exclusions),
-    cities: limitList(difference(query.cities, [...townCities, ...query.excluded_cities])),
+    cities: limitList(difference(query.cities, query.excluded_cities)),
     towns: limitList(query.towns),
     excluded_cities: uniq(query.excluded_cities),
     job_types: uniq(query.job_types),
@@ -93,15 +98,22 @@ export const normalizeJobQuery = (query: JobQuery): JobQuery => {
   }
 }
 
-export const buildJobQuery = (terms: Term[]) => {
-  const query = createJobQuery()
+export const buildJobQuery = (text: string, allTerms: Term[]) => {
+  const pay = findMinPay(toLatinDigits(text))
+  const terms = allTerms.filter(
+    (term, index) =>
+      !(pay && term.start >= pay.start && term.end <= pay.end) &&
+      !isGovernorateOfTown(term, allTerms[index - 1]) &&
+      !isGovernorateOfTown(term, allTerms[index + 1]),
+  )
+  const query = createJobQuery({ min_pay: pay?.min ?? null })
   assignRoles(terms).forEach((term, index) => applyTerm(query, term, terms[index + 1]))
   if (query.experience_years !== null) query.level ??= getLevelForYears(query.experience_years)
   return normalizeJobQuery(query)
 }
 
 /** Understands a request for work in English, Egyptian Arabic or Franco. */
-export const parseJobQuery = (text: string): JobQuery => buildJobQuery(readTerms(text))
+export const parseJobQuery = (text: string): JobQuery => buildJobQuery(text, readTerms(text))
 
 /** Whether the query names a trade, occupation or skill to search for. */
 export const hasSubject = (query: JobQuery) =>

@@ -20,6 +20,7 @@ type Meaning =
   | Cue
   | ({ type: "concept" } & ConceptSense)
   | { type: "place"; place: Place }
+  | { type: "number"; value: number }
   | { type: "stopWord" | "unknown" }
 
 /** A word or phrase of a typed request, with what it means. */
@@ -29,8 +30,6 @@ export type Term = Meaning &
     phrase: string
     startsClause: boolean
   }
-
-const NUMBER = /^(\d+(?:[.,٫٬]\d+)*)(k?)$/
 
 /** When two meanings match the same words equally well, the one listed first wins. */
 const listPhraseEntries = (): PhraseEntry<Meaning>[] => [
@@ -57,12 +56,10 @@ const isStopWordAsConcept = (match: PhraseMatch<Meaning>, text: string) => {
   return match.value.type === "concept" && isStopWord(written) && written !== text.trim()
 }
 
-const readUnmatchedToken = ({ text: phrase, ...position }: Token): Term => {
-  const [, digits, suffix] = NUMBER.exec(phrase) ?? []
-  if (!digits) return { type: "unknown", phrase, ...position }
-  const value = Number(digits.replace(/[.,٬](?=\d{3}\b)/g, "").replace(/[,٫]/, "."))
-  return { type: "number", value: suffix ? value * 1000 : value, phrase, ...position }
-}
+const readUnmatchedToken = ({ text: phrase, ...position }: Token): Term =>
+  /^[\d.,٫٬]+k?$/.test(phrase)
+    ? { type: "number", value: parseFloat(phrase), phrase, ...position }
+    : { type: "unknown", phrase, ...position }
 
 /**
  * Reads a typed request as a sequence of terms. Concepts, places, cues and stop words compete in

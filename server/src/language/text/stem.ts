@@ -5,8 +5,8 @@ const ARABIC_INFLECTION = /(?<=.{3})(ات|ين|ون|ه|اء|ا)$/
 const ARABIC_PREFIXES = [/^و/, /^و?[بفكع](?=ال)/, /^و?لل/, /^و?[بلفك]/]
 const MIN_ARABIC_STEM_LENGTH = 3
 
-/** Patterns that turn a broken or construct plural into its singular. */
-const ARABIC_PLURAL_PATTERNS: [RegExp, string][] = [
+/** Patterns that give the singular of an irregular plural, or the «يفعل» form of a verb. */
+const ARABIC_BASE_FORM_PATTERNS: [RegExp, string][] = [
   [/^(..)ا(..)$/, "$1$2"], // مخازن
   [/^(..)ا(.)ي(.)$/, "$1$2و$3"], // مناديب
   [/^(..)ا(.)ي(.)$/, "$1$2ي$3"], // تصاميم
@@ -14,6 +14,7 @@ const ARABIC_PLURAL_PATTERNS: [RegExp, string][] = [
   [/^(..)(.)اء?$/, "$1ي$2"], // أمناء
   [/^(..)و(.)$/, "$1$2"], // بنوك
   [/^(.{4,})[يو]$/, "$1"], // مهندسي
+  [/^(?:ب[ايت]?|[ات])(.{3,})$/, "ي$1"], // بصمم
 ]
 
 const ENGLISH_DERIVATION = /(?<=.{4})(ment|ing|ion|ist|ian|er|or|al|e|y)$/
@@ -37,13 +38,15 @@ export const removeArabicPrefixes = (word: string) =>
     .map((prefix) => word.replace(prefix, ""))
     .filter((rest) => rest.length >= MIN_ARABIC_STEM_LENGTH)
 
-/** Returns the singulars of which a folded Arabic word could be an irregular plural. */
-export const guessArabicSingulars = (word: string) => {
-  const noun = word.replace(ARABIC_ARTICLE, "")
-  return ARABIC_PLURAL_PATTERNS.filter(([plural]) => plural.test(noun)).map(([plural, singular]) =>
-    noun.replace(plural, singular),
+/** Returns the singulars or the verbs of which a folded Arabic word could be a form. */
+export const guessArabicBaseForms = (word: string) => {
+  const bareWord = word.replace(ARABIC_ARTICLE, "")
+  return ARABIC_BASE_FORM_PATTERNS.filter(([form]) => form.test(bareWord)).map(([form, baseForm]) =>
+    bareWord.replace(form, baseForm),
   )
 }
+
+export const isPlural = (word: string) => /(ات|ين|ون|[^siu]s)$/.test(word)
 
 /** Returns the root that a family of English words shares: recruiter, recruiting, recruitment. */
 export const getEnglishRoot = (word: string) =>

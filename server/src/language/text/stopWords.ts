@@ -18,10 +18,11 @@ export const ENGLISH_STOP_WORDS = splitWords(`
   there these they thing things think this those time to today try type under up urgent urgently us
   use using very way well were what whatever whats when where whether which while who why will with
   within working would yes yet you your
+  account agent executive officer specialist speaker speaking staff
 `)
 
 export const ARABIC_STOP_WORDS = splitWords(`
-  انا احنا انت انتي هو هي هم ده دي دا دول هنا هناك اللي الذي ان انه اني عشان علشان لان لو اذا يا
+  او انا احنا انت انتي هو هي هم ده دي دا دول هنا هناك اللي الذي ان انه اني عشان علشان لان لو اذا يا
   في ف فيه فيها من علي ع عن مع الي ل لي ليا ليه لك ليك عند عندي عندك عندكم جنب جمب قريب ناحيه حوالين
   ايه اي اية فين ازاي امتي كام مين هل ممكن ينفع يكون تكون يبقي ابقي اكون كان ما كده كدا قبل بعد لسه
   دلوقتي حاليا النهارده بكره خالص اوي قوي جدا شويه كتير اكتر اقل فوق تحت كل حاجه حاجات حد تاني
@@ -29,6 +30,7 @@ export const ARABIC_STOP_WORDS = splitWords(`
   سمحت فضلك شكرا اهلا مرحبا السلام عليكم صباح مساء الخير ازيك والله يعني بقي يلا ياريت ريت
   ساكن عايش مقيم قاعد منطقه محافظه مدينه مصر مكان حته مجال تخصص قسم كليه جامعه معهد شركه شركات
   خبره مرتب راتب جنيه شهر شهري يقل اعمل بعمل اقدم اقدر بحب احب افضل الاقي لاقي ابدا ساعدني
+  اخصائي موظف مسؤول مسئول اكونت
   بنت شاب راجل عمري سني اسمي
 `)
 

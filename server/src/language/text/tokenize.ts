@@ -21,7 +21,7 @@ const LANGUAGE_SUFFIX = String.raw`(?<=\b[cf])(?:\+\+|#)`
 const LATIN_WORD = `${LATIN_RUN}(?:['’]${LATIN_RUN})*(?:${LANGUAGE_SUFFIX})?`
 const WORD = new RegExp([ARABIC_WORD, DOT_NET, GROUPED_NUMBER, LATIN_WORD].join("|"), "giu")
 
-const CLAUSE_BREAK = /[\n,;:!?،؛؟•|()[\]]|\.\s|\s[-–—]\s/
+const CLAUSE_BREAK = /[\n,;:!?،؛؟•|()[\]]|\.\s|\s[-–—]|[-–—]\s/
 
 /** Splits text into folded words. C++, C# and .NET stay whole, and a change of script splits. */
 export const tokenize = (text: string): Token[] => {

@@ -9,19 +9,26 @@ import {
   type VocabularyEntry,
 } from "./vocabulary.ts"
 
+type Neighbor = [id: string, affinity: number]
+
 const AFFINITY = {
-  same: 1,
-  narrower: 0.95,
-  occupationOfSkill: 0.8,
+  narrower: 0.96,
+  occupationOfSkill: 0.88,
+  serviceOfOccupation: 0.85,
   skillOfOccupation: 0.6,
-  related: 0.5,
+  mutuallyRelated: 0.56,
+  related: 0.48,
   narrowerThanRelated: 0.42,
-  broader: 0.45,
-  sibling: 0.33,
+  broader: 0.5,
+  sibling: 0.36,
   sameTrade: 0.2,
 }
 
-const RANK_DECAY = 0.88
+const RANK_DECAY = 0.9
+
+/** Past this many descendants, as "engineer" has, sharing a parent says little. */
+const MAX_CLOSE_FAMILY_SIZE = 20
+const LARGE_FAMILY_FACTOR = 0.65
 
 /**
  * Returns how strongly a skill points to an occupation, from 0 to 1. It is highest for the
@@ -30,34 +37,81 @@ const RANK_DECAY = 0.88
 export const getSkillTypicality = (skillId: string, occupationId: string) => {
   const rank = getConcept(occupationId)?.skillIds.indexOf(skillId) ?? -1
   if (rank < 0) return 0
-  const tradeCount = new Set(getOccupationIdsUsingSkill(skillId).map(getTradeId)).size
-  return RANK_DECAY ** rank / Math.cbrt(tradeCount)
+  if (getTradeId(skillId) === getTradeId(occupationId)) return RANK_DECAY ** rank
+  const tradeIds = new Set([skillId, ...getOccupationIdsUsingSkill(skillId)].map(getTradeId))
+  return RANK_DECAY ** rank / Math.sqrt(tradeIds.size)
 }
 
-const listNeighbors = (entry: VocabularyEntry): [string, number][] => {
-  const withAffinity = (ids: string[], affinity: number) =>
-    ids.map((id): [string, number] => [id, affinity])
-  const relatedIds = entry.kind === "trade" ? [] : getRelatedIds(entry.id)
+const withAffinity = (ids: string[], affinity: number) => ids.map((id): Neighbor => [id, affinity])
+
+const scaleNeighbors = (neighbors: Neighbor[], factor: number) =>
+  neighbors.map(([id, affinity]): Neighbor => [id, affinity * factor])
+
+const listFamily = ({ id, parentId }: VocabularyEntry): Neighbor[] => {
+  const siblingIds = parentId ? getDescendantIds(parentId) : []
+  const relatives = [
+    ...getAncestorIds(id).map((ancestorId, depth): Neighbor => [
+      ancestorId,
+      AFFINITY.broader / (depth + 1),
+    ]),
+    ...withAffinity(siblingIds, AFFINITY.sibling),
+  ]
   return [
-    [entry.id, AFFINITY.same],
-    ...withAffinity(getDescendantIds(entry.id), AFFINITY.narrower),
-    ...withAffinity(relatedIds, AFFINITY.related),
-    ...withAffinity(relatedIds.flatMap(getDescendantIds), AFFINITY.narrowerThanRelated),
-    ...getAncestorIds(entry.id).flatMap((id, depth) =>
-      withAffinity([id], AFFINITY.broader / (depth + 1)),
-    ),
-    ...withAffinity(entry.parentId ? getDescendantIds(entry.parentId) : [], AFFINITY.sibling),
-    ...withAffinity(
-      entry.kind === "occupation" ? getDescendantIds(entry.tradeId) : [],
-      AFFINITY.sameTrade,
-    ),
-    ...entry.skillIds.flatMap((id) =>
-      withAffinity([id], AFFINITY.skillOfOccupation * getSkillTypicality(id, entry.id)),
-    ),
-    ...getOccupationIdsUsingSkill(entry.id).flatMap((id) =>
-      withAffinity([id], AFFINITY.occupationOfSkill * getSkillTypicality(entry.id, id)),
+    [id, 1],
+    ...withAffinity(getDescendantIds(id), AFFINITY.narrower),
+    ...scaleNeighbors(
+      relatives,
+      siblingIds.length > MAX_CLOSE_FAMILY_SIZE ? LARGE_FAMILY_FACTOR : 1,
     ),
   ]
+}
+
+const listRelated = (entry: VocabularyEntry): Neighbor[] => {
+  const relatedIds = getRelatedIds(entry.id)
+  const mutualIds = entry.listedRelatedIds.filter((id) =>
+    getConcept(id)?.listedRelatedIds.includes(entry.id),
+  )
+  return [
+    ...withAffinity(mutualIds, AFFINITY.mutuallyRelated),
+    ...withAffinity(relatedIds, AFFINITY.related),
+    ...withAffinity(relatedIds.flatMap(getDescendantIds), AFFINITY.narrowerThanRelated),
+  ]
+}
+
+const listTypicalSkills = (occupation: VocabularyEntry) =>
+  occupation.skillIds.map((skillId): Neighbor => {
+    const isService = getConcept(skillId)?.skillType === "service"
+    const affinity = isService ? AFFINITY.serviceOfOccupation : AFFINITY.skillOfOccupation
+    return [skillId, affinity * getSkillTypicality(skillId, occupation.id)]
+  })
+
+/** Asking for a skill is asking for the occupations built on it, and less so for their neighbors. */
+const listOccupationsOfSkill = (skillId: string) =>
+  getOccupationIdsUsingSkill(skillId)
+    .flatMap((id) => getConcept(id) ?? [])
+    .flatMap((occupation) => {
+      const typicality = getSkillTypicality(skillId, occupation.id)
+      const neighbors: Neighbor[] =
+        typicality === 1
+          ? [...listFamily(occupation), ...listRelated(occupation)]
+          : [[occupation.id, 1]]
+      return scaleNeighbors(neighbors, AFFINITY.occupationOfSkill * typicality ** 2)
+    })
+
+const listNeighbors = (entry: VocabularyEntry): Neighbor[] => {
+  switch (entry.kind) {
+    case "trade":
+      return listFamily(entry)
+    case "skill":
+      return [...listFamily(entry), ...listRelated(entry), ...listOccupationsOfSkill(entry.id)]
+    case "occupation":
+      return [
+        ...listFamily(entry),
+        ...listRelated(entry),
+        ...listTypicalSkills(entry),
+        ...withAffinity(getDescendantIds(entry.tradeId), AFFINITY.sameTrade),
+      ]
+  }
 }
 
 const getEntryAffinities = memoize((entry: VocabularyEntry): ReadonlyMap<string, number> => {

@@ -20,6 +20,8 @@ const entrySchema = z.strictObject({
 const occupationSchema = entrySchema.extend({
   /** Typical skills, most characteristic first. */
   skills: z.array(idSchema).optional(),
+  /** Occupations of other trades that ads give the same title. The ad's skills decide. */
+  homonyms: z.array(idSchema).optional(),
   /** Whether the work has to be done in person, as a plumber's does. */
   inPerson: z.boolean().optional(),
 })

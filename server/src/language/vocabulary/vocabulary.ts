@@ -18,6 +18,7 @@ export interface VocabularyEntry extends Concept {
   listedRelatedIds: string[]
   /** An occupation's typical skills, most characteristic first. */
   skillIds: string[]
+  homonymIds: string[]
   skillType: SkillType | null
   isInPerson: boolean
 }
@@ -35,6 +36,7 @@ const listEntries = (trade: TradeFile): VocabularyEntry[] => {
     ambiguousPhrases: source.ambiguous ?? [],
     listedRelatedIds: source.related ?? [],
     skillIds: [],
+    homonymIds: [],
     skillType: null,
     isInPerson: false,
   })
@@ -43,6 +45,7 @@ const listEntries = (trade: TradeFile): VocabularyEntry[] => {
     ...trade.occupations.map((occupation) => ({
       ...toEntry(occupation, "occupation"),
       skillIds: occupation.skills ?? [],
+      homonymIds: occupation.homonyms ?? [],
       isInPerson: occupation.inPerson ?? false,
     })),
     ...trade.skills.map((skill) => ({ ...toEntry(skill, "skill"), skillType: skill.type })),

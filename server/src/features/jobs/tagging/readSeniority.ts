@@ -1,5 +1,5 @@
 import type { JobLevel } from "@sekka/contract"
-import { getLevelForYears } from "#language/index.ts"
+import { getConcept, getLevelForYears } from "#language/index.ts"
 import { compileWords, normalizeText } from "#language/patterns.ts"
 
 /** In these titles "manager" names the work, not a rank above a team. */
@@ -48,12 +48,20 @@ const findRequiredYears = (description: string) => {
   return null
 }
 
+export const readTitleLevel = (title: string) => {
+  const rankWords = normalizeText(title).text.replace(INDIVIDUAL_MANAGER, "")
+  return TITLE_LEVELS.find(([, pattern]) => pattern.test(rankWords))?.[0] ?? null
+}
+
+export const isManagerOccupation = (conceptId: string) => {
+  const concept = getConcept(conceptId)
+  return concept?.kind === "occupation" && readTitleLevel(concept.name.en) === "manager"
+}
+
 /** Reads a job's level, and the fewest years of experience that it accepts. */
 export const readSeniority = (title: string, description: string) => {
-  const rankWords = normalizeText(title).text.replace(INDIVIDUAL_MANAGER, "")
-  const [titleLevel] = TITLE_LEVELS.find(([, pattern]) => pattern.test(rankWords)) ?? []
   const { text } = normalizeText(description)
   const requiredYears = findRequiredYears(text) ?? (OPEN_TO_BEGINNERS.test(text) ? 0 : null)
   const yearsLevel = requiredYears === null ? null : getLevelForYears(requiredYears)
-  return { level: titleLevel ?? yearsLevel, requiredYears }
+  return { level: readTitleLevel(title) ?? yearsLevel, requiredYears }
 }

@@ -1,4 +1,5 @@
 import type { Eligibility } from "@sekka/contract"
+import { partition } from "es-toolkit"
 import { compileWords, normalizeText, toWordsSource } from "#language/patterns.ts"
 import { EGYPT, FOREIGN_AREAS, FOREIGN_PLACES, REGIONS_WITH_EGYPT } from "./worldRegions.ts"
 
@@ -34,7 +35,7 @@ const RESIDENCE_RULE = new RegExp(
   ].join("|"),
   "gu",
 )
-const TIME_ZONE = /time ?zone|hours/
+const TIME_ZONE = /time ?zone|(?:working|business) hours/
 
 const OPEN_TO_THE_WORLD =
   /anywhere in the world|work from anywhere(?! (?:in|within))|(?:hire|hiring|candidates|applicants|remote)\W+(?:\p{L}+ ){0,3}(?:globally|worldwide|any country)/u
@@ -53,8 +54,9 @@ export const isForeignLocation = (location: string) => isAbroad(normalizeCountry
 /** Applies what the ad says about where applicants must live. Returns null if it says nothing. */
 const judgeResidenceRules = (adText: string): Eligibility | null => {
   const rules = (adText.match(RESIDENCE_RULE) ?? []).filter((rule) => !TIME_ZONE.test(rule))
-  if (rules.some((rule) => AREA_WITH_EGYPT.test(rule))) return "eligible"
-  return rules.some((rule) => FOREIGN_PLACE.test(rule)) ? "ineligible" : null
+  const [openRules, otherRules] = partition(rules, (rule) => AREA_WITH_EGYPT.test(rule))
+  if (otherRules.some((rule) => FOREIGN_PLACE.test(rule))) return "ineligible"
+  return openRules.length > 0 ? "eligible" : null
 }
 
 /** "Riyadh, Saudi Arabia" is where the employer is; "Canada, USA" is where applicants must be. */

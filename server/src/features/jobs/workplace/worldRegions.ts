@@ -49,4 +49,4 @@ export const FOREIGN_PLACES = `${FOREIGN_AREAS}|${toAlternatives(STATE_AND_CITY_
 export const EGYPT = "egypt|egy?|مصر"
 
 export const REGIONS_WITH_EGYPT =
-  "anywhere(?! in (?!the world))|world ?wide|global(?:ly)?|international|emea|mena|middle east|(?<!south )africa|اي مكان|الشرق الاوسط|الوطن العربي"
+  "anywhere(?! (?:in|within|across) (?!the (?:world|globe)))|world ?wide|global(?:ly)?|international|emea|mena|middle east|(?<!south )africa|اي مكان|الشرق الاوسط|الوطن العربي"

@@ -28,7 +28,11 @@ const getHomeFit = (job: JobPlace, homeCity: GovernorateId | null) => {
 export const getPlaceFit = (job: JobPlace, query: JobQuery, homeCity: GovernorateId | null) => {
   if (job.remote && query.remote !== null) return query.remote ? 1 : 0
   if (!job.remote && job.city && query.excluded_cities.includes(job.city)) return 0
-  if (query.cities.some((city) => isInCity(job, city))) return 1
-  if (query.towns.length > 0) return Math.max(...query.towns.map((id) => getTownFit(job, id)))
-  return query.cities.length > 0 || query.remote ? 0 : getHomeFit(job, homeCity)
+  const placeFits = [
+    ...query.towns.map((townId) => getTownFit(job, townId)),
+    ...query.cities.map((city) => Number(isInCity(job, city))),
+  ]
+  return placeFits.length > 0 || query.remote
+    ? Math.max(0, ...placeFits)
+    : getHomeFit(job, homeCity)
 }

@@ -1,36 +1,49 @@
 import type { JobQuery } from "@sekka/contract"
-import { getAffinities, getAncestorIds, getConcept } from "#language/index.ts"
+import { getAffinities, getAncestorIds, getConcept, getTradeId } from "#language/index.ts"
 
 /** One concept of a query, prepared for matching against tags. */
 export interface QueryTarget {
   id: string
-  /** How much of the request this concept is, from 0 to 1. */
+  /** How much of the request this concept is. The main subject has 1. */
   importance: number
   /** Whether a job that matches only this concept is an answer. */
   isSufficient: boolean
   affinities: ReadonlyMap<string, number>
 }
 
-const IMPORTANCE = { primary: 1, broader: 0.7, supporting: 0.6 }
+const IMPORTANCE = { subject: 1, pastWork: 0.8, broader: 0.65, setting: 0.5, qualifier: 0.6 }
 
-const isWork = (id: string) => getConcept(id)?.kind !== "skill"
+const isOccupation = (id: string) => getConcept(id)?.kind === "occupation"
 
 /** Languages and general skills qualify a request; other skills can be the work itself. */
-const isGeneralSkill = (id: string) => getConcept(id)?.tradeId === "general"
+const canBeSubject = (id: string) => getTradeId(id) !== "general"
 
-/** Picks the concepts that say what work to look for. */
+/** Picks the concepts that say what work to look for. A background counts until work is named. */
 const listSubjectIds = ({ concepts, background }: JobQuery) => {
-  const choices = [concepts, background].map((ids) => ids.filter((id) => !isGeneralSkill(id)))
-  return choices.find((ids) => ids.length > 0) ?? [...concepts, ...background]
+  const statedIds = concepts.some(isOccupation) ? concepts : [...concepts, ...background]
+  const subjectIds = statedIds.filter(canBeSubject)
+  return subjectIds.length > 0 ? subjectIds : statedIds
 }
 
 export const listQueryTargets = (query: JobQuery): QueryTarget[] => {
   const subjectIds = listSubjectIds(query)
-  const broaderIds = subjectIds.filter(isWork).flatMap(getAncestorIds)
-  return [...query.concepts, ...query.background].map((id) => {
-    const isSufficient = subjectIds.includes(id)
-    const subjectImportance = broaderIds.includes(id) ? IMPORTANCE.broader : IMPORTANCE.primary
-    const importance = isSufficient ? subjectImportance : IMPORTANCE.supporting
-    return { id, importance, isSufficient, affinities: getAffinities(id) }
-  })
+  const broaderIds = subjectIds.flatMap(getAncestorIds)
+  const hasRequestedSubject = subjectIds.some((id) => query.concepts.includes(id))
+  const hasSpecificSubject = subjectIds.some((id) => getConcept(id)?.kind !== "trade")
+
+  const getImportance = (id: string) => {
+    if (!subjectIds.includes(id)) return IMPORTANCE.qualifier
+    if (hasSpecificSubject && getConcept(id)?.kind === "trade") return IMPORTANCE.setting
+    if (broaderIds.includes(id)) return IMPORTANCE.broader
+    return hasRequestedSubject && query.background.includes(id)
+      ? IMPORTANCE.pastWork
+      : IMPORTANCE.subject
+  }
+
+  return [...query.concepts, ...query.background].map((id) => ({
+    id,
+    importance: getImportance(id),
+    isSufficient: subjectIds.includes(id),
+    affinities: getAffinities(id),
+  }))
 }

@@ -1,9 +1,16 @@
 import type { GovernorateId, JobQuery } from "@sekka/contract"
 import { millisecondsInDay } from "date-fns/constants"
+import { createLanguageFit } from "./languageFit.ts"
 import { getPlaceFit } from "./placeFit.ts"
 import type { RankableJob } from "./rankableJob.ts"
 import { createRelevanceScorer } from "./relevance.ts"
-import { getExclusionFit, getJobTypeFit, getLevelFit, getPayFit } from "./termsFit.ts"
+import {
+  getExclusionFit,
+  getJobTypeFit,
+  getLevelFit,
+  getPayFit,
+  getSoughtLevel,
+} from "./termsFit.ts"
 
 /** What is known of the person, apart from the query. It orders results and never removes any. */
 export interface SeekerPreferences {
@@ -22,7 +29,7 @@ const NO_MATCH: JobScore = { score: 0, isDirectMatch: false }
 
 const MIN_RELEVANCE = 0.24
 const MIN_DIRECT_RELEVANCE = 0.7
-const ELIGIBILITY_FIT = { eligible: 1, unclear: 0.85, ineligible: 0 }
+const ELIGIBILITY_FIT = { eligible: 1, unclear: 0.8, ineligible: 0 }
 const SCAM_SIGN_FIT = 0.5
 const BONUS_PER_OWN_SKILL = 0.02
 const MAX_OWN_SKILLS = 4
@@ -45,12 +52,18 @@ const getOwnSkillsBonus = (job: RankableJob, skillIds: string[]) => {
 /** Prepares a query once and returns a pure function that scores any job against it. */
 export const createJobScorer = (query: JobQuery, preferences: SeekerPreferences, now: Date) => {
   const getRelevance = createRelevanceScorer(query)
+  const getLanguageFit = createLanguageFit(
+    [...query.concepts, ...query.background],
+    preferences.skillIds,
+  )
+  const soughtLevel = getSoughtLevel(query)
 
   return (job: RankableJob): JobScore => {
     const fit =
       ELIGIBILITY_FIT[job.eligibility] *
       getPlaceFit(job, query, preferences.homeCity) *
-      getLevelFit(job, query) *
+      getLevelFit(job, soughtLevel) *
+      getLanguageFit(job) *
       getJobTypeFit(job, query) *
       getPayFit(job, query) *
       getExclusionFit(job, query)

@@ -1,7 +1,8 @@
 import type { JobLevel, JobQuery, JobType } from "@sekka/contract"
 import { getMonthlyPayEgp } from "#features/jobs/jobPay.ts"
 import { MIN_DEFINING_WEIGHT } from "#features/jobs/tagging/jobTags.ts"
-import { isKindOf } from "#language/index.ts"
+import { isManagerOccupation } from "#features/jobs/tagging/readSeniority.ts"
+import { getConcept, isKindOf } from "#language/index.ts"
 import type { RankableJob } from "./rankableJob.ts"
 
 // Each function returns a factor from 0, which rules the job out, to 1.
@@ -12,14 +13,21 @@ const LEVEL_FIT: Record<JobLevel | "unstated", Record<JobLevel | "unstated", num
   entry: { entry: 1, mid: 0.6, senior: 0, manager: 0, unstated: 0.72 },
   mid: { entry: 0.8, mid: 1, senior: 0.8, manager: 0.55, unstated: 0.92 },
   senior: { entry: 0, mid: 0.7, senior: 1, manager: 0.95, unstated: 0.75 },
-  manager: { entry: 0, mid: 0.45, senior: 0.65, manager: 1, unstated: 0.5 },
+  manager: { entry: 0.3, mid: 0.55, senior: 0.8, manager: 1, unstated: 0.6 },
 }
 
 const SIMILAR_TYPE_FIT = 0.8
 const UNSTATED_PAY_FIT = 0.8
 
-export const getLevelFit = (job: RankableJob, query: JobQuery) =>
-  LEVEL_FIT[query.level ?? "unstated"][job.level ?? "unstated"]
+/** Asking for a manager's occupation is asking for that level, whatever years are stated. */
+export const getSoughtLevel = ({ concepts, level }: JobQuery) => {
+  const occupationIds = concepts.filter((id) => getConcept(id)?.kind === "occupation")
+  const seeksManagerRole = occupationIds.length > 0 && occupationIds.every(isManagerOccupation)
+  return seeksManagerRole && level !== "entry" ? "manager" : level
+}
+
+export const getLevelFit = (job: RankableJob, soughtLevel: JobLevel | null) =>
+  LEVEL_FIT[soughtLevel ?? "unstated"][job.level ?? "unstated"]
 
 const isSimilarToType = (job: RankableJob, jobType: JobType) => {
   switch (jobType) {

@@ -1,0 +1,96 @@
+import { maxBy, sumBy, uniq } from "es-toolkit"
+import {
+  getAncestorIds,
+  getConcept,
+  getDescendantIds,
+  getOccupationIdsUsingSkill,
+  getSkillTypicality,
+  getTradeId,
+} from "#language/index.ts"
+import { listDefiningIds, listOccupationIds, MIN_DEFINING_WEIGHT, type JobTags } from "./jobTags.ts"
+import { isManagerOccupation, readTitleLevel } from "./readSeniority.ts"
+
+const MIN_INFERENCE_EVIDENCE = 0.5
+const MAX_INFERRED_WEIGHT = 0.9
+const OWN_MENTION_EVIDENCE = 2.5
+const MIN_HOMONYM_EVIDENCE = 0.6
+const HOMONYM_EVIDENCE_RATIO = 2
+const MANAGER_WEIGHT = 0.8
+
+/** Sums the weights of the skills that belong to an occupation's trade. */
+const measureTradeEvidence = (tags: JobTags, occupationId: string) =>
+  sumBy(Object.entries(tags), ([id, weight]) =>
+    getConcept(id)?.kind === "skill" && getTradeId(id) === getTradeId(occupationId) ? weight : 0,
+  )
+
+/** A "Quality Control Engineer" whose ad asks for Selenium is a software tester. */
+const resolveHomonyms = (tags: JobTags): JobTags => {
+  const resolvedTags = { ...tags }
+  for (const id of listOccupationIds(tags)) {
+    const requiredEvidence = Math.max(
+      MIN_HOMONYM_EVIDENCE,
+      HOMONYM_EVIDENCE_RATIO * measureTradeEvidence(tags, id),
+    )
+    const homonymId = getConcept(id)?.homonymIds.find(
+      (otherId) => measureTradeEvidence(tags, otherId) >= requiredEvidence,
+    )
+    if (homonymId === undefined) continue
+    resolvedTags[homonymId] = Math.max(tags[id] ?? 0, tags[homonymId] ?? 0)
+    delete resolvedTags[id]
+  }
+  return resolvedTags
+}
+
+/** Picks the candidate that the tags point to most, if they point to it enough. */
+const inferOccupation = (tags: JobTags, candidateIds: string[]): JobTags => {
+  const measureEvidence = (occupationId: string) =>
+    sumBy(Object.entries(tags), ([id, weight]) => {
+      const relevance =
+        id === occupationId ? OWN_MENTION_EVIDENCE : getSkillTypicality(id, occupationId)
+      return relevance * weight ** 2
+    })
+  const bestId = maxBy(uniq(candidateIds), measureEvidence)
+  const surplus = bestId === undefined ? -1 : measureEvidence(bestId) - MIN_INFERENCE_EVIDENCE
+  if (bestId === undefined || surplus < 0) return {}
+  return { [bestId]: Math.min(MIN_DEFINING_WEIGHT + surplus / 2, MAX_INFERRED_WEIGHT) }
+}
+
+/**
+ * Lists the occupations that a job may be beyond those its title names: any at all for a title that
+ * names none («مطلوب لوجو»), else narrower ones that its skills suggest ("Developer (Flutter)").
+ */
+const listInferableIds = (tags: JobTags) => {
+  const occupationIds = listOccupationIds(tags)
+  if (occupationIds.length === 0) {
+    return Object.keys(tags).flatMap((id) =>
+      getConcept(id)?.kind === "occupation" ? id : getOccupationIdsUsingSkill(id),
+    )
+  }
+  const narrowerIds = occupationIds.flatMap(getDescendantIds)
+  return listDefiningIds(tags).flatMap((skillId) =>
+    getOccupationIdsUsingSkill(skillId).filter(
+      (id) =>
+        narrowerIds.includes(id) &&
+        !occupationIds.includes(id) &&
+        getTradeId(skillId) !== "general",
+    ),
+  )
+}
+
+/** A "Recruitment Manager" is also, nearly, an HR manager. */
+const inferManagerOccupation = (tags: JobTags): JobTags => {
+  const [mainId] = listOccupationIds(tags)
+  if (mainId === undefined || listOccupationIds(tags).some(isManagerOccupation)) return {}
+  const familyIds = [mainId, ...getAncestorIds(mainId)]
+  const managerId = getDescendantIds(getTradeId(mainId) ?? "").find(
+    (id) => familyIds.includes(getConcept(id)?.parentId ?? "") && isManagerOccupation(id),
+  )
+  return managerId === undefined ? {} : { [managerId]: MANAGER_WEIGHT }
+}
+
+/** Corrects and completes the occupations that a title names, using the rest of the ad. */
+export const refineOccupations = (title: string, statedTags: JobTags): JobTags => {
+  const resolvedTags = resolveHomonyms(statedTags)
+  const tags = { ...resolvedTags, ...inferOccupation(resolvedTags, listInferableIds(resolvedTags)) }
+  return readTitleLevel(title) === "manager" ? { ...tags, ...inferManagerOccupation(tags) } : tags
+}
