@@ -8,7 +8,12 @@ export { listQueryChips, removeQueryChip } from "./query/chips.ts"
 export { detectLanguage } from "./query/detectLanguage.ts"
 export { JOB_TYPE_LABELS, LEVEL_LABELS } from "./query/labels.ts"
 export { mergeFollowUp } from "./query/mergeFollowUp.ts"
-export { getLevelForYears, hasSubject, parseJobQuery } from "./query/parseJobQuery.ts"
+export {
+  getLevelForYears,
+  hasSubject,
+  normalizeJobQuery,
+  parseJobQuery,
+} from "./query/parseJobQuery.ts"
 export { listContentStems } from "./text/contentWords.ts"
 export { foldText } from "./text/fold.ts"
 export { stemWord } from "./text/stem.ts"

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm"
 import { toSnakeCase } from "drizzle-orm/casing"
 import { chunk, isUndefined, mapValues, omit, omitBy } from "es-toolkit"
+import { queueJobArrivals } from "#features/digests/jobArrivals.ts"
 import { findScamSigns } from "#features/scams/findScamSigns.ts"
 import { indexJobs, removeFromIndex } from "#features/search/retrieval/indexJobs.ts"
 import type { DataContext } from "#platform/context.ts"
@@ -64,6 +65,7 @@ export const saveJobs = (context: DataContext, inputs: JobInput[]) =>
         .onConflictDoUpdate({ target: jobs.id, set: REPLACED_COLUMNS })
         .returning()
       await indexJobs(transaction, rows)
+      await queueJobArrivals(transaction, rows)
       savedRows.push(...rows)
     }
     return savedRows

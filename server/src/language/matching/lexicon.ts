@@ -7,6 +7,7 @@ import {
   removeArabicPrefixes,
   stemWord,
 } from "../text/stem.ts"
+import { FRANCO_STOP_WORDS, isStopWord } from "../text/stopWords.ts"
 import { addCost, COSTS, keepBestCandidates, markLoose, type WordCandidate } from "./candidates.ts"
 import { createMultiIndex } from "./multiIndex.ts"
 import { listRoleSynonyms, RANK_WORDS } from "./roleWords.ts"
@@ -28,6 +29,9 @@ export const MAX_WORD_LENGTH = 24
 
 const toCandidates = (words: string[], cost: number): WordCandidate[] =>
   words.map((word) => ({ word, cost, isLoose: false }))
+
+const isNeverRespelled = (word: string) =>
+  /^\d+$/.test(word) || (isStopWord(word) && word.length <= 3 && !FRANCO_STOP_WORDS.includes(word))
 
 /** A listed phrase may attach a prefix to a word, as «استيراد وتصدير» does. */
 const listIndexStems = (word: string) =>
@@ -94,8 +98,9 @@ export const createLexicon = (words: ReadonlySet<string>) => {
       ...find(word),
       ...addCost(bareForms.flatMap(find), COSTS.prefix),
     ]
-    const inflections = findInAllForms(findInflections)
-    if (mode === "prose" || /^\d+$/.test(word)) return inflections
+    // What is left of a Franco word without "al" or "fel" is Franco, even if it looks English.
+    const inflections = isArabicWord(word) ? findInAllForms(findInflections) : findInflections(word)
+    if (mode === "prose" || isNeverRespelled(word)) return inflections
 
     const isKnown = inflections.length > 0
     const guesses = [

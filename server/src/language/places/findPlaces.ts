@@ -4,7 +4,7 @@ import { createPhraseMatcher } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
 import { readTerms } from "../query/readTerms.ts"
 import { tokenize, type Span } from "../text/tokenize.ts"
-import { PLACE_PHRASES, type Place } from "./placePhrases.ts"
+import { BARE_TOWN_PHRASES, PLACE_PHRASES, type Place } from "./placePhrases.ts"
 
 export interface PlaceMatch extends Place, Span {}
 
@@ -24,18 +24,7 @@ export const findPlaces = (text: string, mode: MatchMode = "prose"): PlaceMatch[
   return matches.map(({ value, start, end }) => ({ ...value, start, end }))
 }
 
-/** Lets the bare name of a town match, where prose needs «حي المهندسين» or "Rehab City". */
-const TOWN_QUALIFIER = /^(حي|مدينة|مركز|شارع|منطقة) | (City|Street)$|(?<=Downtown) Cairo$/
-
-const getLocationMatcher = once(() =>
-  createPhraseMatcher([
-    ...PLACE_PHRASES,
-    ...PLACE_PHRASES.map(({ phrase, value }) => ({
-      phrase: phrase.replace(TOWN_QUALIFIER, ""),
-      value,
-    })),
-  ]),
-)
+const getLocationMatcher = once(() => createPhraseMatcher([...PLACE_PHRASES, ...BARE_TOWN_PHRASES]))
 
 /**
  * Reads a field that holds nothing but a location, such as "Obour City, Cairo, Egypt".

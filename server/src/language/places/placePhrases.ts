@@ -19,3 +19,10 @@ export const PLACE_PHRASES: PhraseEntry<Place>[] = [
     toEntries([name.en, name.ar, ...aliases], { governorateId, townId: id }),
   ),
 ]
+
+const TOWN_QUALIFIER = /^(حي|مدينة|مركز|شارع|منطقة) | (City|Street)$|(?<=Downtown) Cairo$/
+
+/** «المهندسين» for «حي المهندسين». These are ordinary words too, so they need a context. */
+export const BARE_TOWN_PHRASES = PLACE_PHRASES.filter(({ phrase }) =>
+  TOWN_QUALIFIER.test(phrase),
+).map(({ phrase, value }) => ({ phrase: phrase.replace(TOWN_QUALIFIER, ""), value }))

@@ -1,6 +1,7 @@
 import { createJobQuery, toLatinDigits, type JobLevel, type JobQuery } from "@sekka/contract"
-import { difference, uniq } from "es-toolkit"
+import { difference, intersection, uniq } from "es-toolkit"
 import { parsePayField } from "../pay.ts"
+import { getConcept, getTradeId } from "../vocabulary/vocabulary.ts"
 import { assignRoles, type TermWithRole } from "./assignRoles.ts"
 import { readTerms, type Term } from "./readTerms.ts"
 
@@ -98,6 +99,15 @@ export const normalizeJobQuery = (query: JobQuery): JobQuery => {
   }
 }
 
+/** Years spent teaching do not make someone senior in HR. */
+const isCareerChange = ({ concepts, background }: JobQuery) => {
+  const listTradeIds = (ids: string[]) =>
+    ids.filter((id) => getConcept(id)?.kind === "occupation").map(getTradeId)
+  const [soughtTradeIds, pastTradeIds] = [listTradeIds(concepts), listTradeIds(background)]
+  const namesBoth = soughtTradeIds.length > 0 && pastTradeIds.length > 0
+  return namesBoth && intersection(soughtTradeIds, pastTradeIds).length === 0
+}
+
 export const buildJobQuery = (text: string, allTerms: Term[]) => {
   const pay = findMinPay(toLatinDigits(text))
   const terms = allTerms.filter(
@@ -108,7 +118,9 @@ export const buildJobQuery = (text: string, allTerms: Term[]) => {
   )
   const query = createJobQuery({ min_pay: pay?.min ?? null })
   assignRoles(terms).forEach((term, index) => applyTerm(query, term, terms[index + 1]))
-  if (query.experience_years !== null) query.level ??= getLevelForYears(query.experience_years)
+  if (query.experience_years !== null && !isCareerChange(query)) {
+    query.level ??= getLevelForYears(query.experience_years)
+  }
   return normalizeJobQuery(query)
 }
 

@@ -5,14 +5,14 @@ import {
   type PhraseMatch,
 } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
-import { PLACE_PHRASES, type Place } from "../places/placePhrases.ts"
+import { BARE_TOWN_PHRASES, PLACE_PHRASES, type Place } from "../places/placePhrases.ts"
 import {
   ARABIC_STOP_WORDS,
   ENGLISH_STOP_WORDS,
   FRANCO_STOP_WORDS,
   isStopWord,
 } from "../text/stopWords.ts"
-import { tokenize, type Span, type Token } from "../text/tokenize.ts"
+import { splitPhrases, tokenize, type Span, type Token } from "../text/tokenize.ts"
 import { CONCEPT_PHRASES, type ConceptSense } from "../vocabulary/conceptPhrases.ts"
 import { CUE_PHRASES, type Cue } from "./cues.ts"
 
@@ -31,6 +31,13 @@ export type Term = Meaning &
     startsClause: boolean
   }
 
+const PLACE_LEAD_INS = splitPhrases("in, or, near, fel, في, ف, او, جنب")
+
+const listIntroducedTownPhrases = () =>
+  BARE_TOWN_PHRASES.flatMap(({ phrase, value }) =>
+    PLACE_LEAD_INS.map((leadIn) => ({ phrase: `${leadIn} ${phrase}`, value })),
+  )
+
 /** When two meanings match the same words equally well, the one listed first wins. */
 const listPhraseEntries = (): PhraseEntry<Meaning>[] => [
   ...CUE_PHRASES,
@@ -38,7 +45,7 @@ const listPhraseEntries = (): PhraseEntry<Meaning>[] => [
     phrase,
     value: { type: "concept" as const, ...value },
   })),
-  ...PLACE_PHRASES.map(({ phrase, value }) => ({
+  ...[...PLACE_PHRASES, ...listIntroducedTownPhrases()].map(({ phrase, value }) => ({
     phrase,
     value: { type: "place" as const, place: value },
   })),

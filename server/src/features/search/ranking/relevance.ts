@@ -23,6 +23,15 @@ const matchTarget = ({ affinities }: QueryTarget, tags: JobTags) => {
   return best + SUPPORT_WEIGHT * Math.tanh(total - best)
 }
 
+// The digest scores each job against thousands of queries.
+const headingStemsByJob = new WeakMap<RankableJob, string[]>()
+
+const getHeadingStems = (job: RankableJob) => {
+  const stems = headingStemsByJob.get(job) ?? listContentStems(`${job.title}\n${job.company ?? ""}`)
+  headingStemsByJob.set(job, stems)
+  return stems
+}
+
 const getShareFound = (stems: string[], headingStems: string[]) =>
   stems.length === 0 ? 0 : stems.filter((stem) => headingStems.includes(stem)).length / stems.length
 
@@ -35,7 +44,7 @@ export const createRelevanceScorer = (query: JobQuery) => {
 
   return (job: RankableJob) => {
     if (targets.length === 0 && keywordStems.length === 0) return 1
-    const headingStems = listContentStems(`${job.title}\n${job.company ?? ""}`)
+    const headingStems = getHeadingStems(job)
     const keywordShare = getShareFound(keywordStems, headingStems)
     if (targets.length === 0) {
       return Math.max(keywordShare, job.hasKeywordsInText ? KEYWORDS_IN_TEXT_RELEVANCE : 0)
