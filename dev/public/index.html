@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* Tailwind's reset would override placeholderTextColor. */
+      #root ::placeholder {
+        color: var(--placeholderTextColor);
+      }
     </style>
   </head>
   <body>

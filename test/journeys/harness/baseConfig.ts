@@ -1,10 +1,10 @@
+import { register } from "node:module"
 import { join } from "node:path"
 import { defineConfig } from "@playwright/test"
-import { register } from "tsx/esm/api"
 import which from "which"
 
-// The tests run the server in their own process, and Playwright's loader refuses its JSON imports.
-register()
+// Each test runs the server's source inside its worker.
+register("./jsonImportHooks.mjs", import.meta.url)
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"]
 

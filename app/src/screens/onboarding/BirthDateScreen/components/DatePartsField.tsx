@@ -44,7 +44,6 @@ const DatePartsField = ({ value, onChange, onSubmit, error }: DatePartsFieldProp
             label={t(`birth_${name}`)}
             placeholder={example}
             inputMode="numeric"
-            autoComplete={`birthdate-${name}`}
             maxLength={DATE_PART_LENGTHS[name]}
             value={value[name]}
             onChangeText={(text) => handlePartChange(name, index, text)}
