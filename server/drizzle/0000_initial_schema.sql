@@ -61,6 +61,47 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_not_self" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text,
+	"body" text NOT NULL,
+	"contacts" jsonb NOT NULL,
+	"deal_event" jsonb,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_messages_conversation_id_sequence_pk" PRIMARY KEY("conversation_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"hirer_id" uuid NOT NULL,
+	"freelancer_id" uuid NOT NULL,
+	"job_id" uuid,
+	"service" jsonb,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"inquired_at" timestamp (3) with time zone,
+	"replied_at" timestamp (3) with time zone,
+	"deal_state" text DEFAULT 'none' NOT NULL,
+	"deal_version" integer DEFAULT 0 NOT NULL,
+	"deal_terms" jsonb,
+	"deal_proposer_id" uuid,
+	CONSTRAINT "conversations_two_people" CHECK ("conversations"."hirer_id" <> "conversations"."freelancer_id"),
+	CONSTRAINT "conversations_deal_has_terms" CHECK (("conversations"."deal_state" <> 'none') = ("conversations"."deal_terms" is not null and "conversations"."deal_proposer_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "conversation_participants" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"read_sequence" integer DEFAULT 0 NOT NULL,
+	"is_notified" boolean DEFAULT false NOT NULL,
+	"viewer_socket_id" text,
+	"viewing_until" timestamp (3) with time zone,
+	CONSTRAINT "conversation_participants_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "digest_log" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"last_sent" date NOT NULL,
@@ -229,6 +270,20 @@ CREATE TABLE "plans" (
 	CONSTRAINT "plans_trackerId_unique" UNIQUE("tracker_id")
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"subject_role" text NOT NULL,
+	"stars" smallint NOT NULL,
+	"comment" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"hidden_at" timestamp (3) with time zone,
+	CONSTRAINT "reviews_stars_range" CHECK ("reviews"."stars" between 1 and 5),
+	CONSTRAINT "reviews_not_self" CHECK ("reviews"."author_id" <> "reviews"."subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "job_documents" (
 	"job_id" uuid PRIMARY KEY NOT NULL,
 	"posted_at" timestamp (3) with time zone NOT NULL,
@@ -344,6 +399,13 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_hirer_id_users_id_fk" FOREIGN KEY ("hirer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_freelancer_id_users_id_fk" FOREIGN KEY ("freelancer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_deal_proposer_id_users_id_fk" FOREIGN KEY ("deal_proposer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_participants" ADD CONSTRAINT "conversation_participants_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_participants" ADD CONSTRAINT "conversation_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "digest_log" ADD CONSTRAINT "digest_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "digests" ADD CONSTRAINT "digests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_jobs" ADD CONSTRAINT "hidden_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -359,6 +421,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_tracker_id_plans_tracker_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."plans"("tracker_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_documents" ADD CONSTRAINT "job_documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_listings" ADD CONSTRAINT "job_listings_source_id_job_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."job_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_listings" ADD CONSTRAINT "job_listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -372,6 +437,12 @@ CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_conversation_id_sender_id_client_id_index" ON "chat_messages" USING btree ("conversation_id","sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "conversations_hirer_id_freelancer_id_index" ON "conversations" USING btree ("hirer_id","freelancer_id");--> statement-breakpoint
+CREATE INDEX "conversations_freelancer_id_index" ON "conversations" USING btree ("freelancer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_one_unfinished" ON "conversations" USING btree (least("hirer_id", "freelancer_id"),greatest("hirer_id", "freelancer_id"),coalesce("job_id"::text, '')) WHERE "conversations"."deal_state" <> 'finished';--> statement-breakpoint
+CREATE INDEX "conversation_participants_user_id_index" ON "conversation_participants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversation_participants_viewing_until_index" ON "conversation_participants" USING btree ("viewing_until") WHERE "conversation_participants"."viewing_until" is not null;--> statement-breakpoint
 CREATE INDEX "digests_sent_on_index" ON "digests" USING btree ("sent_on");--> statement-breakpoint
 CREATE INDEX "hidden_jobs_job_id_index" ON "hidden_jobs" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "job_arrivals_registered_at_index" ON "job_arrivals" USING btree ("registered_at");--> statement-breakpoint
@@ -389,6 +460,9 @@ CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btr
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_conversation_id_author_id_index" ON "reviews" USING btree ("conversation_id","author_id");--> statement-breakpoint
+CREATE INDEX "reviews_subject_id_subject_role_created_at_id_index" ON "reviews" USING btree ("subject_id","subject_role","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "job_documents_stems_index" ON "job_documents" USING gin ("stems");--> statement-breakpoint
 CREATE INDEX "job_documents_posted_at_index" ON "job_documents" USING btree ("posted_at");--> statement-breakpoint
 CREATE INDEX "job_postings_by_area" ON "job_postings" USING btree ("term","area","posted_at","job_id","facets");--> statement-breakpoint

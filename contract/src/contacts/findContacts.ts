@@ -14,6 +14,8 @@ export const contactRangeSchema = z.object({
 export type ContactRange = z.infer<typeof contactRangeSchema>
 export type ContactKind = ContactRange["kind"]
 
+const LOOKBACK_LENGTH = 200
+
 const DETECTORS = [
   ["link", findSocialLinks],
   ["email", findEmailAddresses],
@@ -42,19 +44,15 @@ export const findContacts = (source: string) => {
   )
 }
 
-/** Reads consecutive `texts` as one, and returns for each its part of every contact found. */
-export const findContactsAcross = (texts: string[]): ContactRange[][] => {
-  const contacts = findContacts(texts.join("\n"))
-  let nextOffset = 0
-  return texts.map((text) => {
-    const offset = nextOffset
-    nextOffset += text.length + 1
-    return contacts
-      .map(({ kind, start, end }) => ({
-        kind,
-        start: Math.max(start - offset, 0),
-        end: Math.min(end - offset, text.length),
-      }))
-      .filter(({ start, end }) => start < end)
-  })
+/** Finds the contacts in `text`, including its part of any that `previousTexts` began. */
+export const findContactsAfter = (previousTexts: string[], text: string) => {
+  const prefix = `${previousTexts.join("\n").slice(-LOOKBACK_LENGTH)}\n`
+  const continuations = findContacts(prefix + text)
+    .filter(({ end }) => end > prefix.length)
+    .map(({ kind, start, end }) => ({
+      kind,
+      start: Math.max(start - prefix.length, 0),
+      end: end - prefix.length,
+    }))
+  return mergeContactRanges([...findContacts(text), ...continuations])
 }

@@ -1,3 +1,4 @@
+export * from "./contactDetails.ts"
 export * from "./findContacts.ts"
 export * from "./maskContacts.ts"
 export * from "./publicText.ts"

@@ -1,2 +1,6 @@
+export * from "./conversation.ts"
+export * from "./deal.ts"
 export * from "./endpoints.ts"
 export * from "./events.ts"
+export * from "./message.ts"
+export * from "./review.ts"

@@ -17,8 +17,12 @@ export const getSessionRoom = (sessionId: string) => `session:${sessionId}`
 
 /** Reaches sockets on every server process. */
 export const createRealtime = (databaseUrl: string, logger: Logger) => {
-  const pool = createAdapterPool(databaseUrl, logger)
-  const io = new Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>({
+  // Events published during an outage are lost, sign-outs among them. Closing the transport makes
+  // each client reconnect, which checks its session again and makes it fetch what it missed.
+  const pool = createAdapterPool(databaseUrl, logger, () => {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close()
+  })
+  const io: Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData> = new Server({
     // Long polling would need sticky sessions between processes.
     transports: ["websocket"],
     serveClient: false,

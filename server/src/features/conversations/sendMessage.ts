@@ -1,0 +1,109 @@
+import {
+  findContactsAfter,
+  hasAgreedDeal,
+  type ChatMessage,
+  type OutgoingMessage,
+} from "@sekka/contract"
+import { subHours } from "date-fns"
+import { and, eq, ne, sql } from "drizzle-orm"
+import type { DataContext, ServerContext } from "#platform/context.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
+import { requireFound } from "#platform/http/apiErrors.ts"
+import {
+  ACCESSED_CONVERSATION_COLUMNS,
+  getPeerId,
+  hasParticipant,
+  ReadOnlyError,
+} from "./access.ts"
+import { appendMessage } from "./appendMessage.ts"
+import { announceMessage } from "./broadcasts.ts"
+import { isNotificationDue, notifyOfUnreadMessages } from "./notifications.ts"
+import { presentMessage } from "./presentMessage.ts"
+import { recordReplyTime } from "./replyTime.ts"
+import { chatMessages, conversations, participants } from "./tables.ts"
+
+// Enough for a mobile number sent one digit at a time, with an answer after each.
+const LOOKBACK_MESSAGE_COUNT = 22
+const LOOKBACK_HOURS = 1
+
+const getSendStateQuery = definePreparedQuery((db) => {
+  const senderId = sql.placeholder("senderId")
+  return db
+    .select({
+      conversation: ACCESSED_CONVERSATION_COLUMNS,
+      duplicate: chatMessages,
+      isNotificationDue: isNotificationDue(sql.placeholder("now")),
+      recentBodies: sql<string[]>`array(
+        select recent.body from ${chatMessages} recent
+        where recent.conversation_id = ${conversations.id}
+          and recent.sequence > ${conversations.lastSequence} - ${LOOKBACK_MESSAGE_COUNT}
+          and recent.sender_id = ${senderId} and recent.sent_at > ${sql.placeholder("since")}
+        order by recent.sequence)`,
+    })
+    .from(conversations)
+    .innerJoin(
+      participants,
+      and(eq(participants.conversationId, conversations.id), ne(participants.userId, senderId)),
+    )
+    .leftJoin(
+      chatMessages,
+      and(
+        eq(chatMessages.conversationId, conversations.id),
+        eq(chatMessages.senderId, senderId),
+        eq(chatMessages.clientId, sql.placeholder("clientId")),
+      ),
+    )
+    .where(and(eq(conversations.id, sql.placeholder("conversationId")), hasParticipant(senderId)))
+    .prepare("get_send_state")
+})
+
+/** Reads everything that sending depends on from one snapshot. */
+const getSendState = async (
+  { db, clock }: DataContext,
+  senderId: string,
+  outgoing: OutgoingMessage,
+) => {
+  const now = clock.now()
+  const [state] = await getSendStateQuery(db).execute({
+    senderId,
+    conversationId: outgoing.conversation_id,
+    clientId: outgoing.client_id ?? null,
+    now,
+    since: subHours(now, LOOKBACK_HOURS),
+  })
+  return requireFound(state)
+}
+
+/** Stores a message and delivers it. A repeated `client_id` returns the stored message unchanged. */
+export const sendMessage = async (
+  context: ServerContext,
+  senderId: string,
+  outgoing: OutgoingMessage,
+): Promise<ChatMessage> => {
+  const { conversation, duplicate, ...state } = await getSendState(context, senderId, outgoing)
+  if (duplicate) return presentMessage(duplicate, conversation.dealState)
+  if (conversation.isReadOnly) throw new ReadOnlyError()
+
+  const { body, client_id: clientId = null } = outgoing
+  const contacts = hasAgreedDeal(conversation.dealState)
+    ? []
+    : findContactsAfter(state.recentBodies, body)
+  const row = await appendMessage(context, conversation, {
+    senderId,
+    clientId,
+    body,
+    contacts,
+    dealEvent: null,
+  })
+  if (!row) return sendMessage(context, senderId, outgoing)
+
+  const message = presentMessage(row, conversation.dealState)
+  announceMessage(context, conversation, message)
+  if (state.isNotificationDue)
+    await notifyOfUnreadMessages(context, {
+      conversationId: conversation.id,
+      userId: getPeerId(conversation, senderId),
+    })
+  await recordReplyTime(context, conversation, row)
+  return message
+}
