@@ -33,8 +33,8 @@ export type TextVariant = keyof typeof textVariants
 
 export const MAX_FONT_SCALE = 1.6
 
-const LINE_HEIGHT_RATIO = 1.5
-const ARABIC_BODY_LINE_HEIGHT_RATIO = 1.7
+// Alexandria's descenders, such as the dots under ي, are clipped at a tighter ratio.
+const LINE_HEIGHT_RATIOS = { en: 1.5, ar: 1.7 }
 
 /** Returns the font style of `variant` for text in `script`. */
 export const getFontStyle = (
@@ -43,11 +43,10 @@ export const getFontStyle = (
   weight: FontWeight = textVariants[variant].weight,
 ) => {
   const { fontSize } = textVariants[variant]
-  const isArabicBody = script === "ar" && (variant === "body" || variant === "small")
-  const ratio = isArabicBody ? ARABIC_BODY_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO
+
   return {
     fontFamily: fontFamilies[script][weight],
     fontSize,
-    lineHeight: Math.round(fontSize * ratio),
+    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[script]),
   }
 }

@@ -104,10 +104,11 @@ export const trackerEndpoints = {
   }),
   improveDraft: defineEndpoint({
     method: "POST",
-    path: "/trackers/:id/plan/steps/:step_id/improved-draft",
+    path: "/trackers/:id/plan/improved-drafts",
     summary: "Ask the language model to reword a draft. Nothing is saved",
     access: "member",
-    params: stepParamsSchema,
+    params: idParamsSchema,
+    body: stepChangesSchema.pick({ draft: true }).required(),
     output: z.object({ draft: z.string() }),
   }),
   getMilestones: defineEndpoint({

@@ -1,9 +1,15 @@
+import type { MilestoneStage } from "@sekka/contract"
 import type { Area } from "#navigation/Area.ts"
+import AboutMeScreen from "#screens/trackers/AboutMeScreen/AboutMeScreen.tsx"
+import CelebrationScreen from "#screens/trackers/CelebrationScreen/CelebrationScreen.tsx"
+import MyJobsScreen from "#screens/trackers/MyJobsScreen/MyJobsScreen.tsx"
+import PlanScreen from "#screens/trackers/PlanScreen/PlanScreen.tsx"
+import CelebrationWatcher from "#services/trackers/CelebrationWatcher.tsx"
 
 export type TrackersStackParams = {
   Plan: { trackerId: string }
   AboutMe: undefined
-  Celebration: { stage: "applied" | "interview" | "offer" | "hired"; trackerId: string }
+  Celebration: { stage: MilestoneStage; trackerId: string }
 }
 
 export type TrackersTabParams = {
@@ -11,6 +17,11 @@ export type TrackersTabParams = {
 }
 
 export const trackersArea: Area = {
-  screens: {},
-  tabs: {},
+  screens: {
+    Plan: { component: PlanScreen, path: "plans/:trackerId" },
+    AboutMe: { component: AboutMeScreen, path: "about-me" },
+    Celebration: { component: CelebrationScreen, options: { animation: "fade" } },
+  },
+  tabs: { MyJobs: { component: MyJobsScreen } },
+  effects: [CelebrationWatcher],
 }

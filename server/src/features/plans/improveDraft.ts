@@ -2,15 +2,15 @@ import { detectMainScript, toLatinDigits, type AboutMe } from "@sekka/contract"
 import { isSubset } from "es-toolkit"
 import { z } from "zod"
 import { loadAboutMe } from "#features/aboutMe/aboutMeRecords.ts"
+import { extractAboutMe } from "#features/aboutMe/extractAboutMe.ts"
 import { findDegreeLevels } from "#features/requirements/education.ts"
 import { findExperienceYears } from "#features/requirements/experienceYears.ts"
 import { getTracker } from "#features/trackers/loadTrackers.ts"
+import type { TrackerKey } from "#features/trackers/ownTracker.ts"
 import { findConcepts } from "#language/index.ts"
 import type { ServerContext } from "#platform/context.ts"
-import { ApiError, requireFound } from "#platform/http/apiErrors.ts"
+import { ApiError } from "#platform/http/apiErrors.ts"
 import { askModel } from "#platform/model/askModel.ts"
-import { extractAboutMe } from "#features/aboutMe/extractAboutMe.ts"
-import type { StepKey } from "./editSteps.ts"
 import { messages } from "./messages.ts"
 
 const INSTRUCTIONS = `You edit a job seeker's message to an employer in Egypt.
@@ -35,7 +35,7 @@ const listClaimedSkillIds = (text: string) =>
   text.split(/[.\n]/).flatMap((sentence) => extractAboutMe(sentence).skills.map(({ id }) => id))
 
 /** Whether `rewording` keeps the language, adds no fact and claims no skill the person lacks. */
-export const isFaithfulRewording = (rewording: string, draft: string, aboutMe: AboutMe) =>
+const isFaithfulRewording = (rewording: string, draft: string, aboutMe: AboutMe) =>
   detectMainScript(rewording) === detectMainScript(draft) &&
   isSubset(listFacts(draft), listFacts(rewording)) &&
   isSubset(
@@ -44,13 +44,12 @@ export const isFaithfulRewording = (rewording: string, draft: string, aboutMe: A
   )
 
 /** Returns the model's rewording of a step's draft, for the person to accept or discard. */
-export const improveDraft = async (context: ServerContext, key: StepKey) => {
-  const { plan } = await getTracker(context, key, "en")
-  const draft = requireFound(plan?.steps.find(({ id }) => id === key.stepId)?.draft)
+export const improveDraft = async (context: ServerContext, key: TrackerKey, draft: string) => {
+  const { job } = await getTracker(context, key, "en")
 
   const output = await askModel(context, key.userId, {
     instructions: INSTRUCTIONS,
-    data: { draft },
+    data: { draft, job_title: job.title },
     outputSchema,
   })
   if (!output) throw new ApiError(503, "coach_busy", messages.coachBusy)

@@ -45,6 +45,6 @@ export const planRoutes = [
   }),
 
   defineRoute(endpoints.improveDraft, async (context, request) => ({
-    draft: await improveDraft(context, toStepKey(request)),
+    draft: await improveDraft(context, toTrackerKey(request), request.body.draft),
   })),
 ]

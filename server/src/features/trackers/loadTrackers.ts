@@ -4,14 +4,14 @@ import { z } from "zod"
 import { loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
 import { loadPlans, type PlanReadContext } from "#features/plans/loadPlans.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
-import { decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
 import { isOwnTracker, type TrackerKey } from "./ownTracker.ts"
 import { trackers, type TrackerRow } from "./tables.ts"
 
 /** Large, because the app reads every page to have all of My jobs offline. */
 const TRACKER_PAGE_SIZE = 100
 
-const cursorSchema = z.tuple([z.iso.datetime(), idSchema])
+const cursorSchema = z.tuple([cursorInstantSchema, idSchema])
 
 const selectTrackers = ({ db }: PlanReadContext, condition: SQL | undefined) =>
   db.select().from(trackers).where(condition).orderBy(desc(trackers.createdAt), desc(trackers.id))

@@ -1,0 +1,58 @@
+import type { PlanStep, StepChanges, Tracker, TrackerChanges } from "@sekka/contract"
+import type { QueryClient } from "@tanstack/react-query"
+import { TRACKERS_KEY } from "./useTrackers.ts"
+
+/** Adds a tracker to the cached list, or replaces it there. */
+export const cacheTracker = (queryClient: QueryClient, tracker: Tracker) => {
+  queryClient.setQueryData(TRACKERS_KEY, (trackers) => {
+    if (!trackers) return undefined
+    const isCached = trackers.some(({ id }) => id === tracker.id)
+    return isCached
+      ? trackers.map((cached) => (cached.id === tracker.id ? tracker : cached))
+      : [tracker, ...trackers]
+  })
+}
+
+/** Changes a cached tracker, or removes it if `change` returns null. Returns it as it was. */
+export const changeCachedTracker = (
+  queryClient: QueryClient,
+  trackerId: string,
+  change: (tracker: Tracker) => Tracker | null,
+) => {
+  void queryClient.cancelQueries({ queryKey: TRACKERS_KEY })
+  const previous = queryClient.getQueryData(TRACKERS_KEY)?.find(({ id }) => id === trackerId)
+  queryClient.setQueryData(TRACKERS_KEY, (trackers) =>
+    trackers?.flatMap((tracker) => (tracker.id === trackerId ? (change(tracker) ?? []) : tracker)),
+  )
+  return previous
+}
+
+export const mapSteps = (
+  tracker: Tracker,
+  change: (step: PlanStep) => PlanStep | null,
+): Tracker => ({
+  ...tracker,
+  plan: tracker.plan && {
+    ...tracker.plan,
+    steps: tracker.plan.steps.flatMap((step) => change(step) ?? []),
+  },
+})
+
+// These two predict the server's answer: the apply step and the applied stage go together.
+
+export const applyTrackerChanges = (tracker: Tracker, changes: TrackerChanges) =>
+  mapSteps({ ...tracker, ...changes }, (step) =>
+    changes.stage && step.kind === "apply" ? { ...step, done: changes.stage !== "saved" } : step,
+  )
+
+export const applyStepChanges = (
+  tracker: Tracker,
+  stepId: string,
+  changes: StepChanges,
+): Tracker => {
+  const changed = mapSteps(tracker, (step) => (step.id === stepId ? { ...step, ...changes } : step))
+  const isApplyStep = tracker.plan?.steps.some(({ id, kind }) => id === stepId && kind === "apply")
+  return isApplyStep && changes.done && tracker.stage === "saved"
+    ? { ...changed, stage: "applied" }
+    : changed
+}
