@@ -1,9 +1,10 @@
 import { uniqBy } from "es-toolkit"
 import type { UserRow } from "#features/accounts/tables.ts"
 import type { ProfileRow, TermRow } from "../tables.ts"
+import { FIT } from "./computeFits.ts"
 import { findMatchingService } from "./matchWork.ts"
 import { computeScore } from "./ranking.ts"
-import { FIT, tagProfile } from "./tagProfile.ts"
+import { tagProfile } from "./tagProfile.ts"
 import { EVERYONE_TERM, listNameTerms, listWordTerms, REMOTE_TERM, toConceptTerm } from "./terms.ts"
 
 /** The columns of freelancer_terms that depend on a profile's reviews. */

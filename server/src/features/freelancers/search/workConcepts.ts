@@ -1,17 +1,27 @@
-import { getConcept, getOccupationIdsUsingSkill, isKindOf } from "#language/index.ts"
+import {
+  getAncestorIds,
+  getConcept,
+  getOccupationIdsUsingSkill,
+  isKindOf,
+} from "#language/index.ts"
 
-const isService = (conceptId: string) => getConcept(conceptId)?.skillType === "service"
+export const isOccupation = (conceptId: string) => getConcept(conceptId)?.kind === "occupation"
+
+export const isService = (conceptId: string) => getConcept(conceptId)?.skillType === "service"
 
 /** Returns the services that an occupation typically sells, most characteristic first. */
 export const listTypicalServiceIds = (occupationId: string) =>
   getConcept(occupationId)?.skillIds.filter(isService) ?? []
 
-/** Returns the occupations of which a skill is most characteristic: plumber for leak repair. */
+/** Returns the broadest occupations of which a skill is most characteristic: plumber for leak repair. */
 export const listProviderIds = (skillId: string) => {
   const getRank = (occupationId: string) => getConcept(occupationId)?.skillIds.indexOf(skillId) ?? 0
   const occupationIds = getOccupationIdsUsingSkill(skillId)
   const bestRank = isService(skillId) ? Math.min(...occupationIds.map(getRank)) : 0
-  return occupationIds.filter((occupationId) => getRank(occupationId) === bestRank)
+  const bestIds = occupationIds.filter((occupationId) => getRank(occupationId) === bestRank)
+  return bestIds.filter(
+    (id) => !getAncestorIds(id).some((ancestorId) => bestIds.includes(ancestorId)),
+  )
 }
 
 /** Whether a service is what an occupation means to a client: logo design for a logo designer. */
@@ -19,8 +29,10 @@ export const isDefiningService = (serviceId: string, occupationId: string) =>
   isService(serviceId) && getConcept(occupationId)?.skillIds[0] === serviceId
 
 /** Whether an occupation, or the occupation that sells a service, has to visit the client. */
-export const isInPersonWork = (conceptId: string) =>
-  [conceptId, ...listProviderIds(conceptId)].some((id) => getConcept(id)?.isInPerson)
+export const isInPersonWork = (conceptId: string) => {
+  const occupationIds = isOccupation(conceptId) ? [conceptId] : listProviderIds(conceptId)
+  return occupationIds.length > 0 && occupationIds.every((id) => getConcept(id)?.isInPerson)
+}
 
 /** Whether a service or sample tagged with `tagIds` is the work that `conceptId` asks for. */
 export const isMatchingWork = (tagIds: string[] | undefined, conceptId: string) =>

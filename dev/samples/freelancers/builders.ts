@@ -1,0 +1,157 @@
+import { drawFloorPlan, drawRoom, drawVilla, PALETTES } from "../pictures/index.ts"
+import type { SampleFreelancer } from "./sampleFreelancer.ts"
+
+const { charcoal, clay, forest, lilac, mustard, night, olive, rose, sand, sea, teal } = PALETTES
+
+export const BUILDERS: SampleFreelancer[] = [
+  {
+    identifier: "laila.sabry@sekka.example",
+    name: "Laila Sabry",
+    city: "cairo",
+    headline: "Interior designer",
+    bio: "Calm, practical homes furnished from Egyptian workshops. You see every room in 3D with a priced shopping list.",
+    skills: ["interior-designer", "room-design", "3d-rendering", "sketchup"],
+    rate: [3500, "job"],
+    services: [["Room design in 3D", 3500, 7]],
+    work: [
+      ["Living room design in Maadi", drawRoom(clay, "livingRoom")],
+      ["Bedroom design", drawRoom(olive, "bedroom")],
+      ["Furniture layout", drawFloorPlan(sand, "135 m²")],
+      ["Dining corner", drawRoom(forest, "diningRoom")],
+    ],
+    reviews: { count: 6, average: 4.8 },
+  },
+  {
+    identifier: "khaled.mourad@sekka.example",
+    name: "خالد مراد",
+    city: "ismailia",
+    headline: "مهندس معماري",
+    bio: "تصميم بيوت وفيلات ورسومات الرخصة، وإشراف على التشطيب في مدن القناة.",
+    skills: ["architect", "architectural-design", "flat-finishing", "autocad"],
+    rate: [8000, "job"],
+    services: [
+      ["تصميم معماري لفيلا", 18000, 21],
+      ["إشراف على تشطيب شقة", 8000, 60],
+    ],
+    work: [
+      ["تصميم معماري لفيلا في فايد", drawVilla(sea)],
+      ["مسقط أفقي", drawFloorPlan(night, "180 m²")],
+      ["تشطيب شقة", drawRoom(sand, "kitchen")],
+    ],
+    reviews: { count: 3, average: 4.7 },
+  },
+  {
+    identifier: "sayed.ragab@sekka.example",
+    name: "سيد رجب",
+    city: "giza",
+    headline: "سباك",
+    bio: "20 سنة في السباكة. بكشف على التسريب من غير تكسير، والسعر بنتفق عليه قبل ما أبدأ.",
+    skills: ["plumber", "leak-repair", "bathroom-fitting", "water-heater-repair"],
+    rate: [250, "job"],
+    services: [
+      ["تصليح تسريب", 250, 1],
+      ["تأسيس حمام كامل", 6500, 6],
+    ],
+    work: [
+      ["تأسيس حمام في الدقي", drawRoom(teal, "bathroom")],
+      ["تركيب سخان وفلتر", drawRoom(sea, "waterHeater")],
+      ["سباكة مطبخ", drawRoom(olive, "kitchen")],
+    ],
+    reviews: { count: 11, average: 4.7 },
+  },
+  {
+    identifier: "ibrahim.morsy@sekka.example",
+    name: "إبراهيم مرسي",
+    city: "alexandria",
+    headline: "سباك وفني سخانات",
+    bio: "من المنتزه للعجمي، وبوصل في نفس اليوم للطوارئ.",
+    skills: ["plumber", "leak-repair", "drain-unblocking", "water-filter-fitting"],
+    rate: [200, "job"],
+    services: [
+      ["تصليح تسريب", 200, 1],
+      ["تركيب فلتر مياه", 300, 1],
+    ],
+    work: [
+      ["تركيب فلتر مياه", drawRoom(mustard, "waterHeater")],
+      ["تجديد حمام في سموحة", drawRoom(clay, "bathroom")],
+    ],
+    reviews: { count: 3, average: 4.3 },
+  },
+  {
+    identifier: "walid.fathy@sekka.example",
+    name: "وليد فتحي",
+    city: "cairo",
+    headline: "كهربائي",
+    bio: "تأسيس وصيانة كهربا للشقق والمحلات، بخامات أصلية وضمان سنة.",
+    skills: ["electrician", "electrical-repair", "electrical-wiring", "light-fitting"],
+    rate: [300, "job"],
+    services: [
+      ["تصليح عطل كهربا", 300, 1],
+      ["تركيب نجف وسبوتات", 500, 1],
+    ],
+    work: [
+      ["تركيب إضاءة سفرة", drawRoom(night, "diningRoom")],
+      ["لوحة كهربا جديدة", drawRoom(mustard, "breakerPanel")],
+      ["إضاءة أوضة نوم", drawRoom(charcoal, "bedroom")],
+    ],
+    reviews: { count: 6, average: 4.8 },
+  },
+  {
+    identifier: "hassan.eldomiaty@sekka.example",
+    name: "حسن الدمياطي",
+    city: "damietta",
+    headline: "نجار موبيليا",
+    bio: "ورشة أباً عن جد في دمياط. خشب زان وشغل عمولة على مقاسك، والتوصيل لأي محافظة.",
+    skills: ["carpenter", "custom-furniture", "kitchen-cabinets", "furniture-repair"],
+    rate: [4000, "job"],
+    availability: "limited",
+    services: [
+      ["دولاب عمولة", 16000, 25],
+      ["مطبخ خشب، المتر", 4000, 30],
+    ],
+    work: [
+      ["دولاب زان عمولة", drawRoom(olive, "wardrobe")],
+      ["مطبخ خشب", drawRoom(sea, "kitchen")],
+      ["سفرة زان", drawRoom(sand, "diningRoom")],
+    ],
+    reviews: { count: 5, average: 5 },
+  },
+  {
+    identifier: "ramy.zaki@sekka.example",
+    name: "رامي زكي",
+    city: "alexandria",
+    headline: "نقاش",
+    bio: "دهانات تستحمل رطوبة إسكندرية. بغطّي العفش وبسلّم المكان نضيف.",
+    skills: ["painter", "wall-painting", "wallpapering", "gypsum-board"],
+    rate: [1500, "job"],
+    services: [
+      ["دهان أوضة", 1500, 3],
+      ["تركيب ورق حائط", 600, 1],
+    ],
+    work: [
+      ["دهان حيطة ديكور", drawRoom(rose, "paintedWall")],
+      ["دهان ريسبشن", drawRoom(teal, "livingRoom")],
+      ["دهان أوضة نوم", drawRoom(lilac, "bedroom")],
+    ],
+    reviews: { count: 4, average: 4.5 },
+  },
+  {
+    identifier: "ashraf.helmy@sekka.example",
+    name: "أشرف حلمي",
+    city: "cairo",
+    headline: "فني تكييف",
+    bio: "صيانة وشحن وتركيب كل الماركات في القاهرة والجيزة.",
+    skills: ["ac-technician", "ac-repair", "ac-installation"],
+    rate: [350, "job"],
+    services: [
+      ["صيانة تكييف", 350, 1],
+      ["تركيب تكييف", 800, 1],
+    ],
+    work: [
+      ["تركيب تكييف سبليت", drawRoom(sea, "airConditioner")],
+      ["صيانة تكييف، الوحدة الخارجية", drawRoom(sand, "compressor")],
+      ["خط كهربا للتكييف", drawRoom(teal, "breakerPanel")],
+    ],
+    reviews: { count: 5, average: 3.8 },
+  },
+]

@@ -1,0 +1,8 @@
+export * from "./branding.ts"
+export * from "./buildings.ts"
+export { PALETTES } from "./canvas.ts"
+export * from "./documents.ts"
+export * from "./interiors.ts"
+export * from "./scenery.ts"
+export * from "./screens.ts"
+export * from "./stillLifes.ts"
