@@ -70,6 +70,9 @@ export const jobs = pgTable(
       .where(sql`${table.ownerId} is not null`),
     index().on(table.firstSeenAt),
     index().on(table.taggingVersion),
+    index("jobs_open_posts_by_expiry")
+      .on(table.expiresAt)
+      .where(sql`${table.source} = 'app' and ${table.status} = 'open'`),
     check(
       "jobs_owner_matches_source",
       sql`(${table.source} = 'external') = (${table.ownerId} is null)`,

@@ -14,10 +14,10 @@ const ARABIC_BASE_FORM_PATTERNS: [RegExp, string][] = [
   [/^(..)(.)اء?$/, "$1ي$2"], // أمناء
   [/^(..)و(.)$/, "$1$2"], // بنوك
   [/^(.{4,})[يو]$/, "$1"], // مهندسي
-  [/^(?:ب[ايت]?|[ات])(.{3,})$/, "ي$1"], // بصمم
+  [/^(?:ب[ايت]?|ا)(.{3,})$/, "ي$1"], // بصمم
 ]
 
-const ENGLISH_DERIVATION = /(?<=.{4})(ment|ing|ion|ist|ian|er|or|al|e|y)$/
+const ENGLISH_DERIVATION = /(?<=.{4})(ment|ing|(?<=at)ion|ist|er|or|al|e|y)$/
 
 const stemEnglishWord = (word: string) =>
   word

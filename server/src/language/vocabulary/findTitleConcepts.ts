@@ -1,98 +1,53 @@
-import { once } from "es-toolkit"
-import { createMultiIndex } from "../matching/multiIndex.ts"
-import { splitPhraseWords, type PhraseMatch } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
-import { isArabicWord } from "../text/fold.ts"
-import { stemWord } from "../text/stem.ts"
 import { tokenize, type Token } from "../text/tokenize.ts"
-import { CONCEPT_PHRASES, type ConceptSense } from "./conceptPhrases.ts"
 import { getConceptMatcher } from "./findConcepts.ts"
+import { findScatteredOccupations } from "./findScatteredOccupations.ts"
+import { CONFIDENCE, hasClauseBreak, type Finding, type TitleMatch } from "./titleMatches.ts"
 import { getAncestorIds, isKindOf } from "./vocabulary.ts"
 
-type Match = PhraseMatch<ConceptSense>
-type Finding = [id: string, confidence: number]
+/** Titles are written with more care than requests, so fewer liberties are taken with them. */
+const isCloseEnough = ({ cost, value }: TitleMatch) => cost <= (value.isAmbiguous ? 0.2 : 0.55)
 
-const CONFIDENCE = { certain: 1, likely: 0.85, secondary: 0.7, setting: 0.55 }
-const MAX_PHRASE_GAP = 2
-
-const getId = (match: Match) => match.value.entry.id
-const isPlainOccupation = ({ value }: Match) =>
+const isPlainOccupation = ({ value }: TitleMatch) =>
   value.entry.kind === "occupation" && !value.isAmbiguous
-const coversIndex = (match: Match, index: number) =>
-  match.startIndex <= index && index < match.endIndex
 
-const hasClauseBreak = (tokens: Token[], firstIndex: number, lastIndex: number) =>
-  tokens.slice(firstIndex + 1, lastIndex + 1).some((token) => token.startsClause)
+const isPlainService = ({ value }: TitleMatch) =>
+  value.entry.skillType === "service" && !value.isAmbiguous
+
+/** In "Logistics Sales Executive" and "CEO Assistant", the first occupation describes the second. */
+const isModifier = (match: TitleMatch, nextMatch: TitleMatch | undefined, title: string) =>
+  nextMatch?.value.entry.kind === "occupation" &&
+  nextMatch.value.entry.tradeId !== match.value.entry.tradeId &&
+  !nextMatch.value.isAmbiguous &&
+  /^[a-z] +$/i.test(title.slice(match.end - 1, nextMatch.start))
 
 /** Next to the main occupation, a trade or an ambiguous word only tells where the work is done. */
-const rateMatch = (match: Match, mainMatch: Match | undefined, tokens: Token[]) => {
+const rateMatch = (match: TitleMatch, mainMatch: TitleMatch | undefined, tokens: Token[]) => {
   const { entry, isAmbiguous } = match.value
-  if (!mainMatch || entry.kind === "skill") return CONFIDENCE.certain
-  if (isAmbiguous || entry.kind === "trade") return CONFIDENCE.setting
+  const mainEntry = mainMatch?.value.entry
+  if (!mainEntry || entry.kind === "skill" || isKindOf(entry.id, mainEntry.id))
+    return CONFIDENCE.certain
+  if (entry.kind === "trade") return CONFIDENCE.setting
+  if (entry.tradeId === mainEntry.tradeId)
+    return isAmbiguous ? CONFIDENCE.likely : CONFIDENCE.certain
+  if (isAmbiguous) return CONFIDENCE.setting
   const isAside =
-    entry.tradeId !== mainMatch.value.entry.tradeId &&
+    match.startIndex < mainMatch.startIndex ||
     hasClauseBreak(tokens, mainMatch.startIndex, match.startIndex)
   return isAside ? CONFIDENCE.secondary : CONFIDENCE.certain
-}
-
-const getOccupationPhrasesByStem = once(() => {
-  const phrases = CONCEPT_PHRASES.filter(({ value }) => value.entry.kind === "occupation")
-    .map(({ phrase, value }) => ({
-      id: value.entry.id,
-      stems: splitPhraseWords(phrase).map(stemWord),
-    }))
-    .filter(({ stems }) => new Set(stems).size > 1)
-  return createMultiIndex(phrases, ({ stems }) => stems.slice(0, 1))
-})
-
-/**
- * Finds occupations whose words are apart, out of order or shared with another match:
- * "Electrical Site Engineer", "Accountant (Cost)", "Medical Sales Representative".
- */
-const findScatteredOccupations = (tokens: Token[], matches: Match[]) => {
-  const stems = tokens.map((token) => stemWord(token.text))
-  const occupationMatches = matches.filter(({ value }) => value.entry.kind === "occupation")
-
-  return stems
-    .flatMap(getOccupationPhrasesByStem())
-    .flatMap(({ id, stems: phraseStems }): Finding[] => {
-      const indexes = phraseStems.map((stem) => stems.indexOf(stem))
-      const isInsideMatch = matches.some((match) =>
-        indexes.every((index) => coversIndex(match, index)),
-      )
-      if (indexes.includes(-1) || isInsideMatch) return []
-
-      const modifierIndexes = isArabicWord(phraseStems[0] ?? "")
-        ? indexes.slice(1)
-        : indexes.slice(0, -1)
-      const isModifierTaken = matches.some(
-        (match) =>
-          match.endIndex - match.startIndex > 1 &&
-          !isKindOf(id, getId(match)) &&
-          modifierIndexes.some((index) => coversIndex(match, index)) &&
-          !(indexes.includes(match.startIndex) && indexes.includes(match.endIndex - 1)),
-      )
-      if (isModifierTaken) return []
-
-      const firstIndex = Math.min(...indexes)
-      const lastIndex = Math.max(...indexes)
-      const isOneName =
-        indexes[0] === firstIndex &&
-        lastIndex - firstIndex < indexes.length + MAX_PHRASE_GAP &&
-        !hasClauseBreak(tokens, firstIndex, lastIndex)
-      const narrowsMatch = occupationMatches.some((match) => isKindOf(id, getId(match)))
-      if (isOneName && narrowsMatch) return [[id, CONFIDENCE.certain]]
-      return isOneName || narrowsMatch ? [[id, CONFIDENCE.likely]] : []
-    })
 }
 
 /** Returns what a job title names, each concept with a confidence from 0 to 1. */
 export const findTitleConcepts = (title: string) => {
   const tokens = tokenize(title)
-  const matches = selectBestMatches(getConceptMatcher().findMatches(tokens, "title"))
-  const mainMatch = matches.find(isPlainOccupation)
+  const candidates = getConceptMatcher().findMatches(tokens, "title")
+  const matches = selectBestMatches(candidates.filter(isCloseEnough))
+  const mainMatch =
+    matches.find(
+      (match, index) => isPlainOccupation(match) && !isModifier(match, matches[index + 1], title),
+    ) ?? matches.find(isPlainService)
   const findings = [
-    ...matches.map((match): Finding => [getId(match), rateMatch(match, mainMatch, tokens)]),
+    ...matches.map((match): Finding => [match.value.entry.id, rateMatch(match, mainMatch, tokens)]),
     ...findScatteredOccupations(tokens, matches),
   ]
 

@@ -1,5 +1,5 @@
 import type { JobLevel } from "@sekka/contract"
-import { getConcept, getLevelForYears } from "#language/index.ts"
+import { getLevelForYears, VOCABULARY } from "#language/index.ts"
 import { compileWords, normalizeText } from "#language/patterns.ts"
 
 /** In these titles "manager" names the work, not a rank above a team. */
@@ -53,10 +53,13 @@ export const readTitleLevel = (title: string) => {
   return TITLE_LEVELS.find(([, pattern]) => pattern.test(rankWords))?.[0] ?? null
 }
 
-export const isManagerOccupation = (conceptId: string) => {
-  const concept = getConcept(conceptId)
-  return concept?.kind === "occupation" && readTitleLevel(concept.name.en) === "manager"
-}
+const MANAGER_OCCUPATION_IDS = new Set(
+  VOCABULARY.filter(
+    ({ kind, name }) => kind === "occupation" && readTitleLevel(name.en) === "manager",
+  ).map(({ id }) => id),
+)
+
+export const isManagerOccupation = (conceptId: string) => MANAGER_OCCUPATION_IDS.has(conceptId)
 
 /** Reads a job's level, and the fewest years of experience that it accepts. */
 export const readSeniority = (title: string, description: string) => {

@@ -7,7 +7,7 @@ import {
   getSkillTypicality,
   getTradeId,
 } from "#language/index.ts"
-import { listDefiningIds, listOccupationIds, MIN_DEFINING_WEIGHT, type JobTags } from "./jobTags.ts"
+import { listOccupationIds, MIN_DEFINING_WEIGHT, type JobTags } from "./jobTags.ts"
 import { isManagerOccupation, readTitleLevel } from "./readSeniority.ts"
 
 const MIN_INFERENCE_EVIDENCE = 0.5
@@ -42,38 +42,40 @@ const resolveHomonyms = (tags: JobTags): JobTags => {
 }
 
 /** Picks the candidate that the tags point to most, if they point to it enough. */
-const inferOccupation = (tags: JobTags, candidateIds: string[]): JobTags => {
+const pickOccupation = (candidateIds: string[], evidenceTags: JobTags): JobTags => {
   const measureEvidence = (occupationId: string) =>
-    sumBy(Object.entries(tags), ([id, weight]) => {
+    sumBy(Object.entries(evidenceTags), ([id, weight]) => {
       const relevance =
         id === occupationId ? OWN_MENTION_EVIDENCE : getSkillTypicality(id, occupationId)
       return relevance * weight ** 2
     })
   const bestId = maxBy(uniq(candidateIds), measureEvidence)
-  const surplus = bestId === undefined ? -1 : measureEvidence(bestId) - MIN_INFERENCE_EVIDENCE
-  if (bestId === undefined || surplus < 0) return {}
-  return { [bestId]: Math.min(MIN_DEFINING_WEIGHT + surplus / 2, MAX_INFERRED_WEIGHT) }
+  if (bestId === undefined || measureEvidence(bestId) < MIN_INFERENCE_EVIDENCE) return {}
+  const weight = MIN_DEFINING_WEIGHT + (measureEvidence(bestId) - MIN_INFERENCE_EVIDENCE) / 2
+  return { [bestId]: Math.max(Math.min(weight, MAX_INFERRED_WEIGHT), evidenceTags[bestId] ?? 0) }
 }
 
 /**
- * Lists the occupations that a job may be beyond those its title names: any at all for a title that
- * names none («مطلوب لوجو»), else narrower ones that its skills suggest ("Developer (Flutter)").
+ * Finds an occupation for a title that names none («مطلوب لوجو»), or a narrower one for a broad
+ * title, as for a "Software Engineer" whose ad is all about Flutter.
  */
-const listInferableIds = (tags: JobTags) => {
-  const occupationIds = listOccupationIds(tags)
-  if (occupationIds.length === 0) {
-    return Object.keys(tags).flatMap((id) =>
-      getConcept(id)?.kind === "occupation" ? id : getOccupationIdsUsingSkill(id),
-    )
-  }
-  const narrowerIds = occupationIds.flatMap(getDescendantIds)
-  return listDefiningIds(tags).flatMap((skillId) =>
-    getOccupationIdsUsingSkill(skillId).filter(
-      (id) =>
-        narrowerIds.includes(id) &&
-        !occupationIds.includes(id) &&
-        getTradeId(skillId) !== "general",
-    ),
+const inferOccupation = (tags: JobTags) => {
+  const namedIds = listOccupationIds(tags)
+  const expectedSkillIds = namedIds.flatMap((id) => getConcept(id)?.skillIds ?? [])
+  // Skills that any job, or any job of the named occupation, mentions tell nothing new.
+  const isTelling = ([id, weight]: [string, number]) =>
+    getTradeId(id) !== "general" &&
+    (weight >= MIN_DEFINING_WEIGHT || !expectedSkillIds.includes(id))
+  const evidenceTags = Object.fromEntries(Object.entries(tags).filter(isTelling))
+  const candidateIds =
+    namedIds.length > 0
+      ? namedIds.flatMap(getDescendantIds)
+      : Object.keys(evidenceTags).flatMap((id) =>
+          getConcept(id)?.kind === "occupation" ? id : getOccupationIdsUsingSkill(id),
+        )
+  return pickOccupation(
+    candidateIds.filter((id) => !isManagerOccupation(id)),
+    evidenceTags,
   )
 }
 
@@ -91,6 +93,6 @@ const inferManagerOccupation = (tags: JobTags): JobTags => {
 /** Corrects and completes the occupations that a title names, using the rest of the ad. */
 export const refineOccupations = (title: string, statedTags: JobTags): JobTags => {
   const resolvedTags = resolveHomonyms(statedTags)
-  const tags = { ...resolvedTags, ...inferOccupation(resolvedTags, listInferableIds(resolvedTags)) }
+  const tags = { ...resolvedTags, ...inferOccupation(resolvedTags) }
   return readTitleLevel(title) === "manager" ? { ...tags, ...inferManagerOccupation(tags) } : tags
 }

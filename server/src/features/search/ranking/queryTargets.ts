@@ -1,5 +1,12 @@
 import type { JobQuery } from "@sekka/contract"
-import { getAffinities, getAncestorIds, getConcept, getTradeId } from "#language/index.ts"
+import {
+  getAffinities,
+  getAncestorIds,
+  getConcept,
+  getOccupationIdsUsingSkill,
+  getSkillTypicality,
+  getTradeId,
+} from "#language/index.ts"
 
 /** One concept of a query, prepared for matching against tags. */
 export interface QueryTarget {
@@ -8,42 +15,60 @@ export interface QueryTarget {
   importance: number
   /** Whether a job that matches only this concept is an answer. */
   isSufficient: boolean
+  isSkill: boolean
   affinities: ReadonlyMap<string, number>
 }
 
-const IMPORTANCE = { subject: 1, pastWork: 0.8, broader: 0.65, setting: 0.5, qualifier: 0.6 }
+const IMPORTANCE = { subject: 1, secondary: 0.8, broader: 0.6, setting: 0.5, qualifier: 0.7 }
 
 const isOccupation = (id: string) => getConcept(id)?.kind === "occupation"
+const isSkill = (id: string) => getConcept(id)?.kind === "skill"
+const isTrade = (id: string) => getConcept(id)?.kind === "trade"
 
-/** Languages and general skills qualify a request; other skills can be the work itself. */
-const canBeSubject = (id: string) => getTradeId(id) !== "general"
+/** Returns what a concept narrows: "Flutter" narrows "developer" just as "mobile developer" does. */
+const listBroaderIds = (id: string) => {
+  const ownOccupationIds = getOccupationIdsUsingSkill(id).filter(
+    (occupationId) => getSkillTypicality(id, occupationId) === 1,
+  )
+  const ancestorIds = [id, ...ownOccupationIds].flatMap(getAncestorIds)
+  return ancestorIds.filter((ancestorId) => !ownOccupationIds.includes(ancestorId))
+}
 
-/** Picks the concepts that say what work to look for. A background counts until work is named. */
+/** Picks the concepts that say what work to look for. The others only qualify it. */
 const listSubjectIds = ({ concepts, background }: JobQuery) => {
-  const statedIds = concepts.some(isOccupation) ? concepts : [...concepts, ...background]
-  const subjectIds = statedIds.filter(canBeSubject)
+  const namesOccupation = concepts.some(isOccupation)
+  const isQualifier = (id: string) => {
+    if (getTradeId(id) === "general") return true
+    const isMeans = ["tool", "certificate"].includes(getConcept(id)?.skillType ?? "")
+    return (
+      namesOccupation && isMeans && !listBroaderIds(id).some((other) => concepts.includes(other))
+    )
+  }
+  const statedIds = namesOccupation ? concepts : [...concepts, ...background]
+  const subjectIds = statedIds.filter((id) => !isQualifier(id))
   return subjectIds.length > 0 ? subjectIds : statedIds
 }
 
 export const listQueryTargets = (query: JobQuery): QueryTarget[] => {
   const subjectIds = listSubjectIds(query)
-  const broaderIds = subjectIds.flatMap(getAncestorIds)
-  const hasRequestedSubject = subjectIds.some((id) => query.concepts.includes(id))
-  const hasSpecificSubject = subjectIds.some((id) => getConcept(id)?.kind !== "trade")
+  const broaderIds = subjectIds.flatMap(listBroaderIds)
+  const mainIds = subjectIds.filter((id) => query.concepts.includes(id) && !broaderIds.includes(id))
 
   const getImportance = (id: string) => {
     if (!subjectIds.includes(id)) return IMPORTANCE.qualifier
-    if (hasSpecificSubject && getConcept(id)?.kind === "trade") return IMPORTANCE.setting
+    if (isTrade(id) && !subjectIds.every(isTrade)) return IMPORTANCE.setting
     if (broaderIds.includes(id)) return IMPORTANCE.broader
-    return hasRequestedSubject && query.background.includes(id)
-      ? IMPORTANCE.pastWork
-      : IMPORTANCE.subject
+    const isSecondary = mainIds.includes(id)
+      ? isSkill(id) && mainIds.some(isOccupation)
+      : mainIds.length > 0
+    return isSecondary ? IMPORTANCE.secondary : IMPORTANCE.subject
   }
 
   return [...query.concepts, ...query.background].map((id) => ({
     id,
     importance: getImportance(id),
     isSufficient: subjectIds.includes(id),
+    isSkill: isSkill(id),
     affinities: getAffinities(id),
   }))
 }

@@ -1,26 +1,52 @@
 import type { JobQuery } from "@sekka/contract"
-import { sum } from "es-toolkit"
-import type { JobTags } from "#features/jobs/tagging/jobTags.ts"
+import { maxBy, sumBy } from "es-toolkit"
+import { MIN_DEFINING_WEIGHT, type JobTags } from "#features/jobs/tagging/jobTags.ts"
 import { getConcept, listContentStems, stemWord } from "#language/index.ts"
 import { listQueryTargets, type QueryTarget } from "./queryTargets.ts"
 import type { RankableJob } from "./rankableJob.ts"
 
-const SUPPORT_WEIGHT = 0.2
+export interface JobScore {
+  /** Higher is better; 0 means that the job must not be offered. */
+  score: number
+  /** Whether the job is the work asked for, rather than related work. */
+  isDirectMatch: boolean
+}
+
+export const NO_MATCH: JobScore = { score: 0, isDirectMatch: false }
+
+const MIN_RELATED_MATCH = 0.3
+const MIN_DIRECT_MATCH = 0.66
+const MIN_AFFINITY_OF_SAME_CONCEPT = 0.95
+/** An ad that mentions a skill asks for it, while one that mentions a doctor may only work with one. */
+const MENTION_FACTOR = { sameSkill: 1.3, other: 0.7 }
+const SUPPORT_WEIGHT = 0.22
 const OTHER_TARGETS_WEIGHT = 0.45
 const KEYWORD_WEIGHT = 0.2
 const WORDING_WEIGHT = 0.08
-const KEYWORDS_IN_TEXT_RELEVANCE = 0.5
+const KEYWORDS_IN_TEXT_SCORE = 0.5
 
-/** Scores the tag that best answers the target, plus a little for each other tag that agrees. */
-const matchTarget = ({ affinities }: QueryTarget, tags: JobTags) => {
+/** Finds the tag that best answers the target, and adds a little for each other tag that agrees. */
+const matchTarget = (target: QueryTarget, tags: JobTags) => {
   let best = 0
   let total = 0
+  let hasSameSkill = false
   for (const id in tags) {
-    const match = (affinities.get(id) ?? 0) * (tags[id] ?? 0)
-    best = Math.max(best, match)
-    total += match
+    const affinity = target.affinities.get(id)
+    if (affinity === undefined) continue
+    const weight = tags[id] ?? 0
+    const isSameSkill = target.isSkill && affinity >= MIN_AFFINITY_OF_SAME_CONCEPT
+    const mentionFactor = isSameSkill ? MENTION_FACTOR.sameSkill : MENTION_FACTOR.other
+    best = Math.max(best, affinity * weight * (weight >= MIN_DEFINING_WEIGHT ? 1 : mentionFactor))
+    total += affinity * weight
+    hasSameSkill ||= isSameSkill
   }
-  return best + SUPPORT_WEIGHT * Math.tanh(total - best)
+  return {
+    strength: target.importance * (best + SUPPORT_WEIGHT * Math.tanh(Math.max(0, total - best))),
+    isAnswer:
+      target.isSufficient && (hasSameSkill || target.importance * best >= MIN_RELATED_MATCH),
+    isDirect:
+      (hasSameSkill && target.importance === 1) || target.importance * best >= MIN_DIRECT_MATCH,
+  }
 }
 
 // The digest scores each job against thousands of queries.
@@ -32,8 +58,18 @@ const getHeadingStems = (job: RankableJob) => {
   return stems
 }
 
-const getShareFound = (stems: string[], headingStems: string[]) =>
-  stems.length === 0 ? 0 : stems.filter((stem) => headingStems.includes(stem)).length / stems.length
+const getShareInHeading = (stems: string[], job: RankableJob) => {
+  if (stems.length === 0) return 0
+  const headingStems = getHeadingStems(job)
+  return stems.filter((stem) => headingStems.includes(stem)).length / stems.length
+}
+
+const scoreByKeywords = (keywordStems: string[], job: RankableJob): JobScore => {
+  const share = keywordStems.length === 0 ? 1 : getShareInHeading(keywordStems, job)
+  const score = Math.max(share, job.hasKeywordsInText ? KEYWORDS_IN_TEXT_SCORE : 0)
+  const isDirectMatch = share === 1 || job.hasKeywordsInText === true
+  return score >= KEYWORDS_IN_TEXT_SCORE ? { score, isDirectMatch } : NO_MATCH
+}
 
 /** Creates a function that tells how well a job is the work asked for. About 1 is a full match. */
 export const createRelevanceScorer = (query: JobQuery) => {
@@ -42,21 +78,23 @@ export const createRelevanceScorer = (query: JobQuery) => {
   const names = query.concepts.flatMap((id) => getConcept(id)?.name.en ?? [])
   const wordings = [...query.wording, ...names].map(listContentStems)
 
-  return (job: RankableJob) => {
-    if (targets.length === 0 && keywordStems.length === 0) return 1
-    const headingStems = getHeadingStems(job)
-    const keywordShare = getShareFound(keywordStems, headingStems)
-    if (targets.length === 0) {
-      return Math.max(keywordShare, job.hasKeywordsInText ? KEYWORDS_IN_TEXT_RELEVANCE : 0)
-    }
+  return (job: RankableJob): JobScore => {
+    if (targets.length === 0) return scoreByKeywords(keywordStems, job)
 
-    const matches = targets.map((target) => target.importance * matchTarget(target, job.tags))
-    const best = Math.max(...matches.filter((_, index) => targets[index]?.isSufficient))
-    const hasWording = wordings.some((stems) => getShareFound(stems, headingStems) === 1)
+    const matches = targets.map((target) => matchTarget(target, job.tags))
+    const answers = matches.filter((match) => match.isAnswer)
+    const best = maxBy(answers, (match) => match.strength)
+    if (!best) return NO_MATCH
+
+    const otherStrength = sumBy(matches, (match) => match.strength) - best.strength
+    const sharedWordings = wordings.filter((stems) => getShareInHeading(stems, job) === 1)
     const bonus =
-      OTHER_TARGETS_WEIGHT * Math.tanh(sum(matches) - best) +
-      KEYWORD_WEIGHT * keywordShare +
-      (hasWording ? WORDING_WEIGHT : 0)
-    return best * (1 + bonus)
+      OTHER_TARGETS_WEIGHT * Math.tanh(otherStrength) +
+      KEYWORD_WEIGHT * getShareInHeading(keywordStems, job) +
+      WORDING_WEIGHT * Math.tanh(sharedWordings.length)
+    return {
+      score: best.strength * (1 + bonus),
+      isDirectMatch: answers.some((match) => match.isDirect),
+    }
   }
 }

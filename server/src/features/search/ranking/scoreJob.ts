@@ -3,7 +3,7 @@ import { millisecondsInDay } from "date-fns/constants"
 import { createLanguageFit } from "./languageFit.ts"
 import { getPlaceFit } from "./placeFit.ts"
 import type { RankableJob } from "./rankableJob.ts"
-import { createRelevanceScorer } from "./relevance.ts"
+import { createRelevanceScorer, NO_MATCH, type JobScore } from "./relevance.ts"
 import {
   getExclusionFit,
   getJobTypeFit,
@@ -18,17 +18,10 @@ export interface SeekerPreferences {
   skillIds: string[]
 }
 
-export interface JobScore {
-  /** Higher is better; 0 means that the job must not be offered. */
-  score: number
-  /** Whether the job is the work asked for, rather than related work. */
-  isDirectMatch: boolean
-}
+export type { JobScore }
 
-const NO_MATCH: JobScore = { score: 0, isDirectMatch: false }
-
-const MIN_RELEVANCE = 0.24
-const MIN_DIRECT_RELEVANCE = 0.7
+/** Related work that also misses the place or the level is not worth showing. */
+const MIN_RELATED_SCORE = 0.26
 const ELIGIBILITY_FIT = { eligible: 1, unclear: 0.8, ineligible: 0 }
 const SCAM_SIGN_FIT = 0.5
 const BONUS_PER_OWN_SKILL = 0.02
@@ -69,13 +62,13 @@ export const createJobScorer = (query: JobQuery, preferences: SeekerPreferences,
       getExclusionFit(job, query)
     if (fit === 0) return NO_MATCH
 
-    const relevance = getRelevance(job)
-    if (relevance < MIN_RELEVANCE) return NO_MATCH
+    const { score: relevance, isDirectMatch } = getRelevance(job)
+    if (!isDirectMatch && relevance * fit < MIN_RELATED_SCORE) return NO_MATCH
 
     const appeal =
       getFreshness(job, now) *
       getOwnSkillsBonus(job, preferences.skillIds) *
       (job.scamSigns.length > 0 ? SCAM_SIGN_FIT : 1)
-    return { score: relevance * fit * appeal, isDirectMatch: relevance >= MIN_DIRECT_RELEVANCE }
+    return { score: relevance * fit * appeal, isDirectMatch }
   }
 }
