@@ -57,6 +57,13 @@ export const getMatchRange = (match: RegExpExecArray): TextRange => ({
   end: match.index + match[0].length,
 })
 
+/** Matches a pattern written for normalized text, and returns the ranges in `source`. */
+export const findInSource = (source: string, pattern: RegExp) => {
+  const { text, toSourceRange } = normalizeText(source)
+  const matches = pattern.global ? [...text.matchAll(pattern)] : [pattern.exec(text)]
+  return matches.flatMap((match) => (match ? toSourceRange(getMatchRange(match)) : []))
+}
+
 /** The conjunctions, prepositions and article that Arabic attaches to the front of a word. */
 export const ARABIC_PREFIX = "(?:[وف]?(?:بال|فال|عال|لل|ال|ب|ل)?)"
 

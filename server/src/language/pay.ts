@@ -20,16 +20,16 @@ export interface MoneyMention extends Pay, TextRange {
   purpose: "pay" | "not_pay" | "unstated"
 }
 
-const MIN_BARE_AMOUNT = 20
-const MIN_BARE_SALARY = 100
-const MAX_LABEL_DISTANCE = 24
+const MIN_BARE_RATE = 20
+const MIN_BARE_AMOUNT = 100
 
 const isMoney = ({ currency, scale, max }: Amount, context: AmountContext) => {
   if (currency) return true
   if (context.isCount) return false
   if (scale > 1) return true
-  if (max < (context.label === "salary" ? MIN_BARE_SALARY : MIN_BARE_AMOUNT)) return false
-  return context.period !== null || (!!context.label && context.labelDistance <= MAX_LABEL_DISTANCE)
+  const isRate = context.period !== null || context.label === "hour"
+  if (max < (isRate ? MIN_BARE_RATE : MIN_BARE_AMOUNT)) return false
+  return context.period !== null || context.label !== null
 }
 
 const getPeriod = ({ currency }: Amount, { period, label }: AmountContext): PayPeriod | null => {
@@ -40,7 +40,8 @@ const getPeriod = ({ currency }: Amount, { period, label }: AmountContext): PayP
       return currency === null || currency === "EGP" ? "month" : null
     case "week":
     case "other":
-    case "not_pay":
+    case "extra":
+    case "cost":
       return null
     default:
       return statedPeriod
@@ -49,7 +50,7 @@ const getPeriod = ({ currency }: Amount, { period, label }: AmountContext): PayP
 
 const getPurpose = ({ label }: AmountContext) => {
   if (label === null) return "unstated"
-  return label === "not_pay" ? "not_pay" : "pay"
+  return label === "extra" || label === "cost" ? "not_pay" : "pay"
 }
 
 const findMentions = (source: string, isAccepted: typeof isMoney): MoneyMention[] => {

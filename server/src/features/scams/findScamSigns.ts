@@ -9,7 +9,6 @@ import { MONEY, SCAM_RULES } from "./scamRules.ts"
 const SENTENCE = /(?:[^\n.!?؟•]|\.(?! ))+/g
 const YEAR = /^20[1-3]\d$/
 const MIN_PRICE = 20
-const MAX_PAY_LABEL_DISTANCE = 6
 const QUOTE_MARGIN = 50
 
 const RULES = SCAM_RULES.map(({ kind, phrases, adContext, exceptions }) => ({
@@ -22,8 +21,8 @@ const RULES = SCAM_RULES.map(({ kind, phrases, adContext, exceptions }) => ({
 /** Replaces each sum other than the job's own pay with MONEY characters of the same length. */
 const maskPrices = (sentence: string) =>
   findAmounts(sentence).reduce((masked, amount) => {
-    const { isCount, label, labelDistance } = readAmountContext(sentence, amount)
-    const isPay = label === "salary" && labelDistance <= MAX_PAY_LABEL_DISTANCE
+    const { isCount, label, period } = readAmountContext(sentence, amount)
+    const isPay = label !== "cost" && (period !== null || (label !== null && label !== "other"))
     const isPlainNumber = isCount || amount.max < MIN_PRICE || YEAR.test(String(amount.max))
     if (isPay || (isPlainNumber && amount.currency === null)) return masked
     const { start, end } = amount

@@ -14,10 +14,13 @@ export interface ScamRule {
   exceptions?: string
 }
 
-/** Matches the space between two words, with up to `count` other words in it. */
-const skipWords = (count: number) => String.raw`[:,،]?(?: \S+){0,${count}}? `
+/** Matches the space between two words, with up to `count` other words in it but no negation. */
+const skipWords = (count: number) =>
+  String.raw`[:,،]?(?: (?!(?:و?(?:بدون|مفيش|لا|غير)|no|without|\+) (?!${MONEY}))\S+){0,${count}}? `
 const joinNear = (count: number, ...parts: string[]) =>
   parts.map((part) => `(?:${part})`).join(`${skipWords(count)}(?:و?(?:بال|لل|ال|ب|ل)?)`)
+const joinEitherWay = (count: number, left: string, right: string) =>
+  `${joinNear(count, left, right)}|${joinNear(count, right, left)}`
 
 const SUM = `${MONEY}+`
 const PRICE = `(?:ب ?|for |costs? |is |b |be )${SUM}`
@@ -29,6 +32,9 @@ const YOU_SEND =
   "[هبح]?تحول(?:ي|وا?)?|حول(?:ي|وا?|لنا|لي|يلي)?|تحويل|[هبح]?تبعت(?:ي|وا?|لنا|لي)?|ابعت(?:ي|وا?|لنا|لي|يلي|ه|يه)?|[ات]رسلي?|ارسال|send|sent|transfer(?:red)?|(?:te?)?7aw+eli?|[et]+b3at(?:i|l[iy]|lena)?"
 const HIRING_STEP =
   "تقديم|استماره|تسجيل|ملف|اداريه|تدريب|كورس|دوره|يوني ?فورم|زي|لبس|كارنيه|كشف|تحاليل|تعيين|توظيف|مقابله|انترفيو|اختبار|امتحان|اب[ي]?لي?كيشن|حجز|تفعيل|عضويه|اشتراك|انضمام|خامات|رمزي[ه]?|ta2deem|tasg[ei]+l|estemara|training|course|application|uniform"
+// Beside a sum that is not the pay, each of these says what the applicant would pay for.
+const PAYMENT_PRETEXT =
+  "رسوم|استماره|حجز|تفعيل|عضويه|كورس|كارنيه|فتح (?:ال)?ملف|مسترده?|[هب]?[يت]سترد\\p{L}*|[هب]?[يت]رجعو?لك|قبل (?:ال)?(?:تعيين|استلام|مقابله|انترفيو)|refund(?:able|ed)|before you (?:start|begin|join)|to (?:activate|register|reserve)"
 const WALLET =
   "(?:فودافون|اتصالات|اوران?ن?ج|وي) ?(?:كاش|باي)|انستا ?باي|محفظه|فوري|(?:vodafone|vf|etisalat|orange) ?cash|insta ?pay|wallet|fawry|western union|usdt|ma7faza"
 const VISA = "فيزا|فيزه|تاشيره|تاشيرات|عقد (?:ال)?(?:عمل|سفر)|عقود (?:عمل|سفر)|visas?|work permit"
@@ -48,7 +54,7 @@ const LIKE_TASK = [
 const CARD_SECRET = [
   joinNear(
     0,
-    "رقم|ارقام|بيانات|صوره|ra2m|soret",
+    "رقم|ارقام|بيانات|صوره|باسورد|ra2m|soret",
     "(?:el )?(?:فيزا|فيزتك|كارت|كارتك|visa|card)|بطاق(?:ه|تك) (?:ال)?(?:بنك|بنكيه|ائتمان|ائتمانيه|مصرفيه)",
   ),
   "(?:ال)?رقم (?:ال)?سري|(?:كود|رمز) (?:ال)?(?:تحقق|تفعيل|تاكيد)|cvv|cvc|otp",
@@ -57,7 +63,7 @@ const CARD_SECRET = [
     "كود|رمز|code",
     "[هبح]?[يت]?(?:وصل|جي|جا) ?(?:ك|لك|لكم|ليك)|hay?[ei]?(?:g[ie]+|wsal+)l?[ae]k|you (?:will )?(?:receive|get)|sent to you(?:r)?|we (?:send|text)",
   ),
-  "card (?:details|number|photo|pin)|(?:verification|sms|pin|one-time) (?:code|password)|your (?:bank|debit|credit|atm) card|banking (?:password|login)",
+  "card (?:details|number|photo|pin)|(?:verification|sms|pin|one-time) (?:code|password)|your (?:bank|debit|credit|atm|visa) card|banking (?:password|login)",
 ].join("|")
 
 /** In order of precedence: a sentence shows the first kind that it matches. */
@@ -77,7 +83,7 @@ export const SCAM_RULES: ScamRule[] = [
     phrases: [
       joinNear(
         8,
-        `${YOU_SEND}|هاتي?|اكتبي?|قول(?:ي|نا|لنا)?|[هب]?تقول(?:ي|نا|لنا)?|[هب]?ت?ملينا|ادينا|بلغنا|صوري?|[ه]?نحتاج|محتاجين|مطلوب|share|provide|give|tell|reply|read|enter|forward|submit|need your`,
+        `${YOU_SEND}|هاتي?|اكتبي?|قول(?:ي|نا|لنا)?|[هب]?تقول(?:ي|نا|لنا)?|[هب]?ت?ملينا|ادينا|بلغنا|صوري?|[ه]?نحتاج|محتاجين|مطلوب|share|provide|give|tell|reply|read|enter|forward|submit|confirm|need your`,
         CARD_SECRET,
       ),
       joinNear(
@@ -106,6 +112,7 @@ export const SCAM_RULES: ScamRule[] = [
       `مقابل (?:${SUM}|مبلغ|مادي|فلوس)|بالواسطه|(?:عندنا|عندي|معانا|معايا) واسطه|اكراميه|حلاوه (?:ال)?تعيين`,
       "(?:دفع|فلوس|حساب|باقي|اتعاب) بعد (?:ال)?(?:تعيين|استلام|قرار)",
       joinNear(3, "تعيين|وظيفه|عقد", `ب ?${SUM}`),
+      joinEitherWay(5, `(?:ال)?مبلغ|${SUM}`, "واسطه|تعيين مضمون|بعد (?:ال)?(?:تعيين|استلام|قرار)"),
       `(?:in (?:exchange|return) for|for a (?:payment|fee) of) ${SUM}|(?:our|inside) (?:connections|contacts)`,
     ],
     adContext:
@@ -124,8 +131,8 @@ export const SCAM_RULES: ScamRule[] = [
         "[هب]?[ات]كسبي?|[هب]?[ات]?ربحي?|[هب]?[ات]قبضي?|فلوس|earn|get paid|eksab",
         LIKE_TASK,
       ),
-      "(?:كل|علي ال|سعر ال) ?(?:لايك|اعجاب)|(?:per|each|every|kol) like|like (?:and|&) (?:rate|subscribe to)",
-      joinNear(2, "[هب]?تعملي?|عمل|مهمتك|شغلك|te3mel", "لايكا?ت?|اعجاب(?:ات)?|likes"),
+      "(?:كل|علي ال|سعر ال) ?(?:لايك|اعجاب)|(?:per|each|every|kol) like|like (?:and|&) (?:rate|subscribe to)|(?:سحب|تسحب) (?:ال)?ارباحك?|withdraw your (?:earnings|commission|profits?)",
+      joinNear(2, "[هب]?تعملي?|عمل|مهمتك|شغلك|شغل|مطلوب|te3mel", "لايكا?ت?|اعجاب(?:ات)?|likes"),
       joinNear(
         5,
         "[هب]?[ات]شحني?|شحن|ايداع|top[ -]?up|recharge|deposit",
@@ -138,6 +145,7 @@ export const SCAM_RULES: ScamRule[] = [
     kind: "network_marketing",
     phrases: [
       "تسويق (?:ال)?(?:شبكي|هرمي)|نتورك ماركتي?نج|كيو ?نت|network marketing|multi[ -]?level marketing|mlm|qnet|down ?lines?",
+      "(?:everyone|every (?:person|member|friend)|each (?:person|member|friend)|people|members) you (?:recruit|sign up|bring in|enrol+)",
       joinNear(
         3,
         "[هب]?[تي]دخلي?|دخلي?|[هب]?[تي]ضمي?|[هب]?[تي]سجلي?|[هب]?[تي]جيبي?|يشترك|تبني|t?eda(?:5|kh)al",
@@ -150,7 +158,7 @@ export const SCAM_RULES: ScamRule[] = [
       ),
       joinNear(
         2,
-        "شراء|[هب]?[ات]شتري|buy(?:ing)?|purchas(?:e|ing)",
+        "شراء|[هب]?[ات]شتري|buy(?:ing)?|purchas(?:e|ing)|invest \\S+ in",
         "باقه|باكدج|باكيدج|(?:starter|product|membership) (?:kit|pack|package)",
       ),
       joinNear(
@@ -174,10 +182,11 @@ export const SCAM_RULES: ScamRule[] = [
         joinNear(1, YOU_SEND, SUM),
         "الاول|اولا|قبل|تاكيد|حجز|تفعيل|عشان|علشان|first|before|to (?:confirm|reserve|secure|activate|book)|el awel|3a?shan",
       ),
+      joinEitherWay(3, SUM, WALLET),
       joinNear(2, YOU_SEND, "كارت شحن|كروت شحن"),
     ],
     exceptions:
-      "مرتب(?:ك|ات)?|راتب(?:ك)?|قبض|يوميه|اجر|مستحقات(?:ك)?|salary|we (?:will )?(?:pay|send|transfer)|m[ou]?ratt?ab",
+      "مرتب(?:ك|ات)?|راتب(?:ك)?|قبض|يوميه|اجر|مستحقات(?:ك)?|[بهي]+تحول(?:ك|لك)|[بهت]+(?:قبض|ستلم)\\S*|salary|(?:get|be|is) paid|we (?:will )?(?:pay|send|transfer)|m[ou]?ratt?ab",
   },
   {
     kind: "upfront_fee",
@@ -185,6 +194,7 @@ export const SCAM_RULES: ScamRule[] = [
       joinNear(1, "رسوم|رسم|مصاريف|مصروفات|r[ou]s[ou]+m|masar[ei]+f", HIRING_STEP),
       joinNear(3, joinNear(1, FEE, HIRING_STEP), SUM),
       joinNear(1, SUM, FEE, HIRING_STEP),
+      joinEitherWay(4, SUM, PAYMENT_PRETEXT),
       joinNear(2, "رسوم|عربون|اشتراك|استماره|اب[ي]?لي?كيشن|r[ou]s[ou]+m|estemara", SUM),
       joinNear(2, "ملف|كورس|دوره|كارنيه|كشف|يوني ?فورم|تسجيل|تقديم|course|form|uniform", PRICE),
       joinNear(2, YOU_PAY, `${SUM}|رسوم|اشتراك|تامين|مبلغ (?:بسيط|رمزي)|عربون`),
@@ -194,11 +204,11 @@ export const SCAM_RULES: ScamRule[] = [
       "(?:refundable|security|equipment|laptop|upfront) (?:deposit|fee)",
       joinNear(
         5,
-        `(?:(?:must|to|you|please|just|applicants|candidates|first) pay|^pay|deposit|fee)(?: of| a| only)? ${SUM}`,
+        `(?:(?:must|to|you|please|just|only|applicants|candidates|first) pay|^pay|deposit|fee)(?: of| a| only)? ${SUM}`,
         "to (?:apply|register|start|join|book|reserve|confirm|secure)|before|first|upfront|training|course|form|uniform|kit",
       ),
     ],
     exceptions:
-      "تحصيل(?:ها)?|سندات|قيود|settlements?|متحركه|توضيحيه|بدل|مراجعه|ميزانيه|هدفع|سادفع|collect(?:s|ing|ion)?|invoic(?:es?|ing)|allowance|budget",
+      "مس[ؤئ]وله? عن|اولياء|من (?:ال)?(?:عملاء|طلاب|طلبه|مرضي)|تحصيل(?:ها)?|سندات|قيود|settlements?|متحركه|توضيحيه|بدل|مراجعه|ميزانيه|هدفع|سادفع|collect(?:s|ing|ion)?|invoic(?:es?|ing)|allowance|budget",
   },
 ]

@@ -2,9 +2,8 @@ import { computeHash } from "#platform/hashing.ts"
 import { DisallowedByRobotsError } from "./fetching/fetchErrors.ts"
 import type { LinkLoader } from "./fetching/linkLoader.ts"
 import type { SourceRecord } from "./formats/sourceRecord.ts"
-import { SOURCE_LIMITS } from "./limits.ts"
 import { completeFromPage, isShort, isTruncated, listPagePostings } from "./postings/excerpts.ts"
-import type { Posting } from "./postings/posting.ts"
+import { findDefect, type Posting } from "./postings/posting.ts"
 import { toPosting } from "./postings/toPosting.ts"
 import { SourceError } from "./sourceError.ts"
 import { parseWebUrl } from "./webUrl.ts"
@@ -29,19 +28,6 @@ interface ReadOptions {
   baseUrl?: string
   /** Without it nothing is fetched, as in a dry run. */
   links?: LinkLoader
-}
-
-const findDefect = ({ title, description }: Posting) => {
-  if (title === "") return "no title"
-  if (title.includes("\uFFFD") || description.includes("\uFFFD\uFFFD\uFFFD"))
-    return "not UTF-8 text"
-  if (title.length > SOURCE_LIMITS.titleLength) {
-    return `the title is longer than ${SOURCE_LIMITS.titleLength} characters`
-  }
-  if (!/\p{L}/u.test(description)) return "no description"
-  return description.length > SOURCE_LIMITS.descriptionLength
-    ? `the description is longer than ${SOURCE_LIMITS.descriptionLength} characters`
-    : null
 }
 
 const toResult = (position: string, posting: Posting, isFeedItem = false): ReadResult => {
@@ -71,6 +57,8 @@ const readFeedItem = async (position: string, item: Posting, options: ReadOption
   if (item.title === "" || !(isIncomplete || isShort(item.description))) {
     return toResult(position, item, true)
   }
+  // A real run would complete this excerpt, so a dry run does not report it as skipped.
+  if (!options.links && item.url && item.description) return toResult(position, item, true)
   try {
     const url = requireUrl(item.url)
     const page = await requireLinks(options).loadPage(

@@ -7,30 +7,34 @@ import {
 } from "../patterns.ts"
 import {
   BOUNDS,
+  COST_LABELS,
   COUNTED_NOUNS,
-  OTHER_MONEY_LABELS,
+  EXTRA_LABELS,
   PAY_LABELS,
   PERIODS_AFTER_AMOUNT,
 } from "./payWords.ts"
 
-export type AmountLabel = keyof typeof PAY_LABELS | "not_pay"
+export type AmountLabel = keyof typeof PAY_LABELS | "extra" | "cost"
 
-const CONTEXT_LENGTH = 48
+const CONTEXT_LENGTH = 56
+const MAX_LABEL_DISTANCE = 28
 const QUALIFIER = "(?:net|gross|basic|base|صافي|ثابت|اساسي|شامل|تقريبا)"
 
-const LABEL_PATTERNS = Object.entries({ ...PAY_LABELS, not_pay: OTHER_MONEY_LABELS }).map(
-  ([label, alternatives]) => [label as AmountLabel, compileWords(alternatives, "g")] as const,
-)
+const LABEL_PATTERNS = Object.entries({
+  cost: COST_LABELS,
+  extra: EXTRA_LABELS,
+  ...PAY_LABELS,
+}).map(([label, alternatives]) => [label as AmountLabel, compileWords(alternatives, "g")] as const)
 const PERIOD_AFTER = new RegExp(
   String.raw`^\+?[ (]*(?:${QUALIFIER} )?(?<period>${joinAlternatives(PERIODS_AFTER_AMOUNT)})(?!\p{L})`,
   "u",
 )
 const COUNTED_NOUN_AFTER = new RegExp(String.raw`^\+? ?(?:[%٪]|(?:${COUNTED_NOUNS})(?!\p{L}))`, "u")
 const SALARY_AFTER = new RegExp(String.raw`^ (?:${PAY_LABELS.salary}|${QUALIFIER})(?!\p{L})`, "u")
-const NOT_PAY_AFTER = new RegExp(
-  String.raw`^ (?:(?!plus|and|with)[a-z]+ ){0,2}(?:${OTHER_MONEY_LABELS})(?!\p{L})`,
-  "u",
-)
+const compileLabelAfter = (labels: string) =>
+  new RegExp(String.raw`^ (?:(?!plus|and|with)[a-z]+ ){0,2}(?:${labels})(?!\p{L})`, "u")
+const EXTRA_AFTER = compileLabelAfter(EXTRA_LABELS)
+const COST_AFTER = compileLabelAfter(COST_LABELS)
 const BOUND_SOURCE = toWordsSource(`(?<bound>${joinAlternatives(BOUNDS)})`)
 const BOUND_BEFORE = new RegExp(`${BOUND_SOURCE} ?(?:ال ?)?$`, "u")
 const BOUND_AFTER =
@@ -55,7 +59,8 @@ const findNearestLabel = (clause: string) => {
 
 const findLabelAfter = (after: string): AmountLabel | null => {
   if (SALARY_AFTER.test(after)) return "salary"
-  return NOT_PAY_AFTER.test(after) ? "not_pay" : null
+  if (EXTRA_AFTER.test(after)) return "extra"
+  return COST_AFTER.test(after) ? "cost" : null
 }
 
 /** Reads the words around an amount in normalized text. */
@@ -66,12 +71,13 @@ export const readAmountContext = (text: string, { start, end }: TextRange) => {
 
   const periodMatch = PERIOD_AFTER.exec(after)
   const boundMatch = BOUND_BEFORE.exec(clause)
-  const labelBefore = findNearestLabel(clause)
+  const nearestLabel = findNearestLabel(clause)
+  const labelBefore =
+    nearestLabel && nearestLabel.distance <= MAX_LABEL_DISTANCE ? nearestLabel.label : null
   const boundBefore = lookUpBound(boundMatch?.groups?.bound ?? "")
 
   return {
-    label: labelBefore?.label ?? findLabelAfter(after),
-    labelDistance: labelBefore?.distance ?? 0,
+    label: labelBefore ?? findLabelAfter(after),
     period: lookUpPeriod(periodMatch?.groups?.period ?? ""),
     bound: boundBefore ?? (BOUND_AFTER.test(after) ? ("at_least" as const) : null),
     isCount: COUNTED_NOUN_AFTER.test(after),

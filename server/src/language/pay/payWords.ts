@@ -50,13 +50,19 @@ export const PAY_LABELS = {
     "اجر|اجره|دخل|اتعاب|سعر|هدفع|[هت]{0,2}ا?كسب|[هت]{0,2}ا?ربح|مكافاه شهريه|pay|pays|paying|wages?|rate|compensation|package|income|earn|stipend",
 }
 
-/** Words that introduce money that is paid on top of the pay, or by the applicant, or to nobody. */
-export const OTHER_MONEY_LABELS = [
+/** Words that introduce money that is paid on top of the pay. */
+export const EXTRA_LABELS = [
   "عموله|عمولات|كوميشن|حوافز|حافز|بونص|بدل|بدلات|اوفر ?تايم|تارجت|زياده|تبس|تيبس",
   "commissions?|bonus(?:es)?|incentives?|allowances?|overtime|target|kpis?|tips",
+  "تامين (?:طبي|صحي|اجتماعي)|medical insurance|raised|revenue|funding|worth",
+].join("|")
+
+/** Words that introduce money that the applicant would pay. */
+export const COST_LABELS = [
+  "(?:you|must|only|please|just|first|applicants|candidates|have to|need to) pay|^pay(?= $)|(?:by|after) paying|كورس|حجز|تسجيل|تفعيل|تاشيره|فيزا|مقدم|اتعاب المكتب",
   "رسوم|مصاريف|استماره|اشتراك|عربون|تامين|جديه|تمن|ثمن|تكلفه|مقابل|شراء|تشتري|باقه|غرامه|خصم|ايداع",
   "[هت]{1,2}دفعي?|ادفعي?|دفع|سداد|[هت]{0,2}حولي?|تحويل|اشحني?|[ات]بعتي?|وصل|ايصال",
-  "fees?|deposit|top[ -]?up|send|transfer|costs?|buy|invest|raised|revenue|funding|worth|e?dfa3|7aw+el|rosoo?m",
+  "fees?|deposit|top[ -]?up|send|transfer|costs?|buy|invest|e?dfa3|7aw+el|rosoo?m",
 ].join("|")
 
 /** What a number counts when it is not money. */

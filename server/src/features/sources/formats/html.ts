@@ -1,5 +1,5 @@
 import { load } from "cheerio"
-import { toPlainText } from "../postings/plainText.ts"
+import { toPlainText, toSingleLine } from "../postings/plainText.ts"
 import { SourceError } from "../sourceError.ts"
 import { findPagePostings } from "./schemaOrg.ts"
 import type { SourceRecord, TextChunks } from "./sourceRecord.ts"
@@ -25,7 +25,7 @@ export const parsePage = (html: string) => {
   return {
     // A lone posting's own `url` is often the employer's home page.
     postings: postings.length === 1 ? [{ ...postings[0], canonicalUrl }] : postings,
-    heading: $("h1").first().text().trim(),
+    heading: toSingleLine($("h1").first().text()),
     mainText: toPlainText(content ?? ""),
   }
 }

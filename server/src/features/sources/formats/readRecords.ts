@@ -12,7 +12,7 @@ const HEAD_LENGTH = 256 * 1024
 const JSON_LINES = /^\{[^\r\n]+[\r\n]\s*\{|^\{[^\r\n]*\}[ \t]*[\r\n]/
 const JSON_DOCUMENT = /^(?:\{|\[\s*[{[\]])/
 const COMMENT = /<!--[^]*?(?:-->|$)/g
-const ELEMENT_NAME = /(?<=<)[a-z][\w:-]*/i
+const ELEMENT_NAME = /(?<=<|<!doctype )[a-z][\w:-]*/i
 const HTML_ELEMENT_NAME = /^(?:html|head|body|meta|title|link|script|div|main|article|section)$/i
 
 const isHtml = (head: string) =>

@@ -1,0 +1,127 @@
+import { toLatinDigits } from "@sekka/contract"
+import { takeWhile, uniqBy } from "es-toolkit"
+import { compileWords, normalizeText } from "#language/patterns.ts"
+import { findPay } from "#language/pay.ts"
+import { HIRING_CUES, REQUEST_CUES, SECTION_HEADINGS } from "./adWords.ts"
+import { isGenericRole, type LineRole, namesPerson, readLineRoles } from "./lineRoles.ts"
+
+export interface AdRole extends LineRole {
+  lineIndex: number
+  /** The line's list marker, with any number written as "1"; empty if it has none. */
+  marker: string
+  hasPay: boolean
+}
+
+const MAX_ROLE_COUNT = 12
+const MAX_LINE_COUNT = 120
+const MAX_LINE_LENGTH = 400
+const NUMBER_MARKER = "1"
+const NUMBERED_ITEM = /^\(?\d{1,2} ?(?:[-.)/_:]|\uFE0F?\u20E3)/u
+const SECTION_HEADING = new RegExp(String.raw`^\P{L}*(?:${SECTION_HEADINGS})(?!\p{L})`, "u")
+const LIST_INTRODUCTION = compileWords(`${HIRING_CUES}|${REQUEST_CUES}|roles|positions`)
+
+const readMarker = (line: string) =>
+  NUMBERED_ITEM.test(toLatinDigits(line))
+    ? NUMBER_MARKER
+    : (/^[^\p{L}\p{Nd}\s]/u.exec(line)?.[0] ?? "")
+
+const listCandidates = (lines: string[]) =>
+  lines.slice(0, MAX_LINE_COUNT).flatMap((fullLine, lineIndex) => {
+    const line = fullLine.slice(0, MAX_LINE_LENGTH)
+    return readLineRoles(line).map((role): AdRole => ({
+      ...role,
+      lineIndex,
+      marker: readMarker(line),
+      hasPay: findPay(line) !== null,
+    }))
+  })
+
+const isKnownPerson = ({ occupationId, title }: AdRole) =>
+  occupationId !== null && namesPerson(title)
+
+const isAnnounced = (role: AdRole) => role.evidence !== "heading" && !isGenericRole(role)
+
+/** Returns the candidates after `first` and before a heading such as «الشروط». */
+const listFollowers = (first: AdRole, candidates: AdRole[], lines: string[]) => {
+  const headingIndex = lines.findIndex(
+    (line, index) => index > first.lineIndex && SECTION_HEADING.test(normalizeText(line).text),
+  )
+  return candidates
+    .slice(candidates.indexOf(first) + 1)
+    .filter(({ lineIndex }) => headingIndex === -1 || lineIndex < headingIndex)
+}
+
+const selectFirstRole = (candidates: AdRole[], lines: string[]) => {
+  const first =
+    candidates.find(({ evidence }) => evidence === "label") ??
+    candidates.find((role) => isAnnounced(role) || isKnownPerson(role)) ??
+    candidates.find(({ evidence }) => evidence === "cue") ??
+    candidates.find(({ occupationId }) => occupationId) ??
+    candidates[0]
+  if (!first) return null
+
+  // A list may open with a role that the vocabulary lacks.
+  if (first.marker === NUMBER_MARKER)
+    return candidates.find(({ marker }) => marker === NUMBER_MARKER) ?? first
+  // «مطلوب مدرسين:» only introduces the list under it.
+  const [next, afterNext] = listFollowers(first, candidates, lines)
+  const introducesList =
+    first.evidence === "cue" &&
+    next?.marker &&
+    next.marker === afterNext?.marker &&
+    next.marker !== first.marker &&
+    isKnownPerson(next) &&
+    isKnownPerson(afterNext) &&
+    !first.hasPay
+  return introducesList ? next : first
+}
+
+const listSiblings = (first: AdRole, candidates: AdRole[], lines: string[]) => {
+  const later = candidates.slice(candidates.indexOf(first) + 1)
+  if (first.evidence === "label") return later.filter(({ evidence }) => evidence === "label")
+
+  const followers = listFollowers(first, candidates, lines)
+  if (first.marker === NUMBER_MARKER) {
+    return later.filter(
+      (role) => role.marker === NUMBER_MARKER && (followers.includes(role) || isKnownPerson(role)),
+    )
+  }
+  if (first.evidence === "cue") {
+    const isAnotherRole = (role: AdRole) =>
+      isKnownPerson(role) && !role.title.includes(first.title) && !first.title.includes(role.title)
+    return followers.filter(
+      (role) => isAnotherRole(role) && (role.evidence === "cue" || (role.hasPay && first.hasPay)),
+    )
+  }
+
+  const items = followers.filter(
+    ({ evidence, marker }) => evidence === "heading" && !marker === !first.marker,
+  )
+  const adjacentItems = takeWhile(
+    items,
+    ({ lineIndex }, index) => lineIndex === first.lineIndex + index + 1,
+  )
+  const hasIntroduction = LIST_INTRODUCTION.test(
+    normalizeText(lines.slice(0, first.lineIndex).join("\n")).text,
+  )
+  const startsBlock = ({ lineIndex }: AdRole) => lines[lineIndex - 1] === ""
+  return items.filter((role) => {
+    const isSameList = first.marker !== "" && role.marker === first.marker
+    if (!isKnownPerson(role)) return isSameList && first.hasPay && role.hasPay
+    return (
+      isSameList ||
+      (hasIntroduction && adjacentItems.includes(role)) ||
+      (first.hasPay && role.hasPay) ||
+      (startsBlock(first) && startsBlock(role))
+    )
+  })
+}
+
+/** Finds the roles that an ad offers, in order. */
+export const findRoles = (lines: string[]) => {
+  const candidates = listCandidates(lines)
+  const first = selectFirstRole(candidates, lines)
+  if (!first) return []
+  const roles = [first, ...listSiblings(first, candidates, lines)]
+  return uniqBy(roles, ({ title }) => normalizeText(title).text).slice(0, MAX_ROLE_COUNT)
+}

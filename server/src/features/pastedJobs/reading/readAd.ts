@@ -1,0 +1,76 @@
+import { toLatinDigits } from "@sekka/contract"
+import { readJobTypes } from "#features/jobs/tagging/readJobTypes.ts"
+import { judgeEligibility } from "#features/jobs/workplace/judgeEligibility.ts"
+import type { JobInput } from "#features/jobs/writeJobs.ts"
+import { findScamSigns } from "#features/scams/findScamSigns.ts"
+import { detectLanguage } from "#language/index.ts"
+import { findPay, parsePayField } from "#language/pay.ts"
+import { cleanAd } from "./cleanAd.ts"
+import { findRoles } from "./findRoles.ts"
+import { isRemoteWork, isWorkAbroad, readAdPlace } from "./readAdPlace.ts"
+import { readCompany } from "./readCompany.ts"
+import { isPastedJob } from "./recognizeAd.ts"
+import { type AdSection, splitAd } from "./splitAd.ts"
+
+export type AdJob = Omit<JobInput, "source">
+
+// In a list such as «كاشير 5500» no word says that the figure is pay.
+const BARE_FIGURE = /^[\s:=(–-]*(?:من )?\d[\d,.]{1,5}0(?: ?(?:-|ل|الى|to) ?\d[\d,.]{2,})?(?!\d)/
+
+const readPay = ({ title, ownText, sharedText, description }: AdSection) => {
+  const afterTitle = toLatinDigits(ownText.slice(ownText.indexOf(title) + title.length))
+  const pay =
+    findPay(ownText) ??
+    parsePayField(BARE_FIGURE.exec(afterTitle)?.[0] ?? "") ??
+    findPay(sharedText)
+  // In a scam, a sum that nothing marks as pay is more likely to be the demand.
+  const isDoubtful = pay?.purpose === "unstated" && pay.period === null
+  const isDemand =
+    isDoubtful && findScamSigns(description).some(({ quote }) => findPay(quote)?.max === pay.max)
+  return isDemand ? null : pay
+}
+
+const readSectionWorkplace = ({ ownText, sharedText, description }: AdSection, adText: string) => {
+  const remote = isRemoteWork(ownText) || isRemoteWork(sharedText)
+  const isAbroad = !remote && isWorkAbroad(description)
+  const place = isAbroad
+    ? null
+    : (readAdPlace(ownText) ?? readAdPlace(sharedText) ?? (remote ? null : readAdPlace(adText)))
+  const isInEgypt = place !== null || detectLanguage(description) === "ar"
+  return {
+    city: place?.governorateId ?? null,
+    townId: place?.townId ?? null,
+    remote,
+    // An ad for work abroad that circulates in Egypt may well offer the visa.
+    eligibility: isAbroad
+      ? "unclear"
+      : judgeEligibility({ location: "", adText: description, isInEgypt, isRemote: remote }),
+  }
+}
+
+/** Reads the jobs in the text of an ad. Returns none if it finds no role. */
+export const readAd = (text: string): AdJob[] => {
+  const lines = cleanAd(text)
+  const roles = findRoles(lines)
+  const [firstRole] = roles
+  if (!firstRole) return []
+  // The first line stands in for a role that the vocabulary lacks, but only in something like an ad.
+  const isGuess = firstRole.evidence === "heading" && firstRole.occupationId === null
+  if (isGuess && !isPastedJob(text)) return []
+  const company = readCompany(lines, firstRole)
+
+  return splitAd(lines, roles).map((section) => {
+    const pay = readPay(section)
+    return {
+      ...readSectionWorkplace(section, lines.join("\n")),
+      title: section.title,
+      company,
+      description: section.description,
+      jobTypes: readJobTypes(section.description),
+      budgetMin: pay?.min ?? null,
+      budgetMax: pay?.max ?? null,
+      currency: pay && (pay.currency ?? "EGP"),
+      payPeriod: pay?.period ?? null,
+    }
+  })
+}
