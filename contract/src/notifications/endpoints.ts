@@ -4,9 +4,12 @@ import {
   defineEndpoint,
   emptyOutputSchema,
   idParamsSchema,
+  idSchema,
   pageQuerySchema,
 } from "../core/index.ts"
+import { digestSchema, digestSummarySchema, jobTraitIdSchema, jobTraitSchema } from "./digest.ts"
 import { notificationSchema } from "./notification.ts"
+import { savedSearchInputSchema, savedSearchSchema } from "./savedSearch.ts"
 
 export const notificationEndpoints = {
   listNotifications: defineEndpoint({
@@ -38,5 +41,84 @@ export const notificationEndpoints = {
     summary: "Mark the whole inbox as read",
     access: "member",
     output: emptyOutputSchema,
+  }),
+  createSavedSearch: defineEndpoint({
+    method: "POST",
+    path: "/saved-searches",
+    summary: "Follow a search in the daily digest. Following it again changes nothing",
+    access: "member",
+    body: savedSearchInputSchema,
+    output: savedSearchSchema,
+  }),
+  listSavedSearches: defineEndpoint({
+    method: "GET",
+    path: "/saved-searches",
+    summary: "List the searches I follow, newest first",
+    access: "member",
+    output: createPageSchema(savedSearchSchema),
+  }),
+  deleteSavedSearch: defineEndpoint({
+    method: "DELETE",
+    path: "/saved-searches/:id",
+    summary: "Stop following a search",
+    access: "member",
+    params: idParamsSchema,
+    output: emptyOutputSchema,
+  }),
+  listDigests: defineEndpoint({
+    method: "GET",
+    path: "/digests",
+    summary: "List my digests, newest first",
+    access: "member",
+    query: pageQuerySchema,
+    output: createPageSchema(digestSummarySchema),
+  }),
+  getDigest: defineEndpoint({
+    method: "GET",
+    path: "/digests/:id",
+    summary: "Read one of my digests, which marks its notification as read",
+    access: "member",
+    params: idParamsSchema,
+    output: digestSchema,
+  }),
+  hideJob: defineEndpoint({
+    method: "PUT",
+    path: "/hidden-jobs/:id",
+    summary: 'Mark a job "Not for me". Later digests rank similar jobs lower',
+    access: "member",
+    params: idParamsSchema,
+    output: emptyOutputSchema,
+  }),
+  unhideJob: defineEndpoint({
+    method: "DELETE",
+    path: "/hidden-jobs/:id",
+    summary: 'Undo "Not for me"',
+    access: "member",
+    params: idParamsSchema,
+    output: emptyOutputSchema,
+  }),
+  muteJobTrait: defineEndpoint({
+    method: "PUT",
+    path: "/muted-traits/:id",
+    summary: "Keep jobs that share this trait of the given job out of my digests",
+    access: "member",
+    params: z.object({ id: jobTraitIdSchema }),
+    body: z.object({ job_id: idSchema }),
+    output: emptyOutputSchema,
+  }),
+  unmuteJobTrait: defineEndpoint({
+    method: "DELETE",
+    path: "/muted-traits/:id",
+    summary: "Let jobs with this trait into my digests again",
+    access: "member",
+    params: z.object({ id: jobTraitIdSchema }),
+    output: emptyOutputSchema,
+  }),
+  listMutedJobTraits: defineEndpoint({
+    method: "GET",
+    path: "/muted-traits",
+    summary: "List the job traits I muted",
+    access: "member",
+    output: createPageSchema(jobTraitSchema),
   }),
 }

@@ -1,8 +1,8 @@
 import { z } from "zod"
 import { createTextSchema, idSchema, LIMITS, timestampSchema } from "../core/index.ts"
-import { jobQuerySchema, queryChipSchema } from "../search/index.ts"
+import { jobQuerySchema, queryChipSchema, type JobQuery } from "../search/index.ts"
 
-export const MAX_SAVED_SEARCHES = 10
+export const MAX_SAVED_SEARCHES = 20
 
 /** A search in the person's words, or as already understood. `query` wins when both are given. */
 export const savedSearchInputSchema = z.object({
@@ -16,10 +16,18 @@ export const savedSearchSchema = z
     id: idSchema,
     /** The work and the place, as in "Accounting in Dakahlia or remote". */
     label: z.string(),
+    /** The conditions that `label` leaves out. */
+    chips: z.array(queryChipSchema),
     text: z.string().nullable(),
     query: jobQuerySchema,
-    chips: z.array(queryChipSchema),
     created_at: timestampSchema,
   })
   .meta({ id: "SavedSearch" })
 export type SavedSearch = z.infer<typeof savedSearchSchema>
+
+/** Returns the same string for queries that differ only in order or wording. */
+export const toSavedSearchKey = ({ wording: _wording, ...conditions }: JobQuery) =>
+  Object.entries(conditions)
+    .flatMap(([field, value]) => [value ?? []].flat().map((item) => `${field}:${item}`))
+    .sort()
+    .join(" ")

@@ -3,6 +3,7 @@ import { eq, lt, or } from "drizzle-orm"
 import type { Feature } from "#platform/feature.ts"
 import type { Sweep } from "#platform/queue/tasks.ts"
 import { exportNotifications } from "./inbox.ts"
+import { createMailPagesRouter } from "./mail/mailPagesRouter.ts"
 import { notificationRoutes } from "./routes.ts"
 import { notifications } from "./tables.ts"
 
@@ -20,6 +21,7 @@ const oldNotificationsSweep: Sweep = {
 
 export const notificationsFeature: Feature = {
   routes: notificationRoutes,
+  createRouter: createMailPagesRouter,
   sweeps: [oldNotificationsSweep],
 
   async exportPersonalData(context, userId) {

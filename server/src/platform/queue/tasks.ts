@@ -3,6 +3,8 @@ import type { z } from "zod"
 import type { DataContext, ServerContext } from "../context.ts"
 
 const MAX_ATTEMPTS = 8
+/** The queue runs lower numbers first, and its default is 0. */
+const BULK_PRIORITY = 1
 
 /** Background work that is retried with backoff, so it must be safe to run twice. */
 export interface Task<Payload = unknown> {
@@ -30,4 +32,22 @@ export const enqueueTask = async <Payload>(
   await db.execute(
     sql`select graphile_worker.add_job(${task.name}, ${JSON.stringify(payload)}::json, max_attempts => ${MAX_ATTEMPTS})`,
   )
+}
+
+/** Queues one task per payload in one statement. They wait for all other tasks and sweeps. */
+export const enqueueBulkTasks = async <Payload>(
+  { db }: DataContext,
+  task: Task<Payload>,
+  payloads: Payload[],
+) => {
+  if (payloads.length === 0) return
+  const specs = payloads.map((payload) => ({
+    identifier: task.name,
+    payload,
+    max_attempts: MAX_ATTEMPTS,
+    priority: BULK_PRIORITY,
+  }))
+  await db.execute(sql`
+    select count(*) from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})))`)
 }
