@@ -1,3 +1,5 @@
+import CoachHistoryScreen from "#screens/coach/CoachHistoryScreen/CoachHistoryScreen.tsx"
+import CoachScreen from "#screens/coach/CoachScreen/CoachScreen.tsx"
 import type { Area } from "#navigation/Area.ts"
 
 export type CoachStackParams = {
@@ -9,6 +11,6 @@ export type CoachTabParams = {
 }
 
 export const coachArea: Area = {
-  screens: {},
-  tabs: {},
+  screens: { CoachHistory: { component: CoachHistoryScreen, path: "coach/history" } },
+  tabs: { Coach: { component: CoachScreen } },
 }

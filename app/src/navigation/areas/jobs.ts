@@ -1,3 +1,4 @@
+import JobDetailScreen from "#screens/jobs/JobDetailScreen/JobDetailScreen.tsx"
 import type { Area } from "#navigation/Area.ts"
 
 export type JobsStackParams = {
@@ -5,5 +6,5 @@ export type JobsStackParams = {
 }
 
 export const jobsArea: Area = {
-  screens: {},
+  screens: { JobDetail: { component: JobDetailScreen, path: "jobs/:jobId" } },
 }

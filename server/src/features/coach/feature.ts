@@ -1,3 +1,4 @@
 import type { Feature } from "#platform/feature.ts"
+import { coachRoutes } from "./routes.ts"
 
-export const coachFeature: Feature = {}
+export const coachFeature: Feature = { routes: coachRoutes }

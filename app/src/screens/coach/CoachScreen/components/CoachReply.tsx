@@ -1,0 +1,54 @@
+import type { CoachMessage } from "@sekka/contract"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import Chip from "#components/Chip/Chip.tsx"
+import ChipRow from "#components/ChipRow/ChipRow.tsx"
+import JobCard from "#components/JobCard/JobCard.tsx"
+import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
+import { useLanguage } from "#hooks/useLanguage.ts"
+import type { SendMessage } from "../useRunSuggestion.ts"
+import AboutMeProposal from "./AboutMeProposal.tsx"
+
+/** The About me question sits after the best cards: seen, without pushing them off the screen. */
+const LEADING_CARD_COUNT = 2
+
+interface CoachReplyProps {
+  message: CoachMessage
+  isLatest: boolean
+  onSend: SendMessage
+}
+
+const CoachReply = ({ message, isLatest, onSend }: CoachReplyProps) => {
+  const { t } = useTranslation("coach")
+  const { language } = useLanguage()
+  const query = isLatest ? message.query : null
+  const cards = message.jobs.map((job) => <JobCard key={job.id} job={job} reason={job.reason} />)
+
+  return (
+    <View className="gap-3">
+      <Paragraphs text={message.text} textLanguage={message.lang} />
+      {query && (
+        <ChipRow className="-my-1">
+          {message.chips.map(({ id, label }) => (
+            <Chip
+              key={id}
+              label={label[language]}
+              onRemove={() =>
+                onSend(t("without_chip", { label: label[language] }), {
+                  type: "search",
+                  query,
+                  without_chip_id: id,
+                })
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
+      {cards.slice(0, LEADING_CARD_COUNT)}
+      {message.about_me && <AboutMeProposal additions={message.about_me} />}
+      {cards.slice(LEADING_CARD_COUNT)}
+    </View>
+  )
+}
+
+export default CoachReply

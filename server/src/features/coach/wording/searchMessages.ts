@@ -1,0 +1,89 @@
+import { formatNumber, type LocalizedText } from "@sekka/contract"
+import { formatCount } from "#platform/plurals.ts"
+
+const formatOpenJobs = (count: number) =>
+  formatCount(count, {
+    en: { one: "1 open job", other: "# open jobs" },
+    ar: {
+      one: "وظيفة واحدة مفتوحة",
+      two: "وظيفتين مفتوحين",
+      few: "# وظايف مفتوحة",
+      other: "# وظيفة مفتوحة",
+    },
+  })
+
+const formatAds = (count: number) =>
+  formatCount(count, {
+    en: { one: "1 ad", other: "# ads" },
+    ar: { one: "إعلان واحد", two: "إعلانين", few: "# إعلانات", other: "# إعلان" },
+  })
+
+export const searchMessages = {
+  askForWork: {
+    en: "What kind of work are you after? A job title, or what you studied, is enough.",
+    ar: "إيه نوع الشغل اللي في بالك؟ اسم الوظيفة أو مجال دراستك كفاية.",
+  },
+  foundMany: (count: number): LocalizedText => ({
+    en: `I found ${formatOpenJobs(count).en}. These fit you best:`,
+    ar: `لقيت لك ${formatOpenJobs(count).ar}. دول أنسبهم ليك:`,
+  }),
+  foundCountless: {
+    en: "I found plenty of open jobs. These fit you best:",
+    ar: "لقيت لك وظايف مفتوحة كتير. دول أنسبهم ليك:",
+  },
+  foundNewest: {
+    en: "These are the newest. Tell me the kind of work and I'll narrow them down.",
+    ar: "دول أحدث الوظايف. قولّي نوع الشغل وأنا أنقّيلك منهم.",
+  },
+  foundFew: (count: number): LocalizedText => ({
+    en: `I found only ${formatOpenJobs(count).en} for exactly that.`,
+    ar: `لقيت ${formatOpenJobs(count).ar} بس بالمواصفات دي.`,
+  }),
+  foundNone: {
+    en: "I found no open jobs for exactly that right now.",
+    ar: "ملقتش وظايف مفتوحة بالمواصفات دي دلوقتي.",
+  },
+  relatedFollows: { en: "I added related work below.", ar: "وجبت لك شغل قريب منها." },
+  canWiden: {
+    en: "A wider search finds more: pick one below.",
+    ar: "لو وسّعنا البحث هنلاقي أكتر، والاختيارات تحت.",
+  },
+  canFollow: { en: "I can tell you when new ones appear.", ar: "أقدر أبلّغك أول ما ينزل جديد." },
+  moreResults: { en: "Here are the next ones:", ar: "ودول اللي بعدهم:" },
+  noMoreResults: {
+    en: "That's every match for now.",
+    ar: "كده دي كل الوظايف المناسبة لحد دلوقتي.",
+  },
+
+  askForPaySubject: {
+    en: "Which job's pay would you like to know?",
+    ar: "تحب تعرف مرتب أنهي شغلانة؟",
+  },
+  payRange: (
+    work: LocalizedText,
+    adCount: number,
+    [low, median, high]: string[],
+  ): LocalizedText => ({
+    en: `${work.en}: the middle of the market is EGP ${low}–${high} a month, and the median is ${median}. That's from ${formatAds(adCount).en} that state their pay.`,
+    ar: `${work.ar}: المرتبات في الغالب من ${low} لحد ${high} ج.م في الشهر، والرقم اللي في النص ${median}. ده من ${formatAds(adCount).ar} مكتوب فيهم المرتب.`,
+  }),
+  payIsNationwide: {
+    en: "Too few ads fit your filters, so this covers all of Egypt and every level.",
+    ar: "الإعلانات اللي بمواصفاتك قليلة، فدي أرقام مصر كلها وكل المستويات.",
+  },
+  payIsUnknown: (work: LocalizedText, minimumCount: number): LocalizedText => ({
+    en: `${work.en}: fewer than ${minimumCount} open ads state a monthly salary, so any figure from me would be a guess. Ask the employer for their range, and someone who does the job.`,
+    ar: `${work.ar}: الإعلانات اللي مكتوب فيها مرتب شهري أقل من ${minimumCount}، وأي رقم أقوله هيبقى تخمين. الأضمن سؤال الشركة عن الرينج، وحد شغال في المجال.`,
+  }),
+}
+
+export const widenLabels = {
+  nearby: { en: "Nearby", ar: "محافظات قريبة" },
+  remote: { en: "Remote", ar: "من البيت" },
+  anywhere: { en: "All of Egypt", ar: "مصر كلها" },
+  anyTerms: { en: "Any level, type or pay", ar: "أي خبرة أو دوام أو مرتب" },
+  withCount: (label: LocalizedText, count: number): LocalizedText => ({
+    en: `${label.en} (${formatNumber(count)})`,
+    ar: `${label.ar} (${formatNumber(count)})`,
+  }),
+}
