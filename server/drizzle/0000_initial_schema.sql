@@ -53,6 +53,24 @@ CREATE TABLE "users" (
 	"erased_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"freelancer_id" uuid NOT NULL,
+	"price_egp" integer NOT NULL,
+	"note" text NOT NULL,
+	"portfolio_ids" uuid[] NOT NULL,
+	"questions" text[] NOT NULL,
+	"answers" text[] NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"conversation_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "applications_conversationId_unique" UNIQUE("conversation_id"),
+	CONSTRAINT "applications_jobId_freelancerId_unique" UNIQUE("job_id","freelancer_id"),
+	CONSTRAINT "applications_answer_count" CHECK (cardinality("applications"."answers") = cardinality("applications"."questions")),
+	CONSTRAINT "applications_sample_count" CHECK (cardinality("applications"."portfolio_ids") between 1 and 3)
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -202,6 +220,14 @@ CREATE TABLE "images" (
 	"caption" text DEFAULT '' NOT NULL,
 	"is_retained" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "job_post_keys" (
+	"hirer_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"job_id" uuid NOT NULL,
+	CONSTRAINT "job_post_keys_hirer_id_client_id_pk" PRIMARY KEY("hirer_id","client_id"),
+	CONSTRAINT "job_post_keys_jobId_unique" UNIQUE("job_id")
 );
 --> statement-breakpoint
 CREATE TABLE "jobs" (
@@ -404,6 +430,9 @@ CREATE TABLE "socket_io_attachments" (
 ALTER TABLE "about_me" ADD CONSTRAINT "about_me_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_freelancer_id_users_id_fk" FOREIGN KEY ("freelancer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checkins" ADD CONSTRAINT "checkins_tracker_id_trackers_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."trackers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -424,6 +453,8 @@ ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk"
 ALTER TABLE "freelancer_profiles" ADD CONSTRAINT "freelancer_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "freelancer_terms" ADD CONSTRAINT "freelancer_terms_user_id_freelancer_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."freelancer_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_post_keys" ADD CONSTRAINT "job_post_keys_hirer_id_users_id_fk" FOREIGN KEY ("hirer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_post_keys" ADD CONSTRAINT "job_post_keys_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -444,6 +475,7 @@ ALTER TABLE "trackers" ADD CONSTRAINT "trackers_job_id_jobs_id_fk" FOREIGN KEY (
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "applications_freelancer_id_index" ON "applications" USING btree ("freelancer_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_conversation_id_sender_id_client_id_index" ON "chat_messages" USING btree ("conversation_id","sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "conversations_hirer_id_freelancer_id_index" ON "conversations" USING btree ("hirer_id","freelancer_id");--> statement-breakpoint

@@ -1,0 +1,29 @@
+import { POST_LIMITS } from "@sekka/contract"
+
+export const messages = {
+  pastDeadline: { en: "Choose today or a later day", ar: "الميعاد لازم يكون النهارده أو بعده" },
+}
+
+export const notificationTexts = {
+  closed: (jobTitle: string) => ({
+    title: { en: "A job you applied to has closed", ar: "شغلانة قدّمت عليها اتقفلت" },
+    body: {
+      en: `“${jobTitle}” no longer takes applications.`,
+      ar: `التقديم على «${jobTitle}» خلص.`,
+    },
+  }),
+  expiring: (jobTitle: string) => ({
+    title: { en: "Your post closes soon", ar: "إعلانك قرّب يتقفل" },
+    body: {
+      en: `Still hiring for “${jobTitle}”? Renew it for free.`,
+      ar: `لسه «${jobTitle}» متاحة؟ التجديد ببلاش.`,
+    },
+  }),
+  expired: (jobTitle: string) => ({
+    title: { en: "Your post has closed", ar: "إعلانك اتقفل" },
+    body: {
+      en: `“${jobTitle}” was open for ${POST_LIMITS.lifetimeDays} days. You can reopen it any time.`,
+      ar: `«${jobTitle}» كمّل ${POST_LIMITS.lifetimeDays} يوم. ينفع يتفتح تاني في أي وقت.`,
+    },
+  }),
+}
