@@ -14,6 +14,7 @@ export {
   normalizeJobQuery,
   parseJobQuery,
 } from "./query/parseJobQuery.ts"
+export { createTermReader, type Term } from "./query/readTerms.ts"
 export { listContentStems } from "./text/contentWords.ts"
 export { foldText } from "./text/fold.ts"
 export { stemWord } from "./text/stem.ts"

@@ -1,10 +1,10 @@
 import type { LocalizedText } from "@sekka/contract"
+import { joinNames } from "#features/requirements/joinNames.ts"
 import { formatCount } from "#platform/plurals.ts"
 
-const joinNames = (names: LocalizedText[]): LocalizedText => ({
-  en: names.map((name) => name.en).join(" and "),
-  ar: names.map((name) => name.ar).join(" و"),
-})
+/** "Accountant" becomes "accountant", while "HR specialist" stays. */
+const toCommonNoun = (name: string) =>
+  name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase())
 
 /** Clauses of the sentence that says why a job fits. */
 export const reasons = {
@@ -13,7 +13,7 @@ export const reasons = {
     ar: `${first.ar}، و${second.ar}`,
   }),
   relatedTo: (work: LocalizedText) => ({
-    en: `close to ${work.en} work`,
+    en: `close to ${toCommonNoun(work.en)} work`,
     ar: `قريبة من شغل ${work.ar}`,
   }),
   takesBeginners: { en: "takes fresh graduates", ar: "بيقبلوا حديثي التخرج" },
@@ -32,12 +32,12 @@ export const reasons = {
       },
     }),
   asksFor: (skills: LocalizedText[]) => ({
-    en: `asks for ${joinNames(skills).en}`,
-    ar: `طالبين ${joinNames(skills).ar}`,
+    en: `asks for ${joinNames(skills, "and").en}`,
+    ar: `طالبين ${joinNames(skills, "and").ar}`,
   }),
   asksForOwnSkills: (skills: LocalizedText[]) => ({
-    en: `asks for ${joinNames(skills).en}, which you have`,
-    ar: `طالبين ${joinNames(skills).ar}، ${skills.length > 1 ? "ودول" : "وده"} عندك`,
+    en: `asks for ${joinNames(skills, "and").en}, which you have`,
+    ar: `طالبين ${joinNames(skills, "and").ar}، ${skills.length > 1 ? "ودول" : "وده"} عندك`,
   }),
   matchesSkills: (skillCount: number) => ({
     en: `matches ${skillCount} of your skills`,

@@ -5,6 +5,8 @@ export interface Confidence {
   cost: number
   /** Whether the guess is safe only when the other words of a phrase confirm it. */
   isLoose: boolean
+  /** Whether the word is another grammatical form, which a proper name never takes. */
+  isInflected: boolean
 }
 
 /** A known word that a written word may stand for. */
@@ -21,6 +23,8 @@ export const COSTS = {
   typo: 0.42,
 }
 
+export const withCost = (cost: number): Confidence => ({ cost, isLoose: false, isInflected: false })
+
 export const addCost = <Item extends Confidence>(items: Item[], cost: number) =>
   items.map((item) => ({ ...item, cost: item.cost + cost }))
 
@@ -28,4 +32,7 @@ export const markLoose = <Item extends Confidence>(items: Item[]) =>
   items.map((item) => ({ ...item, isLoose: true }))
 
 export const keepBestCandidates = (candidates: WordCandidate[]) =>
-  uniqBy(sortBy(candidates, ["cost"]), ({ word, isLoose }) => `${word} ${isLoose}`)
+  uniqBy(
+    sortBy(candidates, ["cost"]),
+    ({ word, isLoose, isInflected }) => `${word} ${isLoose} ${isInflected}`,
+  )

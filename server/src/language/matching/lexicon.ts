@@ -3,12 +3,20 @@ import { isArabicWord } from "../text/fold.ts"
 import {
   getEnglishRoot,
   guessArabicBaseForms,
+  hasSameEnding,
   isPlural,
   removeArabicPrefixes,
   stemWord,
 } from "../text/stem.ts"
 import { FRANCO_STOP_WORDS, isStopWord } from "../text/stopWords.ts"
-import { addCost, COSTS, keepBestCandidates, markLoose, type WordCandidate } from "./candidates.ts"
+import {
+  addCost,
+  COSTS,
+  keepBestCandidates,
+  markLoose,
+  withCost,
+  type WordCandidate,
+} from "./candidates.ts"
 import { createMultiIndex } from "./multiIndex.ts"
 import { listRoleSynonyms, RANK_WORDS } from "./roleWords.ts"
 import { FRANCO_RULES, LOAN_WORD_RULES } from "./spellingRules.ts"
@@ -25,10 +33,13 @@ export type MatchMode = "prose" | "title" | "query"
 
 const FRANCO_PREFIX = /^(?:[wfbl3]?[aei]l|[wfbl]l|w)(?=.{4})/
 
+/** Many short Arabic words happen to spell an English one: «يجي» and "yoga". */
+const MIN_LOAN_WORD_LENGTH = 5
+
 export const MAX_WORD_LENGTH = 24
 
 const toCandidates = (words: string[], cost: number): WordCandidate[] =>
-  words.map((word) => ({ word, cost, isLoose: false }))
+  words.map((word) => ({ word, ...withCost(cost) }))
 
 const isNeverRespelled = (word: string) =>
   /^\d+$/.test(word) || (isStopWord(word) && word.length <= 3 && !FRANCO_STOP_WORDS.includes(word))
@@ -63,27 +74,30 @@ export const createLexicon = (words: ReadonlySet<string>) => {
       cost: knownWord === word ? 0 : COSTS.inflection,
       // A word listed in the plural can mean something else in the singular: «حسابات», "sales".
       isLoose: isPlural(knownWord) && !isPlural(word),
+      isInflected: !hasSameEnding(word, knownWord),
     }))
 
-  const findDerivations = (word: string) =>
-    isArabicWord(word)
-      ? toCandidates(
-          guessArabicBaseForms(word)
-            .flatMap(getByStem)
-            .filter((known) => !isPlural(known)),
-          COSTS.derivation,
-        )
-      : markLoose(toCandidates(getByRoot(getEnglishRoot(word)), COSTS.derivation))
+  const findDerivations = (word: string): WordCandidate[] => {
+    const isArabic = isArabicWord(word)
+    const baseWords = isArabic
+      ? guessArabicBaseForms(word)
+          .flatMap(getByStem)
+          .filter((knownWord) => !isPlural(knownWord))
+      : getByRoot(getEnglishRoot(word))
+    const confidence = { cost: COSTS.derivation, isLoose: !isArabic, isInflected: true }
+    return baseWords.map((baseWord) => ({ word: baseWord, ...confidence }))
+  }
 
   const findTypos = (word: string) => toCandidates(findSimilarWords(word), COSTS.typo)
 
   const findTransliterations = (word: string) => {
-    const transliterator = isArabicWord(word)
-      ? getLoanWordTransliterator()
-      : getFrancoTransliterator()
-    return [...transliterator.findWords(word)].flatMap(([spelling, cost]) =>
-      addCost(findInflections(spelling), COSTS.transliteration + cost),
-    )
+    const isLoanWord = isArabicWord(word)
+    const transliterator = isLoanWord ? getLoanWordTransliterator() : getFrancoTransliterator()
+    return [...transliterator.findWords(word)].flatMap(([spelling, cost]) => {
+      const candidates = addCost(findInflections(spelling), COSTS.transliteration + cost)
+      const isShort = Math.min(word.length, spelling.length) < MIN_LOAN_WORD_LENGTH
+      return isLoanWord && isShort ? markLoose(candidates) : candidates
+    })
   }
 
   const listBareForms = (word: string, mode: MatchMode) => {

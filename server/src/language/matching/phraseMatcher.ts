@@ -7,6 +7,8 @@ import { listWordOrders, ROLE_WORDS } from "./roleWords.ts"
 export interface PhraseEntry<Value> {
   phrase: string
   value: Value
+  /** A proper name is not inflected: «قناة» is not a form of «قنا». */
+  isName?: boolean
 }
 
 export interface PhraseMatch<Value> extends Span, PhraseEntry<Value> {
@@ -22,10 +24,14 @@ interface TrieNode<Value> {
   entries?: PhraseEntry<Value>[]
 }
 
-type TokenRange = Pick<PhraseMatch<unknown>, "startIndex" | "endIndex" | "cost">
+type Progress = Pick<PhraseMatch<unknown>, "startIndex" | "endIndex" | "cost"> & {
+  isInflected: boolean
+}
 
 /** Short words resemble many others, so the cost that a match may have grows with its letters. */
 const MAX_COST_PER_LETTER = 0.085
+
+const MAX_MATCH_TOKENS = 8
 
 export const splitPhraseWords = (phrase: string) => {
   const words = splitWords(phrase)
@@ -65,35 +71,45 @@ export const createPhraseMatcher = <Value>(entries: PhraseEntry<Value>[]) => {
     const readings = listReadings(tokens, mode)
     const matches: PhraseMatch<Value>[] = []
 
-    const addMatches = (phraseEntries: PhraseEntry<Value>[], range: TokenRange) => {
+    const addMatches = (
+      phraseEntries: PhraseEntry<Value>[],
+      { isInflected, ...range }: Progress,
+    ) => {
       const matchedTokens = tokens.slice(range.startIndex, range.endIndex)
       const letterCount = sumBy(matchedTokens, (token) => token.text.length)
       if (range.cost > letterCount * MAX_COST_PER_LETTER) return
       const span = { start: matchedTokens[0]?.start ?? 0, end: matchedTokens.at(-1)?.end ?? 0 }
-      for (const entry of phraseEntries) matches.push({ ...entry, ...range, ...span })
+      for (const entry of phraseEntries) {
+        if (!(entry.isName && isInflected)) matches.push({ ...entry, ...range, ...span })
+      }
     }
 
-    const extendMatch = (node: TrieNode<Value>, { startIndex, endIndex, cost }: TokenRange) => {
-      const token = tokens[endIndex]
+    const extendMatch = (node: TrieNode<Value>, progress: Progress) => {
+      const token = tokens[progress.endIndex]
       const isFirstWord = node === root
       if (!token || !node.children || (!isFirstWord && token.startsClause)) return
-      if (!isFirstWord && CONNECTORS.has(token.text)) {
-        extendMatch(node, { startIndex, endIndex: endIndex + 1, cost })
+      const canSkip = !isFirstWord && progress.endIndex - progress.startIndex < MAX_MATCH_TOKENS
+      if (canSkip && CONNECTORS.has(token.text)) {
+        extendMatch(node, { ...progress, endIndex: progress.endIndex + 1 })
       }
-      for (const reading of readings[endIndex] ?? []) {
+      for (const reading of readings[progress.endIndex] ?? []) {
         const child = followWords(node, reading.words)
         if (!child) continue
-        const range = {
-          startIndex,
-          endIndex: endIndex + reading.tokenCount,
-          cost: cost + reading.cost,
+        const nextProgress = {
+          startIndex: progress.startIndex,
+          endIndex: progress.endIndex + reading.tokenCount,
+          cost: progress.cost + reading.cost,
+          isInflected: progress.isInflected || reading.isInflected,
         }
-        if (child.entries && !(isFirstWord && reading.isLoose)) addMatches(child.entries, range)
-        extendMatch(child, range)
+        if (child.entries && !(isFirstWord && reading.isLoose))
+          addMatches(child.entries, nextProgress)
+        extendMatch(child, nextProgress)
       }
     }
 
-    tokens.forEach((_, index) => extendMatch(root, { startIndex: index, endIndex: index, cost: 0 }))
+    for (const index of tokens.keys()) {
+      extendMatch(root, { startIndex: index, endIndex: index, cost: 0, isInflected: false })
+    }
     return matches
   }
 

@@ -1,7 +1,7 @@
 import { isArabicWord } from "../text/fold.ts"
 import { isStopWord } from "../text/stopWords.ts"
 import { splitPhrases, type Token } from "../text/tokenize.ts"
-import { addCost, COSTS, type Confidence, type WordCandidate } from "./candidates.ts"
+import { addCost, COSTS, withCost, type Confidence, type WordCandidate } from "./candidates.ts"
 import { MAX_WORD_LENGTH, type Lexicon, type MatchMode } from "./lexicon.ts"
 import { LETTERS_BY_NAME } from "./spellingRules.ts"
 
@@ -16,11 +16,13 @@ export const CONNECTORS = new Set(splitPhrases("the, of, and, el, al, il, w, we,
 
 const MAX_ACRONYM_LENGTH = 4
 const MIN_COMPOUND_PART_LENGTH = 2
+/** Guessing at spellings is slow, so the rest of a longer text is read as prose. */
+const MAX_GUESSED_TOKENS = 120
 const MAX_CACHED_WORDS = 20_000
 const ARTICLE_WITH_PREFIX = /^(?:[وبف]?ال|لل)(?=..)/
 
 const toReadings = (candidates: WordCandidate[], tokenCount: number): Reading[] =>
-  candidates.map(({ word, cost, isLoose }) => ({ words: [word], tokenCount, cost, isLoose }))
+  candidates.map(({ word, ...confidence }) => ({ words: [word], tokenCount, ...confidence }))
 
 /** "helpdesk" read as "help desk". */
 const readAsTwoWords = (lexicon: Lexicon, word: string) => {
@@ -29,7 +31,7 @@ const readAsTwoWords = (lexicon: Lexicon, word: string) => {
   for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastIndex; index++) {
     const words = [word.slice(0, index), word.slice(index)]
     if (!words.every(lexicon.hasWord)) continue
-    readings.push({ words, tokenCount: 1, cost: COSTS.inflection, isLoose: false })
+    readings.push({ words, tokenCount: 1, ...withCost(COSTS.inflection) })
   }
   return readings
 }
@@ -38,12 +40,13 @@ const readAsTwoWords = (lexicon: Lexicon, word: string) => {
 const readAsOneWord = (lexicon: Lexicon, [first = "", second = ""]: string[], mode: MatchMode) => {
   const isPart = (word: string) => word.length >= MIN_COMPOUND_PART_LENGTH && !isStopWord(word)
   if (!isPart(first) || !isPart(second)) return []
-  if (lexicon.hasWord(first + second)) {
-    return [{ words: [first + second], tokenCount: 2, cost: COSTS.inflection, isLoose: false }]
+  const candidates = lexicon.hasWord(first + second)
+    ? [{ word: first + second, ...withCost(0) }]
+    : []
+  if (mode === "query" && isArabicWord(first) && isArabicWord(second)) {
+    const compound = first.replace(ARTICLE_WITH_PREFIX, "") + second
+    candidates.push(...lexicon.findTransliterations(compound.slice(0, MAX_WORD_LENGTH)))
   }
-  const mayBeLoanWord = mode === "query" && isArabicWord(first) && isArabicWord(second)
-  if (!mayBeLoanWord) return []
-  const candidates = lexicon.findTransliterations(first.replace(ARTICLE_WITH_PREFIX, "") + second)
   return addCost(toReadings(candidates, 2), COSTS.inflection)
 }
 
@@ -58,8 +61,7 @@ const readAsAcronym = (lexicon: Lexicon, words: string[]) => {
     // «في اي» and «او اي» are ordinary words far more often than letters.
     if (index === 0 || words.slice(0, index + 1).every(isStopWord)) continue
     for (const acronym of spellings.filter(lexicon.hasWord)) {
-      const cost = COSTS.transliteration
-      readings.push({ words: [acronym], tokenCount: index + 1, cost, isLoose: false })
+      readings.push({ words: [acronym], tokenCount: index + 1, ...withCost(COSTS.transliteration) })
     }
   }
   return readings
@@ -93,8 +95,9 @@ export const createReadingFinder = (lexicon: Lexicon) => {
     return readings
   }
 
-  return (tokens: Token[], mode: MatchMode) =>
+  return (tokens: Token[], requestedMode: MatchMode) =>
     tokens.map((token, index): Reading[] => {
+      const mode = index < MAX_GUESSED_TOKENS ? requestedMode : "prose"
       const words = listClauseWords(tokens, index, MAX_ACRONYM_LENGTH)
       return [
         ...readWord(token.text, mode),

@@ -29,11 +29,14 @@ export const createTransliterator = (
 
   const transliterate = (source: string) => {
     const costByWord = new Map<string, number>()
+    const costByState = new Map<string, number>()
 
     const extendOutput = (position: number, output: string, cost: number) => {
+      const state = `${position}${output}`
+      if (cost >= (costByState.get(state) ?? Infinity)) return
+      costByState.set(state, cost)
       if (position === source.length) {
-        const targetWord = output.replace(/[<>]/g, "")
-        costByWord.set(targetWord, Math.min(cost, costByWord.get(targetWord) ?? Infinity))
+        costByWord.set(output.replace(/[<>]/g, ""), cost)
         return
       }
       const letterRules = rulesByFirstLetter[source.charAt(position)] ?? []
@@ -41,7 +44,8 @@ export const createTransliterator = (
         const nextCost = cost + rule.cost
         if (nextCost > MAX_COST || !source.startsWith(rule[sourceScript], position)) continue
         const nextOutput = output + rule[targetScript]
-        if (!targetPrefixes.has(nextOutput)) continue
+        const dropsFirstLetter = position > 0 && nextOutput === "<"
+        if (dropsFirstLetter || !targetPrefixes.has(nextOutput)) continue
         extendOutput(position + rule[sourceScript].length, nextOutput, nextCost)
       }
     }

@@ -20,8 +20,13 @@ export const findPlaces = (text: string, mode: MatchMode = "prose"): PlaceMatch[
       term.type === "place" ? { ...term.place, start: term.start, end: term.end } : [],
     )
   }
-  const matches = selectBestMatches(getPlaceMatcher().findMatches(tokenize(text), mode))
-  return matches.map(({ value, start, end }) => ({ ...value, start, end }))
+  // Without its article, «الشرقية» is the adjective in «حلويات شرقية».
+  const matches = getPlaceMatcher()
+    .findMatches(tokenize(text), mode)
+    .filter(
+      ({ phrase, start, end }) => !phrase.startsWith("ال") || /ال|لل/.test(text.slice(start, end)),
+    )
+  return selectBestMatches(matches).map(({ value, start, end }) => ({ ...value, start, end }))
 }
 
 const getLocationMatcher = once(() => createPhraseMatcher([...PLACE_PHRASES, ...BARE_TOWN_PHRASES]))

@@ -7,7 +7,8 @@ export interface Place {
   townId: string | null
 }
 
-const toEntries = (phrases: string[], value: Place) => phrases.map((phrase) => ({ phrase, value }))
+const toEntries = (phrases: string[], value: Place) =>
+  phrases.map((phrase) => ({ phrase, value, isName: true }))
 
 /** Governorates come first, so that a name shared with the capital town means the governorate. */
 export const PLACE_PHRASES: PhraseEntry<Place>[] = [
@@ -25,4 +26,4 @@ const TOWN_QUALIFIER = /^(حي|مدينة|مركز|شارع|منطقة) | (City|
 /** «المهندسين» for «حي المهندسين». These are ordinary words too, so they need a context. */
 export const BARE_TOWN_PHRASES = PLACE_PHRASES.filter(({ phrase }) =>
   TOWN_QUALIFIER.test(phrase),
-).map(({ phrase, value }) => ({ phrase: phrase.replace(TOWN_QUALIFIER, ""), value }))
+).map((entry) => ({ ...entry, phrase: entry.phrase.replace(TOWN_QUALIFIER, "") }))

@@ -19,8 +19,11 @@ const CONTENT_TYPES = new Set<Term["type"]>([
 const isGraduateMarker = (term: Term | undefined) =>
   term?.type === "graduate" || term?.type === "newGraduate"
 
+/** In «لا في اسكندرية» the first word corrects the coach and rules nothing out. */
+const isAnswerNo = (term: Term) => term.phrase === "لا" && term.start === 0
+
 const getRoleAfter = (term: Term, role: Role, hasContent: boolean): Role => {
-  if (term.type === "negation") return "excluded"
+  if (term.type === "negation") return isAnswerNo(term) ? role : "excluded"
   // In "I don't want to work in sales", the negation still awaits its object.
   if (role === "excluded" && !hasContent) return role
   if (term.type === "background" || isGraduateMarker(term)) return "background"

@@ -69,7 +69,9 @@ export const listQueryChips = (query: JobQuery): QueryChip[] =>
   listRemovableChips(query).map(({ id, label }) => ({ id, label }))
 
 /** Returns the query without one of its chips. An unknown `chipId` changes nothing. */
-export const removeQueryChip = (query: JobQuery, chipId: string): JobQuery => ({
-  ...query,
-  ...listRemovableChips(query).find((chip) => chip.id === chipId)?.remainder,
-})
+export const removeQueryChip = (query: JobQuery, chipId: string): JobQuery => {
+  const chip = listRemovableChips(query).find(({ id }) => id === chipId)
+  const remainder = { ...query, ...chip?.remainder }
+  // Keywords that had no chips must not become the whole search.
+  return hasSubject(query) && !hasSubject(remainder) ? { ...remainder, keywords: [] } : remainder
+}

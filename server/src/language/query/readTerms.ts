@@ -6,25 +6,19 @@ import {
 } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
 import { BARE_TOWN_PHRASES, PLACE_PHRASES, type Place } from "../places/placePhrases.ts"
-import {
-  ARABIC_STOP_WORDS,
-  ENGLISH_STOP_WORDS,
-  FRANCO_STOP_WORDS,
-  isStopWord,
-} from "../text/stopWords.ts"
+import { FRANCO_STOP_WORDS, isPlainlyFranco, isStopWord, STOP_WORDS } from "../text/stopWords.ts"
 import { splitPhrases, tokenize, type Span, type Token } from "../text/tokenize.ts"
 import { CONCEPT_PHRASES, type ConceptSense } from "../vocabulary/conceptPhrases.ts"
 import { CUE_PHRASES, type Cue } from "./cues.ts"
 
-type Meaning =
-  | Cue
+type CommonMeaning =
   | ({ type: "concept" } & ConceptSense)
   | { type: "place"; place: Place }
   | { type: "number"; value: number }
   | { type: "stopWord" | "unknown" }
 
 /** A word or phrase of a typed request, with what it means. */
-export type Term = Meaning &
+export type Term<CueMeaning = Cue> = (CueMeaning | CommonMeaning) &
   Span & {
     /** The listed phrase that matched, or the folded word when none did. */
     phrase: string
@@ -33,58 +27,70 @@ export type Term = Meaning &
 
 const PLACE_LEAD_INS = splitPhrases("in, or, near, fel, في, ف, او, جنب")
 
-const listIntroducedTownPhrases = () =>
-  BARE_TOWN_PHRASES.flatMap(({ phrase, value }) =>
-    PLACE_LEAD_INS.map((leadIn) => ({ phrase: `${leadIn} ${phrase}`, value })),
+const listCommonPhrases = (): PhraseEntry<CommonMeaning>[] => {
+  const introducedTowns = BARE_TOWN_PHRASES.flatMap((entry) =>
+    PLACE_LEAD_INS.map((leadIn) => ({ ...entry, phrase: `${leadIn} ${entry.phrase}` })),
   )
-
-/** When two meanings match the same words equally well, the one listed first wins. */
-const listPhraseEntries = (): PhraseEntry<Meaning>[] => [
-  ...CUE_PHRASES,
-  ...CONCEPT_PHRASES.map(({ phrase, value }) => ({
-    phrase,
-    value: { type: "concept" as const, ...value },
-  })),
-  ...[...PLACE_PHRASES, ...listIntroducedTownPhrases()].map(({ phrase, value }) => ({
-    phrase,
-    value: { type: "place" as const, place: value },
-  })),
-  ...[...ENGLISH_STOP_WORDS, ...ARABIC_STOP_WORDS, ...FRANCO_STOP_WORDS].map((phrase) => ({
-    phrase,
-    value: { type: "stopWord" as const },
-  })),
-]
-
-const getQueryMatcher = once(() => createPhraseMatcher(listPhraseEntries()))
-
-/** A stop word names a concept ("IT", "Go") only when capitalized or typed on its own. */
-const isStopWordAsConcept = (match: PhraseMatch<Meaning>, text: string) => {
-  const written = text.slice(match.start, match.end)
-  return match.value.type === "concept" && isStopWord(written) && written !== text.trim()
+  return [
+    ...CONCEPT_PHRASES.map((entry) => ({
+      ...entry,
+      value: { type: "concept" as const, ...entry.value },
+    })),
+    ...[...PLACE_PHRASES, ...introducedTowns].map((entry) => ({
+      ...entry,
+      value: { type: "place" as const, place: entry.value },
+    })),
+    ...[...STOP_WORDS].map((phrase) => ({ phrase, value: { type: "stopWord" as const } })),
+  ]
 }
 
-const readUnmatchedToken = ({ text: phrase, ...position }: Token): Term =>
+/** A stop word names a concept ("IT", "Go") only when capitalized or typed on its own. */
+const isStopWordAsConcept = (
+  match: PhraseMatch<{ type: string }>,
+  text: string,
+  tokens: Token[],
+) => {
+  const written = text.slice(match.start, match.end)
+  if (match.value.type !== "concept" || written === text.trim()) return false
+  const word = match.start === 0 && /^[A-Z][a-z]+$/.test(written) ? written.toLowerCase() : written
+  // "law" means "if" only in Franco.
+  const isFranco = tokens.some((token) => token.text !== word && isPlainlyFranco(token.text))
+  return FRANCO_STOP_WORDS.includes(word) ? isFranco : isStopWord(word)
+}
+
+const readUnmatchedToken = ({ text: phrase, ...position }: Token): Term<never> =>
   /^[\d.,٫٬]+k?$/.test(phrase)
     ? { type: "number", value: parseFloat(phrase), phrase, ...position }
     : { type: "unknown", phrase, ...position }
 
 /**
- * Reads a typed request as a sequence of terms. Concepts, places, cues and stop words compete in
- * one matcher, so each word gets its single most likely meaning.
+ * Creates a function that reads a typed request as a sequence of terms. `cuePhrases`, concepts,
+ * places and stop words compete in one matcher, so each word gets its single most likely meaning.
+ * They win ties in that order.
  */
-export const readTerms = (text: string): Term[] => {
-  const tokens = tokenize(text)
-  const matches = getQueryMatcher()
-    .findMatches(tokens, "query")
-    .filter((match) => !isStopWordAsConcept(match, text))
+export const createTermReader = <CueMeaning extends { type: string }>(
+  cuePhrases: PhraseEntry<CueMeaning>[],
+) => {
+  const getMatcher = once(() =>
+    createPhraseMatcher<CueMeaning | CommonMeaning>([...cuePhrases, ...listCommonPhrases()]),
+  )
 
-  const terms: Term[] = []
-  let nextIndex = 0
-  for (const { value, phrase, start, end, startIndex, endIndex } of selectBestMatches(matches)) {
-    terms.push(...tokens.slice(nextIndex, startIndex).map(readUnmatchedToken))
-    const startsClause = tokens[startIndex]?.startsClause ?? false
-    terms.push({ ...value, phrase, start, end, startsClause })
-    nextIndex = endIndex
+  return (text: string): Term<CueMeaning>[] => {
+    const tokens = tokenize(text)
+    const matches = getMatcher()
+      .findMatches(tokens, "query")
+      .filter((match) => !isStopWordAsConcept(match, text, tokens))
+
+    const terms: Term<CueMeaning>[] = []
+    let nextIndex = 0
+    for (const { value, phrase, start, end, startIndex, endIndex } of selectBestMatches(matches)) {
+      terms.push(...tokens.slice(nextIndex, startIndex).map(readUnmatchedToken))
+      const startsClause = tokens[startIndex]?.startsClause ?? false
+      terms.push({ ...value, phrase, start, end, startsClause })
+      nextIndex = endIndex
+    }
+    return [...terms, ...tokens.slice(nextIndex).map(readUnmatchedToken)]
   }
-  return [...terms, ...tokens.slice(nextIndex).map(readUnmatchedToken)]
 }
+
+export const readTerms = createTermReader(CUE_PHRASES)

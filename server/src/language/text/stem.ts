@@ -46,6 +46,10 @@ export const guessArabicBaseForms = (word: string) => {
   )
 }
 
+/** Compares two words of one stem. A final ه and a final ا sound the same. */
+export const hasSameEnding = (first: string, second: string) =>
+  first.slice(-2).replace(/ه$/, "ا") === second.slice(-2).replace(/ه$/, "ا")
+
 export const isPlural = (word: string) => /(ات|ين|ون|[^siu]s)$/.test(word)
 
 /** Returns the root that a family of English words shares: recruiter, recruiting, recruitment. */

@@ -22,7 +22,8 @@ export const ENGLISH_STOP_WORDS = splitWords(`
 `)
 
 export const ARABIC_STOP_WORDS = splitWords(`
-  او انا احنا انت انتي هو هي هم ده دي دا دول هنا هناك اللي الذي ان انه اني عشان علشان لان لو اذا يا
+  او ولا لا الا بس مش
+  انا احنا انت انتي هو هي هم ده دي دا دول هنا هناك اللي الذي ان انه اني عشان علشان لان لو اذا يا
   في ف فيه فيها من علي ع عن مع الي ل لي ليا ليه لك ليك عند عندي عندك عندكم جنب جمب قريب ناحيه حوالين
   ايه اي اية فين ازاي امتي كام مين هل ممكن ينفع يكون تكون يبقي ابقي اكون كان ما كده كدا قبل بعد لسه
   دلوقتي حاليا النهارده بكره خالص اوي قوي جدا شويه كتير اكتر اقل فوق تحت كل حاجه حاجات حد تاني
@@ -40,6 +41,16 @@ export const FRANCO_STOP_WORDS = splitWords(`
   b bel l le lel lil ma elly ely
 `)
 
-const STOP_WORDS = new Set([...ENGLISH_STOP_WORDS, ...ARABIC_STOP_WORDS, ...FRANCO_STOP_WORDS])
+export const STOP_WORDS = new Set([
+  ...ENGLISH_STOP_WORDS,
+  ...ARABIC_STOP_WORDS,
+  ...FRANCO_STOP_WORDS,
+])
+
+const FRANCO_DIGIT = /[a-z][235678][a-z]{2}|^[2357][aeiou][a-z]|[aeiou][2378][a-z]?$/
+
+/** Whether a word gives away that its text is Franco. Many Franco words do not. */
+export const isPlainlyFranco = (word: string) =>
+  FRANCO_DIGIT.test(word) || FRANCO_STOP_WORDS.includes(word)
 
 export const isStopWord = (word: string) => STOP_WORDS.has(word)

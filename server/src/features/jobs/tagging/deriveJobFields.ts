@@ -27,7 +27,7 @@ export const deriveJobFields = (job: SourceFields) => {
   const chosenConceptIds = job.source === "app" ? job.skills : []
   const tags = tagJob({ ...job, chosenConceptIds })
   return {
-    ...readSeniority(job.title, job.description),
+    ...readSeniority(job.title, job.description, listOccupationIds(tags)[0]),
     tags,
     skills: job.source === "app" ? chosenConceptIds : listShownConceptIds(tags),
     taggingVersion: TAGGING_VERSION,

@@ -1,4 +1,5 @@
 import type { JobLevel } from "@sekka/contract"
+import { findExperienceYears } from "#features/requirements/experienceYears.ts"
 import { getLevelForYears, VOCABULARY } from "#language/index.ts"
 import { compileWords, normalizeText } from "#language/patterns.ts"
 
@@ -21,32 +22,23 @@ const TITLE_LEVELS: [JobLevel, RegExp][] = [
   [
     "senior",
     compileWords(
-      "senior|sr|lead|leader|principal|staff|supervisor|expert|سينيور|اول|مشرفه?|خبير|كبير",
+      "senior|sr|lead(?! gen)|leader|principal|staff (?=.*engineer)\\p{L}+|supervisor|expert|سينيور|اول|مشرفه?|خبير|كبير",
     ),
   ],
   ["mid", compileWords("mid|intermediate")],
 ]
 
-const YEARS =
-  /(?<![\d.])(\d{1,2}) ?(?:(?:-|–|to|:|الي|ل) ?\d{1,2} ?)?\+? ?\)? ?(?:years?|yrs?|سن(?:ه|وات|ين)|اعوام)/gu
-const EXPERIENCE = /experience|\bexp\b|خبره/
-const EXPERIENCE_DISTANCE = 60
+const SENTENCE_BREAK = /\n|(?<=[.;])\s/
+const MAY_STATE_EXPERIENCE = /exp|year|grad|خبر|تخرج/i
 /** Larger figures are ages, or the years that the company has been trading. */
 const MAX_REQUIRED_YEARS = 15
 
-const OPEN_TO_BEGINNERS = compileWords(
-  "fresh grad\\p{L}*|recent graduates?|entry.level|no (?:prior |previous )?experience|حديثي? التخرج|(?:بدون|من غير|لا يشترط|لا تشترط|مش شرط) (?:ال)?خبره",
-)
-
-const findRequiredYears = (description: string) => {
-  for (const match of description.matchAll(YEARS)) {
-    const years = Number(match[1])
-    const start = Math.max(0, match.index - EXPERIENCE_DISTANCE)
-    const context = description.slice(start, match.index + match[0].length + EXPERIENCE_DISTANCE)
-    if (years <= MAX_REQUIRED_YEARS && EXPERIENCE.test(context)) return years
-  }
-  return null
-}
+const findRequiredYears = (description: string) =>
+  description
+    .split(SENTENCE_BREAK)
+    .filter((sentence) => MAY_STATE_EXPERIENCE.test(sentence))
+    .map(findExperienceYears)
+    .find((years) => years !== null && years <= MAX_REQUIRED_YEARS) ?? null
 
 export const readTitleLevel = (title: string) => {
   const rankWords = normalizeText(title).text.replace(INDIVIDUAL_MANAGER, "")
@@ -62,9 +54,9 @@ const MANAGER_OCCUPATION_IDS = new Set(
 export const isManagerOccupation = (conceptId: string) => MANAGER_OCCUPATION_IDS.has(conceptId)
 
 /** Reads a job's level, and the fewest years of experience that it accepts. */
-export const readSeniority = (title: string, description: string) => {
-  const { text } = normalizeText(description)
-  const requiredYears = findRequiredYears(text) ?? (OPEN_TO_BEGINNERS.test(text) ? 0 : null)
+export const readSeniority = (title: string, description: string, occupationId = "") => {
+  const occupationLevel = isManagerOccupation(occupationId) ? "manager" : null
+  const requiredYears = findRequiredYears(description)
   const yearsLevel = requiredYears === null ? null : getLevelForYears(requiredYears)
-  return { level: readTitleLevel(title) ?? yearsLevel, requiredYears }
+  return { level: readTitleLevel(title) ?? occupationLevel ?? yearsLevel, requiredYears }
 }

@@ -1,9 +1,9 @@
 import type { Eligibility, GovernorateId } from "@sekka/contract"
 import { uniq } from "es-toolkit"
 import { findPlaces, readLocationField, type Place } from "#language/index.ts"
-import { compileWords, normalizeText } from "#language/patterns.ts"
+import { compileWords, normalizeText, toWordsSource } from "#language/patterns.ts"
 import { isForeignLocation, judgeEligibility } from "./judgeEligibility.ts"
-import { EGYPT } from "./worldRegions.ts"
+import { EGYPT, FOREIGN_PLACES } from "./worldRegions.ts"
 
 export interface WorkplaceText {
   title: string
@@ -31,31 +31,46 @@ const REMOTE_STATEMENT = compileWords(
   "m",
 )
 
+const WORK_ABROAD = new RegExp(
+  `(?:للعمل|للسفر|مكان العمل|مقر العمل|relocate|relocation|location):? (?:في |الي |بدوله |to )?(?:\\p{L}+, )?${toWordsSource(FOREIGN_PLACES)}`,
+  "u",
+)
+
+const namesEgypt = (text: string) => EGYPT_NAME.test(normalizeText(text).text)
+
 const isRemoteJob = ({ title, description, location, arrangement }: WorkplaceText) =>
   arrangement
     ? arrangement === "remote"
     : REMOTE_LABEL.test(normalizeText(`${location ?? ""}\n${title}`).text) ||
       REMOTE_STATEMENT.test(normalizeText(description).text)
 
-const findEgyptianPlaces = (location: string, adText: string, namesEgypt: boolean): Place[] => {
-  if (location === "") return findPlaces(adText, "prose")
-  return !namesEgypt && isForeignLocation(location) ? [] : readLocationField(location)
+/** Only the end of an address names its country: «ميدان لبنان، الجيزة» is in Egypt. */
+const isAbroad = (location: string, adText: string) => {
+  if (location === "") return WORK_ABROAD.test(normalizeText(adText).text)
+  const lastPart = location.slice(Math.max(0, location.search(/[,،][^,،]*$/)))
+  return !namesEgypt(location) && isForeignLocation(lastPart)
 }
+
+const findEgyptianPlaces = (location: string, adText: string): Place[] =>
+  location === "" ? findPlaces(adText, "prose") : readLocationField(location)
 
 /** Reads where a job is done, and whether someone in Egypt can take it. */
 export const readWorkplace = (text: WorkplaceText): Workplace => {
   const location = text.location?.trim() ?? ""
   const adText = `${text.title}\n${text.description}`
-  const namesEgypt = EGYPT_NAME.test(normalizeText(location || adText).text)
-  const places = findEgyptianPlaces(location, adText, namesEgypt)
+  const isForeign = isAbroad(location, adText)
+  const places = isForeign ? [] : findEgyptianPlaces(location, adText)
   const [city = null, ...otherCities] = uniq(places.map((place) => place.governorateId))
   const remote = isRemoteJob(text)
-  const isInEgypt = namesEgypt || city !== null
+  const isInEgypt = !isForeign && (city !== null || namesEgypt(location || adText))
   return {
     city,
     otherCities,
     townId: places.find((place) => place.townId)?.townId ?? null,
     remote,
-    eligibility: judgeEligibility({ location, adText, isInEgypt, isRemote: remote }),
+    eligibility:
+      isForeign && !remote
+        ? "ineligible"
+        : judgeEligibility({ location, adText, isInEgypt, isRemote: remote }),
   }
 }
