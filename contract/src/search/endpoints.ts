@@ -3,7 +3,7 @@ import { createPageSchema, defineEndpoint, pageQuerySchema } from "../core/index
 import { matchedJobSchema } from "../jobs/index.ts"
 import { governorateIdSchema } from "../places/index.ts"
 import { conceptIdSchema } from "../vocabulary/index.ts"
-import { queryChipSchema } from "./jobQuery.ts"
+import { jobQuerySchema, queryChipSchema } from "./jobQuery.ts"
 
 export const MAX_SEARCH_TEXT_LENGTH = 200
 
@@ -11,10 +11,15 @@ export const MAX_SEARCH_TEXT_LENGTH = 200
 const createFilterSchema = <Schema extends z.ZodType>(schema: Schema) =>
   z.union([z.literal("").transform(() => undefined), schema]).optional()
 
+const chipIdSchema = z.string().max(250)
 const flagSchema = z.union([z.boolean(), z.stringbool()])
 
 export const jobFiltersSchema = z.object({
   q: z.string().max(MAX_SEARCH_TEXT_LENGTH).optional(),
+  /** Ids of chips to drop from what `q` says. */
+  without: z
+    .union([chipIdSchema.transform((id) => [id]), z.array(chipIdSchema).max(20)])
+    .optional(),
   skill: createFilterSchema(conceptIdSchema),
   city: createFilterSchema(governorateIdSchema),
   remote: createFilterSchema(flagSchema),
@@ -23,12 +28,15 @@ export const jobFiltersSchema = z.object({
 export type JobFilters = z.infer<typeof jobFiltersSchema>
 
 export const jobResultsSchema = createPageSchema(matchedJobSchema).extend({
-  /** The number of matches. It is meaningful on the first page. */
+  /** Jobs that are the very work asked for. The counts are meaningful on the first page. */
   count: z.number(),
-  /** Whether there may be more than `count`. */
+  related_count: z.number(),
+  /** Whether there may be more than were counted. */
   is_count_capped: z.boolean(),
   /** What was understood from `q`. */
   chips: z.array(queryChipSchema),
+  /** The text and the filters together, for following the search. */
+  query: jobQuerySchema,
 })
 export type JobResults = z.infer<typeof jobResultsSchema>
 

@@ -1,9 +1,10 @@
 import type { Area } from "#navigation/Area.ts"
+import JobsScreen from "#screens/search/JobsScreen/JobsScreen.tsx"
 
 export type SearchTabParams = {
   Jobs: undefined
 }
 
 export const searchArea: Area = {
-  tabs: {},
+  tabs: { Jobs: { component: JobsScreen } },
 }

@@ -3,6 +3,7 @@ import { blocks } from "#features/blocks/tables.ts"
 import { jobs } from "#features/jobs/tables.ts"
 import { closeJobs, saveJobs } from "#features/jobs/writeJobs.ts"
 import { addJob } from "../../../../test/server/addJob.ts"
+import { signUpFreelancer } from "../../../../test/server/freelancers.ts"
 import { setUpTestServer } from "../../../../test/server/testServer.ts"
 
 const server = setUpTestServer()
@@ -59,6 +60,20 @@ describe("matching", () => {
     expect(await searchTitles({ q: "مبيعات بس مش تيلي سيلز" })).toEqual(["Sales Representative"])
   })
 
+  test("completes a half-typed word that finds nothing", async () => {
+    await addJob(server, { title: "Accountant" })
+
+    expect(await searchTitles({ q: "accou" })).toEqual(["Accountant"])
+  })
+
+  test("drops the part of the text whose chip was removed", async () => {
+    await addJob(server, { title: "Accountant", city: "cairo" })
+
+    const titles = await searchTitles({ q: "accountant in Giza", without: "cities:giza" })
+
+    expect(titles).toEqual(["Accountant"])
+  })
+
   test("returns chips for what it understood", async () => {
     const { chips } = await search({ q: "محاسب في المنصورة" })
 
@@ -103,6 +118,17 @@ describe("filters", () => {
     expect(await searchTitles(filters)).toEqual(expectedTitles)
   })
 
+  test("keeps the jobs whose budget reaches the freelancer's rate", async () => {
+    const freelancer = await signUpFreelancer(server, { rate_egp: 500 })
+    const budget = { currency: "EGP", payPeriod: "job" }
+    await addJob(server, { title: "Logo", ...budget, budgetMin: 400, budgetMax: 800 })
+    await addJob(server, { title: "Flyer", ...budget, budgetMin: 200, budgetMax: 499 })
+
+    const { items } = await freelancer.call("searchJobs", { query: { fits_rate: true } })
+
+    expect(items).toMatchObject([{ title: "Logo", fits_rate: true }])
+  })
+
   test("ignores blank filters", async () => {
     expect(await searchTitles({ q: "", skill: "", city: "", remote: "" })).toHaveLength(2)
   })
@@ -129,6 +155,23 @@ describe("visibility", () => {
       .values({ blockerId: hirer.id, blockedId: seeker.id, createdAt: server.clock.now() })
 
     expect(await search({ q: "accountant" })).toMatchObject({ items: [], count: 0 })
+  })
+})
+
+describe("skills", () => {
+  const searchSkills = async (q) => (await seeker.call("searchSkills", { query: { q } })).items
+
+  test("are suggested with both names, best match first", async () => {
+    const [first] = await searchSkills("لوج")
+
+    expect(first).toMatchObject({
+      id: "logo-design",
+      name: { en: "Logo design", ar: "تصميم لوجو" },
+    })
+  })
+
+  test("fill a page before anything is typed", async () => {
+    expect(await searchSkills("")).toHaveLength(20)
   })
 })
 
