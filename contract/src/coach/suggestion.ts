@@ -43,7 +43,7 @@ export const coachCommandSchema = z
       without_chip_id: z.string().max(200).optional(),
     }),
     z.object({ type: z.literal("more") }),
-    z.object({ type: z.literal("pay"), query: jobQuerySchema }),
+    z.object({ type: z.literal("pay"), query: jobQuerySchema, job_id: idSchema.optional() }),
     z.object({ type: z.literal("plan"), job_id: idSchema }),
     z.object({ type: z.literal("fit"), job_id: idSchema }),
     z.object({ type: z.literal("next_steps") }),

@@ -20,4 +20,7 @@ export const usePasteJobs = () => {
 }
 
 export const useCorrectPastedJob = () =>
-  useApiMutation("correctPastedJob", { invalidates: ["listTrackers"], onSuccess: useCacheJob() })
+  useApiMutation("correctPastedJob", {
+    invalidates: ["listTrackers", "getCoachThread"],
+    onSuccess: useCacheJob(),
+  })

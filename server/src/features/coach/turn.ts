@@ -48,6 +48,7 @@ export type SmallTalkTopic =
 export type Intent =
   | CoachCommand
   | { type: "small_talk"; topic: SmallTalkTopic }
+  | { type: "skills"; query: JobQuery }
   | { type: "save" | "details"; job_id: string }
   | { type: "act_for_me"; job_id?: string }
   | { type: "practice"; job_id?: string; role?: LocalizedText }

@@ -15,6 +15,7 @@ import {
   replyWithSearch,
   suggestKindsOfWork,
 } from "./searchReplies.ts"
+import { replyWithSkillsInDemand } from "./skillsReply.ts"
 import { FIND_JOBS, PASTE_JOB } from "./suggestions.ts"
 
 /** Every intent's handler. None of them can apply, send a message or hire. */
@@ -31,7 +32,9 @@ export const composeReply = (turn: Turn, intent: Intent): Reply | Promise<Reply>
     case "more":
       return replyWithMore(turn)
     case "pay":
-      return replyWithPay(turn, normalizeJobQuery(intent.query))
+      return replyWithPay(turn, normalizeJobQuery(intent.query), intent.job_id)
+    case "skills":
+      return replyWithSkillsInDemand(turn, intent.query)
     case "details":
       return replyWithDetails(turn, intent.job_id)
     case "fit":

@@ -1,7 +1,6 @@
 import {
   findNextStep,
   fitStatusSchema,
-  isAboutMeEmpty,
   type Job,
   type LocalizedText,
   type Tracker,
@@ -116,16 +115,20 @@ export const replyWithFit = async (
 ): Promise<Reply> => {
   const job = await getVisibleJob(context, user.id, jobId)
   const requirements = assessJobFit(job, aboutMe)
-  const reply = {
-    ...focusOnJob(jobId),
-    suggestions: [suggestPlan(jobId), OPEN_ABOUT_ME, suggestOpenJob(jobId)],
-  }
-
-  if (requirements.length === 0) return { ...reply, text: listRequirements(job, requirements) }
-  if (!isAboutMeEmpty(aboutMe)) return { ...reply, text: describeFit(job, requirements) }
+  const canCompare = aboutMe.education !== "" || aboutMe.skills.length > 0
   return {
-    ...reply,
-    text: joinTexts([listRequirements(job, requirements), jobMessages.askForBackground], "\n"),
-    state: { ...reply.state, pendingQuestion: "background" },
+    text:
+      canCompare && requirements.length > 0
+        ? describeFit(job, requirements)
+        : joinTexts(
+            [
+              listRequirements(job, requirements),
+              requirements.length > 0 && jobMessages.askForBackground,
+            ],
+            "\n",
+          ),
+    jobs: [job],
+    suggestions: [suggestPlan(jobId), OPEN_ABOUT_ME, suggestOpenJob(jobId)],
+    state: { focusJobId: jobId, pendingQuestion: "background" },
   }
 }

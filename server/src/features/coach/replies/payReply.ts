@@ -1,17 +1,15 @@
-import { createJobQuery, formatNumber, type JobQuery } from "@sekka/contract"
+import { formatNumber, type JobQuery } from "@sekka/contract"
 import { and, eq, inArray, sql } from "drizzle-orm"
 import { jobs } from "#features/jobs/tables.ts"
-import { joinNames } from "#features/requirements/joinNames.ts"
-import { rankWindow } from "#features/search/rankWindow.ts"
-import { hasSubject, toConcepts } from "#language/index.ts"
+import { getVisibleJob } from "#features/jobs/visibleJobs.ts"
+import { hasSubject } from "#language/index.ts"
 import { getOnlyRow } from "#platform/database/rows.ts"
 import type { Reply, Turn } from "../turn.ts"
 import { joinTexts } from "../wording/composeText.ts"
 import { searchMessages } from "../wording/searchMessages.ts"
-import { toJobSearch } from "./jobSearch.ts"
-import { FIND_JOBS, suggestAdvice, suggestSearch } from "./suggestions.ts"
+import { keepSubjectOnly, listMarketJobs, MIN_AD_COUNT, nameSubject } from "./marketJobs.ts"
+import { FIND_JOBS, suggestAdvice, suggestTheseJobs } from "./suggestions.ts"
 
-const MIN_AD_COUNT = 5
 const ROUNDING_STEP_EGP = 100
 
 const formatRounded = (amount: number) =>
@@ -20,10 +18,7 @@ const formatRounded = (amount: number) =>
 /** Returns the quartiles of the ads' midpoints, or null if too few state a monthly salary in EGP. */
 const measureStatedPay = async (turn: Turn, query: JobQuery) => {
   const { context } = turn
-  const { rankedJobs } = await rankWindow(context, toJobSearch(turn, query), context.clock.now())
-  const jobIds = rankedJobs
-    .filter(({ isDirectMatch, job }) => isDirectMatch && job.scamSigns.length === 0)
-    .map(({ job }) => job.id)
+  const jobIds = (await listMarketJobs(turn, query)).map(({ id }) => id)
   const midpoint = sql`(${jobs.budgetMin} + ${jobs.budgetMax}) / 2`
   const pay = getOnlyRow(
     await context.db
@@ -39,32 +34,33 @@ const measureStatedPay = async (turn: Turn, query: JobQuery) => {
   return pay.adCount >= MIN_AD_COUNT ? pay : null
 }
 
-export const replyWithPay = async (turn: Turn, query: JobQuery): Promise<Reply> => {
+const describeMarketPay = async (turn: Turn, query: JobQuery) => {
+  const work = nameSubject(query)
+  const filteredPay = await measureStatedPay(turn, { ...query, min_pay: null })
+  const pay = filteredPay ?? (await measureStatedPay(turn, keepSubjectOnly(query)))
+  if (!pay) return searchMessages.payIsUnknown(work, MIN_AD_COUNT)
+  return joinTexts([
+    searchMessages.payRange(work, pay.adCount, pay.quartiles.map(formatRounded)),
+    !filteredPay && searchMessages.payIsNationwide,
+  ])
+}
+
+export const replyWithPay = async (turn: Turn, query: JobQuery, jobId?: string): Promise<Reply> => {
+  const job = jobId ? await getVisibleJob(turn.context, turn.user.id, jobId) : null
+  const citedJobs = job ? [job] : []
+  const jobPay =
+    job && (job.budget_max === null ? searchMessages.adOmitsPay : searchMessages.adStatesPay)
   if (!hasSubject(query)) {
     return {
-      text: searchMessages.askForPaySubject,
+      jobs: citedJobs,
+      text: jobPay ?? searchMessages.askForPaySubject,
       suggestions: [suggestAdvice("negotiation"), FIND_JOBS],
-      state: { pendingQuestion: "pay_subject" },
+      state: { pendingQuestion: job ? null : "pay_subject" },
     }
   }
-
-  const concepts = query.concepts.length > 0 ? query.concepts : query.background
-  const work = joinNames(
-    toConcepts(concepts).map(({ name }) => name),
-    "and",
-  )
-  const filteredPay = await measureStatedPay(turn, { ...query, min_pay: null })
-  const pay = filteredPay ?? (await measureStatedPay(turn, createJobQuery({ concepts })))
   return {
-    text: pay
-      ? joinTexts([
-          searchMessages.payRange(work, pay.adCount, pay.quartiles.map(formatRounded)),
-          !filteredPay && searchMessages.payIsNationwide,
-        ])
-      : searchMessages.payIsUnknown(work, MIN_AD_COUNT),
-    suggestions: [
-      suggestSearch({ en: "Show these jobs", ar: "ورّيني الوظايف دي" }, query),
-      suggestAdvice("negotiation"),
-    ],
+    jobs: citedJobs,
+    text: joinTexts([jobPay, await describeMarketPay(turn, query)], "\n"),
+    suggestions: [suggestTheseJobs(query), suggestAdvice("negotiation")],
   }
 }

@@ -49,6 +49,9 @@ export const OPEN_HIRE_ASSISTANT = suggestAction(
 export const suggestSearch = (label: LocalizedText, query: JobQuery) =>
   suggestCommand(label, { type: "search", query })
 
+export const suggestTheseJobs = (query: JobQuery) =>
+  suggestSearch({ en: "Show these jobs", ar: "ورّيني الوظايف دي" }, query)
+
 export const suggestPay = (query: JobQuery) =>
   suggestCommand({ en: "What does it pay?", ar: "المرتبات كام؟" }, { type: "pay", query })
 

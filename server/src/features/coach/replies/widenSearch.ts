@@ -1,8 +1,9 @@
 import { GAZETTEER, type JobQuery, type LocalizedText } from "@sekka/contract"
 import { isEqual, uniq, uniqBy } from "es-toolkit"
 import { countJobs } from "#features/search/searchJobs.ts"
-import { getConcept, getRelatedIds, getTown, toConcepts } from "#language/index.ts"
+import { getAncestorIds, getRelatedIds, getTown, getTradeId, toConcepts } from "#language/index.ts"
 import type { Turn } from "../turn.ts"
+import { appendCount } from "../wording/composeText.ts"
 import { widenLabels } from "../wording/searchMessages.ts"
 import { toJobSearch } from "./jobSearch.ts"
 import { suggestSearch } from "./suggestions.ts"
@@ -34,9 +35,12 @@ const listLooserFilters = (query: JobQuery): Alternative[] => {
 }
 
 const listRelatedWork = ({ concepts }: JobQuery): Alternative[] => {
-  const relatedIds = concepts.flatMap((id) =>
-    [getConcept(id)?.parentId ?? [], getRelatedIds(id)].flat(),
-  )
+  const relatedIds = concepts.flatMap((id) => [
+    ...getAncestorIds(id)
+      .slice(0, 1)
+      .filter((parentId) => getTradeId(parentId) === getTradeId(id)),
+    ...getRelatedIds(id),
+  ])
   return toConcepts(uniq(relatedIds))
     .slice(0, MAX_RELATED_CONCEPTS)
     .map(({ id, name }) => ({ label: name, changes: { concepts: [id] } }))
@@ -60,7 +64,5 @@ export const suggestWiderSearches = async (turn: Turn, query: JobQuery, foundCou
   // A looser filter with the same count as a tighter one finds the same jobs.
   return [...uniqBy(looser, ({ count }) => count), ...related]
     .filter(({ count }) => count > foundCount)
-    .map(({ label, widerQuery, count }) =>
-      suggestSearch(widenLabels.withCount(label, count), widerQuery),
-    )
+    .map(({ label, widerQuery, count }) => suggestSearch(appendCount(label, count), widerQuery))
 }

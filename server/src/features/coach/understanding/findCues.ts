@@ -38,9 +38,12 @@ const isOutranked = (cue: CueMatch, term: Term) => {
 }
 
 /** Finds the cues in a message, given the `terms` that job search reads in it. */
-export const findCues = (text: string, terms: Term[]): CueMatch[] =>
-  selectBestMatches(
-    getCueMatcher()
-      .findMatches(tokenize(text), "query")
-      .filter((cue) => !terms.some((term) => isOutranked(cue, term))),
+export const findCues = (text: string, terms: Term[]): CueMatch[] => {
+  const matches = getCueMatcher().findMatches(tokenize(text), "query")
+  // "How do I write a CV" asks about CVs, although its words also name the occupation.
+  const isHowQuestion = matches.some(({ value, startIndex }) => value === "how" && startIndex === 0)
+  const rivalTerms = isHowQuestion ? terms.filter(({ type }) => type !== "concept") : terms
+  return selectBestMatches(
+    matches.filter((cue) => !rivalTerms.some((term) => isOutranked(cue, term))),
   )
+}

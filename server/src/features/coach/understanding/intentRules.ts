@@ -68,28 +68,27 @@ const matchPractice: IntentRule = async (turn, message) => {
 const findJobAction = (message: MessageReading) => {
   const action = (["plan", "fit", "save", "details"] as const).find((name) => message.hasCue(name))
   if (action) return action
-  if (
-    message.hasCue("apply") &&
-    (message.hasCue("question", "thisJob") || message.listIndex !== null)
-  )
+  if (message.hasCue("apply") && (message.hasCue("how", "thisJob") || message.listIndex !== null))
     return "plan"
   return message.listIndex !== null && !message.hasCriteria ? "details" : null
 }
 
 const matchJobAction: IntentRule = async (turn, message) => {
   const type = findJobAction(message)
-  const asksAdvice = adviceTopicSchema.options.some((topic) => message.hasCue(topic))
-  if (
-    !type ||
-    (message.listIndex === null &&
-      (asksAdvice || (message.hasTerm("job") && type === "fit" && !message.hasCue("thisJob"))))
-  )
-    return null
+  if (!type) return null
+  const pointsAtJob = message.listIndex !== null || message.hasCue("thisJob")
+  const isAboutSomethingElse = isJobRequest(message) || message.hasCue(...adviceTopicSchema.options)
+  if (isAboutSomethingElse && !pointsAtJob) return null
+
   const jobId = await findReferencedJobId(turn, message)
-  const pointsAtJob =
-    jobId && (message.listIndex !== null || message.hasCue("thisJob") || !message.namesWork)
-  if (pointsAtJob) return { type, job_id: jobId }
-  return isJobRequest(message) ? null : { type: "missing_job" }
+  if (jobId) return { type, job_id: jobId }
+  return isAboutSomethingElse ? null : { type: "missing_job" }
+}
+
+const matchSkillsQuestion: IntentRule = ({ state }, message) => {
+  const query = hasSubject(message.remainder) ? message.remainder : state.query
+  const asksForSkills = message.hasCue("skills") && !message.hasTerm("job", "request")
+  return asksForSkills && query && hasSubject(query) ? { type: "skills", query } : null
 }
 
 const matchAdvice: IntentRule = (_turn, message) => {
@@ -100,7 +99,7 @@ const matchAdvice: IntentRule = (_turn, message) => {
       !message.hasTerm("job", "newGraduate")
       ? { type: "advice", topic: "no_reply" }
       : null
-  const isQuestion = message.hasCue("question", "nextSteps")
+  const isQuestion = message.hasCue("how", "question", "nextSteps")
   // Without a question, "no experience" describes the jobs wanted.
   if (topic === "no_experience")
     return isQuestion && !isJobRequest(message) ? { type: "advice", topic } : null
@@ -108,36 +107,46 @@ const matchAdvice: IntentRule = (_turn, message) => {
   return isQuestion || !asksForJobs ? { type: "advice", topic } : null
 }
 
-const matchPay: IntentRule = ({ state }, message) => {
-  const { remainder } = message
+const isPayQuestion = ({ hasCue, hasTerm, remainder }: MessageReading) => {
+  if (remainder.min_pay !== null) return false
+  if (hasCue("pay") && hasCue("howMuch")) return true
+  // "Accountant salary" is a question; "accountant job with a good salary" is a search.
   const isBareTopic =
-    !message.hasTerm("job", "request") &&
-    !message.hasCue("went_well", "more") &&
-    remainder.keywords.length === 0
-  const asksPay = message.hasCue("pay")
-    ? message.hasCue("howMuch") || isBareTopic
-    : /how much/i.test(message.text)
+    !hasTerm("job", "request") && !hasCue("went_well", "more") && remainder.keywords.length === 0
+  return hasCue("pay") && isBareTopic
+}
+
+const matchPay: IntentRule = async (turn, message) => {
+  const { state } = turn
+  const { remainder } = message
   const answersQuestion = state.pendingQuestion === "pay_subject" && hasSubject(remainder)
-  if (remainder.min_pay !== null || !(asksPay || answersQuestion)) return null
+  if (!answersQuestion && !isPayQuestion(message)) return null
   if (hasSubject(remainder)) return { type: "pay", query: remainder }
-  return remainder.keywords.length > 0 && !message.hasCue("pay")
-    ? null
-    : { type: "pay", query: state.query ?? remainder }
+
+  const isAboutOneJob = message.listIndex !== null || state.focusJobId !== null
+  const jobId = isAboutOneJob ? await findReferencedJobId(turn, message) : undefined
+  return { type: "pay", query: state.query ?? remainder, job_id: jobId }
 }
 
 const matchBackground: IntentRule = ({ state }, message) => {
-  const answersQuestion =
-    state.pendingQuestion === "background" && message.hasCriteria && !message.hasTerm("request")
+  const describesSelf =
+    message.hasTerm("background", "graduate", "newGraduate", "years", "experience") &&
+    !message.hasTerm("request")
+  const answersQuestion = state.pendingQuestion === "background" && describesSelf
   return answersQuestion && state.focusJobId ? { type: "fit", job_id: state.focusJobId } : null
 }
 
-const toSearchIntent = ({ state, text }: Turn): Intent => ({
-  type: "search",
-  query: mergeFollowUp(state.query ?? createJobQuery(), text),
-})
-
-const matchSearch: IntentRule = (turn, message) =>
-  message.hasCriteria || message.hasTerm("level", "newGraduate") ? toSearchIntent(turn) : null
+const matchSearch: IntentRule = ({ state, text }, message) => {
+  const { remainder } = message
+  if (!message.hasCriteria && !message.hasTerm("level", "newGraduate")) return null
+  // "What's the weather in Cairo?" names a place, and "how do I cook rice?" an occupation.
+  const isOtherQuestion =
+    message.hasCue("how") ||
+    (message.hasCue("howMuch") && !hasSubject(remainder) && !/available|open/i.test(text))
+  if (isOtherQuestion && !message.hasTerm("job", "request") && !/^how about/i.test(text))
+    return null
+  return { type: "search", query: mergeFollowUp(state.query ?? createJobQuery(), text) }
+}
 
 const matchNextSteps: IntentRule = (_turn, message) =>
   message.hasCue("nextSteps") ? { type: "next_steps" } : null
@@ -182,6 +191,7 @@ export const INTENT_RULES: IntentRule[] = [
   matchOutcome,
   matchPractice,
   matchJobAction,
+  matchSkillsQuestion,
   matchAdvice,
   matchPay,
   matchBackground,

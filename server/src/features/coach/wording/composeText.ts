@@ -1,4 +1,4 @@
-import type { Job, LocalizedText } from "@sekka/contract"
+import { formatNumber, type Job, type LocalizedText } from "@sekka/contract"
 import { compact } from "es-toolkit"
 
 export const joinTexts = (
@@ -20,3 +20,6 @@ export const formatJobName = ({ title, company }: Pick<Job, "title" | "company">
   company
     ? { en: `${title} at ${company}`, ar: `وظيفة ${title} في ${company}` }
     : { en: title, ar: `وظيفة ${title}` }
+
+export const appendCount = (label: LocalizedText, count: number) =>
+  joinTexts([label, toUntranslatedText(`(${formatNumber(count)})`)])

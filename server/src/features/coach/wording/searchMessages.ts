@@ -1,4 +1,4 @@
-import { formatNumber, type LocalizedText } from "@sekka/contract"
+import type { LocalizedText } from "@sekka/contract"
 import { formatCount } from "#platform/plurals.ts"
 
 const formatOpenJobs = (count: number) =>
@@ -43,7 +43,7 @@ export const searchMessages = {
     en: "I found no open jobs for exactly that right now.",
     ar: "ملقتش وظايف مفتوحة بالمواصفات دي دلوقتي.",
   },
-  relatedFollows: { en: "I added related work below.", ar: "وجبت لك شغل قريب منها." },
+  relatedFollows: { en: "I added related work below.", ar: "ضفت لك شغل قريب منها." },
   canWiden: {
     en: "A wider search finds more: pick one below.",
     ar: "لو وسّعنا البحث هنلاقي أكتر، والاختيارات تحت.",
@@ -55,6 +55,27 @@ export const searchMessages = {
     ar: "كده دي كل الوظايف المناسبة لحد دلوقتي.",
   },
 
+  skillsInDemand: (work: LocalizedText, adCount: number): LocalizedText => ({
+    en: `${work.en}: this is what ${formatAds(adCount).en} open now ask for most:`,
+    ar: `${work.ar}: دي أكتر حاجات مطلوبة في ${formatAds(adCount).ar} دلوقتي:`,
+  }),
+  typicalSkills: (work: LocalizedText): LocalizedText => ({
+    en: `${work.en}: employers usually look for:`,
+    ar: `${work.ar}: الشركات عادةً بتدوّر على:`,
+  }),
+  learnOneSkill: {
+    en: "Learn the first one you lack, and make a small sample with it to show.",
+    ar: "البداية بأول حاجة ناقصاك، ونموذج شغل صغير بيها يتعرض.",
+  },
+
+  adStatesPay: {
+    en: "This ad states its pay: it's on the card below.",
+    ar: "الإعلان ده كاتب الفلوس، وهي في الكارت اللي تحت.",
+  },
+  adOmitsPay: {
+    en: "This ad doesn't state its pay, so ask in the first call.",
+    ar: "الإعلان ده مش كاتب المرتب، فده سؤال لأول مكالمة.",
+  },
   askForPaySubject: {
     en: "Which job's pay would you like to know?",
     ar: "تحب تعرف مرتب أنهي شغلانة؟",
@@ -82,8 +103,4 @@ export const widenLabels = {
   remote: { en: "Remote", ar: "من البيت" },
   anywhere: { en: "All of Egypt", ar: "مصر كلها" },
   anyTerms: { en: "Any level, type or pay", ar: "أي خبرة أو دوام أو مرتب" },
-  withCount: (label: LocalizedText, count: number): LocalizedText => ({
-    en: `${label.en} (${formatNumber(count)})`,
-    ar: `${label.ar} (${formatNumber(count)})`,
-  }),
 }

@@ -1,0 +1,100 @@
+import { EMPTY_ABOUT_ME } from "@sekka/contract"
+import { describe, expect, it } from "vitest"
+import { coachStateSchema } from "../turn.ts"
+import { findListPosition } from "./findListPosition.ts"
+import { understandMessage } from "./understandMessage.ts"
+
+const understand = (text, state = {}) =>
+  understandMessage({
+    text,
+    user: {},
+    aboutMe: EMPTY_ABOUT_ME,
+    state: coachStateSchema.parse(state),
+  })
+
+describe("a request for work that resembles something else", () => {
+  it.each([
+    "hi, I want an accountant job",
+    "sales job with a good salary",
+    "call center job, interview this week",
+    "CV writer jobs",
+    "production planning engineer",
+    "payroll specialist",
+    "contract administrator",
+    "I have no experience and want to work in HR",
+    "what can I apply for with a law degree",
+    "which jobs suit me? I studied pharmacy",
+    "I'm fed up with telesales, want marketing instead",
+    "I applied everywhere with no reply, I need a data entry job",
+    "عايز اقدم على شغل سواق",
+    "شغل في التجمع الخامس",
+    "لسه متخرج من هندسة مدني",
+    "محتاجة شغل سكرتارية بمرتب كويس",
+    "salam 3alekom 3ayez shoghl cashier",
+  ])("is a search: %s", async (text) => {
+    expect((await understand(text)).type).toBe("search")
+  })
+})
+
+describe("questions", () => {
+  it.each([
+    ["how do I write a CV?", "cv"],
+    ["ezay akteb cv", "cv"],
+    ["ألبس إيه في الانترفيو؟", "interview"],
+    ["how do I negotiate my salary in the interview", "negotiation"],
+    ["ايه الورق المطلوب للتعيين؟", "papers"],
+    ["طلبوا مني فلوس، ده نصب؟", "scams"],
+    ["I have no experience, what should I do?", "no_experience"],
+  ])("%s asks for advice on %s", async (text, topic) => {
+    expect(await understand(text)).toEqual({ type: "advice", topic })
+  })
+
+  it.each([
+    ["صباح الخير", "small_talk"],
+    ["what should I do next?", "next_steps"],
+    ["قدملي انت", "act_for_me"],
+    ["عايز اتمرن على انترفيو محاسب", "practice"],
+    ["plan the second one", "missing_job"],
+    ["what's the weather in Cairo today?", "unknown"],
+    ["ازاي اعمل كشري", "unknown"],
+  ])("%s is %s", async (text, type) => {
+    expect((await understand(text)).type).toBe(type)
+  })
+})
+
+describe("the answer to a check-in", () => {
+  it.each([
+    ["it went really well", "went_well"],
+    ["not bad actually", "went_well"],
+    ["it didn't go well", "went_badly"],
+    ["مكانتش حلوة", "went_badly"],
+    ["الحمد لله كانت كويسة", "went_well"],
+    ["kanet we7sha", "went_badly"],
+    ["it went well but they rejected me", "rejected"],
+    ["no offer yet", "waiting"],
+    ["قالوا هيكلموني", "waiting"],
+    ["جالي عرض!", "offered"],
+    ["لسه مقدمتش", "not_applied"],
+    ["I haven't applied", "not_applied"],
+    ["اتأجلت للأسبوع الجاي", "postponed"],
+  ])("%s means %s", async (text, outcome) => {
+    expect(await understand(text, { pendingQuestion: "job_outcome" })).toEqual({
+      type: "outcome",
+      outcome,
+    })
+  })
+})
+
+describe("findListPosition", () => {
+  it.each([
+    ["the third one", 2],
+    ["رقم ٤", 3],
+    ["أول واحدة", 0],
+    ["الأخيرة", -1],
+    ["lel awlaneya", 0],
+    ["number 10", 9],
+    ["قول تاني", undefined],
+  ])("reads %s as index %s", (text, index) => {
+    expect(findListPosition(text)?.index).toBe(index)
+  })
+})

@@ -1,0 +1,46 @@
+import { createCoachSteps } from "../journeys/harness/coachSteps.ts"
+import { expect, test } from "./harness/fixtures.ts"
+
+const QUESTIONS = {
+  en: {
+    search: "accountant job in Mansoura or from home, I just graduated",
+    fit: "do I fit the first one?",
+    advice: "how do I write a CV?",
+    scarce: "pharmacist in Siwa",
+    about: "I studied law and I know Excel",
+  },
+  ar: {
+    search: "عايز شغل محاسب في المنصورة أو من البيت، لسه متخرج",
+    fit: "أنفع لأول واحدة؟",
+    advice: "إيه الورق المطلوب للتعيين؟",
+    scarce: "صيدلي في سيوة",
+    about: "أنا خريج حقوق وبعرف إكسل",
+  },
+}
+
+test("coach", async ({ server, openApp, t, language, capture }) => {
+  const page = await openApp(await server.signInAs("seeker"))
+  const coach = createCoachSteps(page, t)
+  await expect(page.getByText(t("coach:prompt"))).toBeVisible()
+  await capture(page, "home")
+
+  await page.goto(new URL("/coach/history", page.url()).href)
+  await expect(page.getByText(t("coach:history_empty_title"))).toBeVisible()
+  await capture(page, "history-empty")
+  await page.getByRole("button", { name: t("coach:history_empty_action") }).click()
+
+  for (const [scene, question] of Object.entries(QUESTIONS[language])) {
+    await coach.ask(question)
+    await expect(coach.composer).toHaveValue("")
+    await capture(page, scene)
+  }
+
+  await page.getByRole("button", { name: t("coach:history") }).click()
+  await expect(page.getByRole("heading", { name: t("coach:history") })).toBeVisible()
+  await capture(page, "history")
+  await page.getByRole("button", { name: t("back") }).click()
+
+  await page.context().setOffline(true)
+  await expect(page.getByText(t("coach:needs_connection"))).toBeVisible()
+  await capture(page, "offline")
+})
