@@ -12,7 +12,7 @@ import { nativeImagePicker } from "./nativeImagePicker.ts"
 import WebViewPageViewer from "./WebViewPageViewer.tsx"
 
 interface BuildSettings {
-  apiUrl: string | undefined
+  apiUrl: string
   sentryDsn?: string
 }
 
@@ -24,21 +24,18 @@ const applyLanguage = (language: Language) => {
 }
 
 /** The ports of the Android and iOS app. */
-export const createNativePorts = ({ apiUrl, sentryDsn }: BuildSettings): AppPorts => {
-  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set when the app is bundled")
-  return {
-    apiUrl: apiUrl.replace(/\/$/, ""),
-    tokenStore: keychainTokenStore,
-    storage: encryptedStorage,
-    deviceLanguage: findBestLanguageTag(LANGUAGES)?.languageTag ?? "ar",
-    applyLanguage,
-    imagePicker: nativeImagePicker,
-    PageViewer: WebViewPageViewer,
-    clipboard: {
-      copyText: (text) => Promise.resolve(Clipboard.setString(text)),
-      readText: () => Clipboard.getString(),
-    },
-    crashReporter: createSentryReporter(sentryDsn),
-    createSocket,
-  }
-}
+export const createNativePorts = ({ apiUrl, sentryDsn }: BuildSettings): AppPorts => ({
+  apiUrl: apiUrl.replace(/\/$/, ""),
+  tokenStore: keychainTokenStore,
+  storage: encryptedStorage,
+  deviceLanguage: findBestLanguageTag(LANGUAGES)?.languageTag ?? "ar",
+  applyLanguage,
+  imagePicker: nativeImagePicker,
+  PageViewer: WebViewPageViewer,
+  clipboard: {
+    copyText: (text) => Promise.resolve(Clipboard.setString(text)),
+    readText: () => Clipboard.getString(),
+  },
+  crashReporter: createSentryReporter(sentryDsn),
+  createSocket,
+})

@@ -1,0 +1,1 @@
+module.exports = require("@sekka/app/babel.config.js")

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("@sekka/app/createMetroConfig.js")
+
+module.exports = createMetroConfig(__dirname)
