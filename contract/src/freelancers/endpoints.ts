@@ -1,10 +1,12 @@
 import { z } from "zod"
 import {
+  createPageSchema,
   defineEndpoint,
   emptyOutputSchema,
   idParamsSchema,
   pageQuerySchema,
 } from "../core/index.ts"
+import { conceptSchema } from "../vocabulary/index.ts"
 import { browseFiltersSchema, browsePageSchema } from "./browse.ts"
 import { imageSchema, portfolioItemSchema } from "./image.ts"
 import { userIdParamsSchema } from "./person.ts"
@@ -42,6 +44,14 @@ export const freelancerEndpoints = {
     access: "member",
     body: profileInputSchema,
     output: ownProfileSchema,
+  }),
+  suggestProfileSkills: defineEndpoint({
+    method: "GET",
+    path: "/me/profile/suggested-skills",
+    summary: "List the skills that suit a headline",
+    access: "member",
+    query: z.object({ headline: z.string().max(PROFILE_LIMITS.headlineLength) }),
+    output: createPageSchema(conceptSchema),
   }),
   uploadPhoto: defineEndpoint({
     method: "POST",

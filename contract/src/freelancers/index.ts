@@ -1,4 +1,5 @@
 export * from "./browse.ts"
+export * from "./browseTrades.ts"
 export * from "./endpoints.ts"
 export * from "./image.ts"
 export * from "./person.ts"

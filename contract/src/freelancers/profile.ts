@@ -33,9 +33,11 @@ const freelancerSummarySchema = z.object({
   usual_reply_seconds: z.int().nullable(),
 })
 
+export const CARD_SAMPLE_COUNT = 3
+
 export const freelancerCardSchema = freelancerSummarySchema
   .extend({
-    /** Up to three samples, those that show the work searched for first. */
+    /** Up to CARD_SAMPLE_COUNT samples, those that show the work searched for first. */
     portfolio: z.array(portfolioItemSchema),
     matching_sample_count: z.int(),
     /** The cheapest service that is the work searched for. */

@@ -12,6 +12,8 @@ export interface Feature {
   registerSocketHandlers?: (context: ServerContext, socket: UserSocket) => void
   tasks?: Task[]
   sweeps?: Sweep[]
+  /** Runs inside the transaction that changed a user's name or city. */
+  handleUserChange?: (context: ServerContext, userId: string) => Promise<void>
   /** Returns this feature's sections of a user's data download, keyed by section name. */
   exportPersonalData?: (context: ServerContext, userId: string) => Promise<Record<string, unknown>>
   /** Deletes or anonymizes a user's records. It runs inside the account erasure's transaction. */

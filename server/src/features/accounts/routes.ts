@@ -1,4 +1,5 @@
 import { endpoints } from "@sekka/contract"
+import { withTransaction } from "#platform/database/transaction.ts"
 import { defineRoute } from "#platform/http/route.ts"
 import { attachIdentity, findUserByIdentifier } from "./identities.ts"
 import { sendSignInCode } from "./sendSignInCode.ts"
@@ -38,8 +39,15 @@ export const accountRoutes = [
 
   defineRoute(endpoints.getMe, (context, { user }) => presentUser(context, user)),
 
-  defineRoute(endpoints.updateMe, async (context, { user, body }) =>
-    presentUser(context, await updateUser(context, user, body)),
+  defineRoute(endpoints.updateMe, (context, { user, body }) =>
+    withTransaction(context, async (transactionContext) => {
+      const updatedUser = await updateUser(transactionContext, user, body)
+      if (body.name ?? body.city) {
+        for (const { handleUserChange } of context.features)
+          await handleUserChange?.(transactionContext, user.id)
+      }
+      return presentUser(transactionContext, updatedUser)
+    }),
   ),
 
   defineRoute(endpoints.addIdentity, async (context, { user, body }) => {

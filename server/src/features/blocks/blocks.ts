@@ -2,6 +2,7 @@ import { idSchema, PAGE_SIZE } from "@sekka/contract"
 import { and, desc, eq, sql } from "drizzle-orm"
 import { z } from "zod"
 import { users } from "#features/accounts/tables.ts"
+import { announceAccessChange } from "#features/conversations/broadcasts.ts"
 import { loadPeople } from "#features/freelancers/loadPeople.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { InvalidInputError, NotFoundError } from "#platform/http/apiErrors.ts"
@@ -20,12 +21,14 @@ export const blockUser = async (context: ServerContext, blockerId: string, block
     .insert(blocks)
     .values({ blockerId, blockedId, createdAt: clock.now() })
     .onConflictDoNothing()
+  await announceAccessChange(context, blockerId, blockedId)
 }
 
 export const unblockUser = async (context: ServerContext, blockerId: string, blockedId: string) => {
   await context.db
     .delete(blocks)
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)))
+  await announceAccessChange(context, blockerId, blockedId)
 }
 
 export const listBlocks = async (context: ServerContext, blockerId: string, cursor?: string) => {

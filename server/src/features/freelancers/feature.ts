@@ -5,12 +5,13 @@ import type { Feature } from "#platform/feature.ts"
 import { presentOwnProfile } from "./presentProfile.ts"
 import { findProfile } from "./profiles.ts"
 import { freelancerRoutes } from "./routes.ts"
-import { reindexStaleProfiles } from "./search/indexProfile.ts"
+import { reindexProfile, reindexStaleProfiles } from "./search/indexProfile.ts"
 import { freelancerProfiles } from "./tables.ts"
 
 export const freelancersFeature: Feature = {
   routes: freelancerRoutes,
   sweeps: [{ name: "reindex_stale_profiles", schedule: "* * * * *", run: reindexStaleProfiles }],
+  handleUserChange: reindexProfile,
 
   async exportPersonalData(context, userId) {
     const profile = await findProfile(context, userId)

@@ -1,6 +1,5 @@
 import type { FreelancerCard } from "@sekka/contract"
-import { loadImages } from "#features/images/loadImages.ts"
-import type { ServerContext } from "#platform/context.ts"
+import { loadImages, type ImageContext } from "#features/images/loadImages.ts"
 import { presentSummary } from "./presentProfile.ts"
 import { findMatchingService, selectSamples } from "./search/matchWork.ts"
 import { listVisibleProfiles } from "./visibleProfiles.ts"
@@ -10,7 +9,7 @@ import { listVisibleProfiles } from "./visibleProfiles.ts"
  * `conceptIds` is the work searched for, which chooses each card's service and samples.
  */
 export const loadFreelancerCards = async (
-  context: ServerContext,
+  context: ImageContext,
   viewerId: string,
   userIds: string[],
   conceptIds: string[] = [],

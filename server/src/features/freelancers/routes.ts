@@ -1,4 +1,5 @@
 import { endpoints } from "@sekka/contract"
+import { findRevealedContacts } from "#features/conversations/revealedContacts.ts"
 import { presentImage } from "#features/images/loadImages.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
 import { defineRoute } from "#platform/http/route.ts"
@@ -7,6 +8,7 @@ import { addPortfolioItem, deletePortfolioItem, updatePortfolioItem } from "./po
 import { presentDetails, presentOwnProfile } from "./presentProfile.ts"
 import { findProfile, saveProfile, upsertProfile } from "./profiles.ts"
 import { browseFreelancers } from "./search/browseFreelancers.ts"
+import { suggestSkills } from "./suggestSkills.ts"
 import { listVisibleProfiles } from "./visibleProfiles.ts"
 
 export const freelancerRoutes = [
@@ -17,7 +19,11 @@ export const freelancerRoutes = [
   defineRoute(endpoints.getFreelancer, async (context, { user, params }) => {
     const [row] = await listVisibleProfiles(context, user.id, [params.user_id])
     const { profile, owner, rateEgp } = requireFound(row)
-    return { ...(await presentDetails(context, profile, owner)), rate_egp: rateEgp }
+    return {
+      ...(await presentDetails(context, profile, owner)),
+      ...(await findRevealedContacts(context, user.id, owner.id)),
+      rate_egp: rateEgp,
+    }
   }),
 
   defineRoute(endpoints.getOwnProfile, async (context, { user }) => {
@@ -28,6 +34,11 @@ export const freelancerRoutes = [
   defineRoute(endpoints.saveProfile, async (context, { user, body }) =>
     presentOwnProfile(context, await saveProfile(context, user.id, body), user),
   ),
+
+  defineRoute(endpoints.suggestProfileSkills, (_context, { query }) => ({
+    items: suggestSkills(query.headline),
+    next_cursor: null,
+  })),
 
   defineRoute(endpoints.uploadPhoto, async (context, { user, file }) => {
     await context.rateLimiter.consume("imageUploads", user.id)

@@ -1,11 +1,15 @@
 import type { PortfolioItem } from "@sekka/contract"
 import { and, eq, isNull, sql } from "drizzle-orm"
-import type { ServerContext } from "#platform/context.ts"
+import type { DataContext } from "#platform/context.ts"
 import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
+import type { ServerSettings } from "#platform/settings.ts"
 import { getFileKey, IMAGES_PATH, type ImageSize } from "./imageFiles.ts"
 import { images, type ImageRow } from "./tables.ts"
 
-export const presentImage = ({ settings }: ServerContext, image: ImageRow): PortfolioItem => {
+/** What it takes to read records and to give their images' URLs. */
+export type ImageContext = DataContext & { settings: Pick<ServerSettings, "publicUrl"> }
+
+export const presentImage = ({ settings }: ImageContext, image: ImageRow): PortfolioItem => {
   const getUrl = (size: ImageSize) =>
     `${settings.publicUrl}${IMAGES_PATH}/${getFileKey(image.id, size)}`
   return {
@@ -28,7 +32,7 @@ const getImagesQuery = definePreparedQuery((db) =>
 )
 
 /** Loads images in one query, and returns functions that look them up and omit deleted ones. */
-export const loadImages = async (context: ServerContext, imageIds: (string | null)[]) => {
+export const loadImages = async (context: ImageContext, imageIds: (string | null)[]) => {
   const rows = imageIds.some(Boolean) ? await getImagesQuery(context.db).execute({ imageIds }) : []
   const imagesById = new Map(rows.map((row) => [row.id, presentImage(context, row)]))
   return {
@@ -39,7 +43,7 @@ export const loadImages = async (context: ServerContext, imageIds: (string | nul
 
 export type ImageLookup = Awaited<ReturnType<typeof loadImages>>
 
-export const listOwnedImages = async (context: ServerContext, ownerId: string) => {
+export const listOwnedImages = async (context: ImageContext, ownerId: string) => {
   const rows = await context.db
     .select()
     .from(images)

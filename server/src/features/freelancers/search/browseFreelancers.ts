@@ -1,7 +1,7 @@
 import { GAZETTEER, PAGE_SIZE, type BrowseFilters, type BrowsePage } from "@sekka/contract"
-import { uniq } from "es-toolkit"
+import { compact, uniq } from "es-toolkit"
 import { z } from "zod"
-import type { ServerContext } from "#platform/context.ts"
+import type { ImageContext } from "#features/images/loadImages.ts"
 import { decodeCursor, encodeCursor } from "#platform/http/cursor.ts"
 import { loadFreelancerCards } from "../loadFreelancerCards.ts"
 import { interpretText, type Interpretation } from "./interpretText.ts"
@@ -13,11 +13,20 @@ import { isInPersonWork } from "./workConcepts.ts"
 /** The first page's choice of interpretation and its count hold for every later page. */
 const cursorSchema = z.object({ index: z.int(), count: z.int(), position: rankingPositionSchema })
 
-const toCriteria = (filters: BrowseFilters, interpretation: Interpretation): SearchCriteria => {
-  const conceptIds = uniq([...interpretation.conceptIds, ...(filters.skill ? [filters.skill] : [])])
-  const city = filters.city ?? interpretation.city
+/** A chosen skill adds to the typed work. A chosen governorate replaces a typed one. */
+const applyChoices = (typed: Interpretation, { skill, city }: BrowseFilters): Interpretation => ({
+  conceptIds: uniq(compact([...typed.conceptIds, skill])),
+  textTerms: typed.textTerms,
+  city: city ?? typed.city,
+  recognized: typed.recognized.filter(({ kind, id }) => (kind === "city" ? !city : id !== skill)),
+})
+
+const toCriteria = (
+  { conceptIds, textTerms, city }: Interpretation,
+  filters: BrowseFilters,
+): SearchCriteria => {
   const criteria = {
-    terms: [...conceptIds.map(toConceptTerm), ...interpretation.textTerms],
+    terms: [...conceptIds.map(toConceptTerm), ...textTerms],
     minPriceEgp: filters.min_price,
     maxPriceEgp: filters.max_price,
     minRating: filters.min_rating,
@@ -35,16 +44,18 @@ const toCriteria = (filters: BrowseFilters, interpretation: Interpretation): Sea
 }
 
 export const browseFreelancers = async (
-  context: ServerContext,
+  context: ImageContext,
   viewerId: string,
   { cursor, ...filters }: BrowseFilters & { cursor?: string },
 ): Promise<BrowsePage> => {
-  const interpretations = interpretText(filters.q ?? "")
+  const interpretations = interpretText(filters.q ?? "").map((typed) =>
+    applyChoices(typed, filters),
+  )
   const countMatches = (area: BrowseFilters["area"]) =>
     countFirstMatching(
       context,
       viewerId,
-      interpretations.map((interpretation) => toCriteria({ ...filters, area }, interpretation)),
+      interpretations.map((interpretation) => toCriteria(interpretation, { ...filters, area })),
     )
 
   const previousPage = decodeCursor(cursorSchema, cursor)
@@ -52,32 +63,30 @@ export const browseFreelancers = async (
   const interpretation = match && interpretations[match.index]
 
   if (!interpretation) {
-    const { recognized = [], city: typedCity } = interpretations[0] ?? {}
-    const city = filters.city ?? typedCity
-    const alternatives = city && {
-      city,
-      nearby: (await countMatches("nearby"))?.count ?? 0,
-      remote: (await countMatches("remote"))?.count ?? 0,
-    }
-    return {
-      items: [],
-      next_cursor: null,
-      count: 0,
-      recognized,
-      alternatives: alternatives ?? null,
-    }
+    const { recognized = [], city } =
+      interpretations.find(({ recognized }) => recognized.length > 0) ?? interpretations[0] ?? {}
+    const countInArea = async (area: BrowseFilters["area"]) =>
+      (await countMatches(area))?.count ?? 0
+    const alternatives = city
+      ? { city, nearby: await countInArea("nearby"), remote: await countInArea("remote") }
+      : null
+    return { items: [], next_cursor: null, count: 0, recognized, alternatives }
   }
 
   const { userIds, nextPosition } = await readRanking(context, {
     viewerId,
-    criteria: toCriteria(filters, interpretation),
+    criteria: toCriteria(interpretation, filters),
     sort: filters.sort ?? "match",
     limit: PAGE_SIZE,
     position: previousPage?.position,
   })
-  const conceptIds = [...interpretation.conceptIds, ...(filters.skill ? [filters.skill] : [])]
   return {
-    items: await loadFreelancerCards(context, viewerId, userIds, conceptIds.slice(0, 1)),
+    items: await loadFreelancerCards(
+      context,
+      viewerId,
+      userIds,
+      interpretation.conceptIds.slice(0, 1),
+    ),
     next_cursor: nextPosition && encodeCursor({ ...match, position: nextPosition }),
     count: match.count,
     recognized: interpretation.recognized,

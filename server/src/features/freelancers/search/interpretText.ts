@@ -1,10 +1,8 @@
-import { GOVERNORATE_NAMES, type GovernorateId, type RecognizedFilter } from "@sekka/contract"
-import { uniqBy } from "es-toolkit"
-import type { Span } from "#language/index.ts"
-import { readTerms } from "#language/query/readTerms.ts"
+import type { GovernorateId, RecognizedFilter } from "@sekka/contract"
+import { isEqual, uniqWith } from "es-toolkit"
+import { completeText, recognizeText } from "./recognizeText.ts"
 import { listNameTerms, listWordTerms } from "./terms.ts"
 
-const MAX_CONCEPT_COUNT = 3
 const MAX_WORD_COUNT = 4
 
 /** One way to read the text of a search. */
@@ -16,31 +14,10 @@ export interface Interpretation {
   recognized: RecognizedFilter[]
 }
 
-const removeSpan = (text: string, { start, end }: Span) =>
-  `${text.slice(0, start).trim()} ${text.slice(end).trim()}`.trim()
-
-const readText = (text: string) => {
-  const terms = readTerms(text)
-  const conceptTerms = uniqBy(
-    terms.filter((term) => term.type === "concept"),
-    (term) => term.entry.id,
-  )
-  const placeTerm = terms.find((term) => term.type === "place")
-  return {
-    skillFilters: conceptTerms.slice(0, MAX_CONCEPT_COUNT).map((term) => ({
-      kind: "skill" as const,
-      id: term.entry.id,
-      label: term.entry.name,
-      remaining_text: removeSpan(text, term),
-    })),
-    cityFilter: placeTerm && {
-      kind: "city" as const,
-      id: placeTerm.place.governorateId,
-      label: GOVERNORATE_NAMES[placeTerm.place.governorateId],
-      remaining_text: removeSpan(text, placeTerm),
-    },
-    unknownText: terms.flatMap((term) => (term.type === "unknown" ? term.phrase : [])).join(" "),
-  }
+const interpretAsName = (text: string): Interpretation[] => {
+  const textTerms = listNameTerms(text)
+  const couldBeName = textTerms.length > 0 && textTerms.length <= MAX_WORD_COUNT
+  return couldBeName ? [{ conceptIds: [], textTerms, city: undefined, recognized: [] }] : []
 }
 
 /**
@@ -48,7 +25,7 @@ const readText = (text: string) => {
  * used. A word may be a name, as in «كريم النجار», or noise, as in "logo for my pharmacy".
  */
 export const interpretText = (text: string): Interpretation[] => {
-  const { skillFilters, cityFilter, unknownText } = readText(text)
+  const { skillFilters, cityFilter, unknownText } = recognizeText(text)
   const interpretAs = (filters: RecognizedFilter[], textTerms: string[] = []): Interpretation => ({
     conceptIds: filters.map((filter) => filter.id),
     textTerms: textTerms.slice(0, MAX_WORD_COUNT),
@@ -59,17 +36,18 @@ export const interpretText = (text: string): Interpretation[] => {
   const withUnknownWords = [listNameTerms(unknownText), listWordTerms(unknownText)]
     .filter((textTerms) => textTerms.length > 0)
     .map((textTerms) => interpretAs(skillFilters, textTerms))
+  const asName = interpretAsName(text)
+  const asAllWork = interpretAs(skillFilters)
+  const asFirstWork = interpretAs(skillFilters.slice(0, 1))
 
-  const nameTerms = listNameTerms(text)
-  const couldBeName = nameTerms.length > 0 && nameTerms.length <= MAX_WORD_COUNT
-  const asName = couldBeName ? [{ conceptIds: [], textTerms: nameTerms, recognized: [] }] : []
-
-  const canIgnoreUnknownWords = skillFilters.length > 0 || withUnknownWords.length === 0
-  const asWork = canIgnoreUnknownWords
-    ? [interpretAs(skillFilters), interpretAs(skillFilters.slice(0, 1))]
-    : []
-
-  const isOnlyWork = skillFilters.length > 0 && withUnknownWords.length === 0
-  const interpretations = isOnlyWork ? asWork : [...withUnknownWords, ...asName, ...asWork]
-  return uniqBy(interpretations, (interpretation) => JSON.stringify(interpretation))
+  const listCandidates = () => {
+    const hasWork = skillFilters.length > 0
+    if (unknownText === "")
+      return hasWork ? [asAllWork, asFirstWork, ...asName] : [...asName, asAllWork]
+    const looseReadings = hasWork
+      ? [asAllWork, asFirstWork]
+      : completeText(text).map((filter) => interpretAs([filter]))
+    return [...withUnknownWords, ...asName, ...looseReadings]
+  }
+  return uniqWith(listCandidates(), isEqual)
 }

@@ -1,8 +1,7 @@
+import { CARD_SAMPLE_COUNT } from "@sekka/contract"
 import { minBy, partition } from "es-toolkit"
 import type { ProfileRow } from "../tables.ts"
 import { isMatchingWork } from "./workConcepts.ts"
-
-const CARD_SAMPLE_COUNT = 3
 
 /** Returns the cheapest service for the first of `conceptIds` that the profile sells, or null. */
 export const findMatchingService = (

@@ -1,4 +1,4 @@
-import { isStopWord, splitWords, stemWord } from "#language/index.ts"
+import { listContentStems } from "#language/index.ts"
 import { listNameKeys } from "./nameKey.ts"
 
 /** Every published profile has this term. */
@@ -11,7 +11,4 @@ export const toConceptTerm = (conceptId: string) => `c:${conceptId}`
 
 export const listNameTerms = (name: string) => listNameKeys(name).map((key) => `n:${key}`)
 
-export const listWordTerms = (text: string) =>
-  splitWords(text)
-    .filter((word) => /\p{L}{2}/u.test(word) && !isStopWord(word))
-    .map((word) => `w:${stemWord(word)}`)
+export const listWordTerms = (text: string) => listContentStems(text).map((stem) => `w:${stem}`)

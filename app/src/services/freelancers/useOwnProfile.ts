@@ -1,0 +1,44 @@
+import type { OwnProfile } from "@sekka/contract"
+import { useQueryClient, type QueryClient } from "@tanstack/react-query"
+import { getQueryKey } from "#services/api/queryKeys.ts"
+import { useApiMutation } from "#services/api/useApiMutation.ts"
+import { useApiQuery } from "#services/api/useApiQuery.ts"
+
+export const useOwnProfile = () => useApiQuery("getOwnProfile", {}, { isPersisted: true })
+
+/** Applies a confirmed change to the cached profile, and marks its public views stale. */
+export const updateCachedProfile = async (
+  queryClient: QueryClient,
+  update: (profile: OwnProfile) => OwnProfile,
+) => {
+  const queryKey = getQueryKey("getOwnProfile", {})
+  // A read that started before the change would bring the old profile back.
+  await queryClient.cancelQueries({ queryKey })
+  queryClient.setQueryData(queryKey, (profile) => profile && update(profile))
+  for (const name of ["browseFreelancers", "getFreelancer"])
+    await queryClient.invalidateQueries({ queryKey: [name], refetchType: "none" })
+}
+
+/** A mutation for an endpoint that answers with the whole profile. */
+export const useProfileMutation = <
+  Name extends "saveProfile" | "updatePortfolioItem" | "deletePortfolioItem",
+>(
+  name: Name,
+  options?: { isErrorHandled: boolean },
+) => {
+  const queryClient = useQueryClient()
+  return useApiMutation(name, {
+    ...options,
+    onSuccess: (profile) => updateCachedProfile(queryClient, () => profile),
+  })
+}
+
+export const usePhotoMutations = () => {
+  const queryClient = useQueryClient()
+  const cachePhoto = (photo: OwnProfile["photo"]) =>
+    updateCachedProfile(queryClient, (profile) => ({ ...profile, photo }))
+  return {
+    upload: useApiMutation("uploadPhoto", { isErrorHandled: true, onSuccess: cachePhoto }),
+    removal: useApiMutation("deletePhoto", { onSuccess: () => cachePhoto(null) }),
+  }
+}

@@ -1,0 +1,26 @@
+import { PROFILE_LIMITS, type Concept } from "@sekka/contract"
+import { keepPreviousData } from "@tanstack/react-query"
+import { differenceBy } from "es-toolkit"
+import { useDebounce } from "use-debounce"
+import { useApiQuery } from "#services/api/useApiQuery.ts"
+
+const DEBOUNCE_MS = 400
+/** Suggestions fill the list up to this length, and then stop. */
+const TARGET_SKILL_COUNT = 5
+
+/** Returns skills that suit a headline and are not chosen yet. */
+export const useSkillSuggestions = (headline: string, chosenSkills: Concept[]) => {
+  const [settledHeadline] = useDebounce(
+    headline.trim().slice(0, PROFILE_LIMITS.headlineLength),
+    DEBOUNCE_MS,
+  )
+  const missingCount = TARGET_SKILL_COUNT - chosenSkills.length
+  const isEnabled = settledHeadline !== "" && missingCount > 0
+  const { data } = useApiQuery(
+    "suggestProfileSkills",
+    { query: { headline: settledHeadline } },
+    { enabled: isEnabled, placeholderData: keepPreviousData, staleTime: Infinity },
+  )
+  if (!isEnabled || !data) return []
+  return differenceBy(data.items, chosenSkills, ({ id }) => id).slice(0, missingCount)
+}
