@@ -14,6 +14,8 @@ module.exports = {
       Object.entries(colors).map(([name, value]) => [toKebabCase(name), value]),
     ),
     extend: {
+      // Tailwind's base styles colour placeholders with this, and its default is too faint.
+      colors: { gray: { 400: colors.muted } },
       borderRadius: Object.fromEntries(
         Object.entries(radii).map(([name, value]) => [name, `${value}px`]),
       ),

@@ -501,6 +501,7 @@ CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btr
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+CREATE INDEX "plan_steps_due_index" ON "plan_steps" USING btree ("due") WHERE "plan_steps"."kind" = 'follow_up' and not "plan_steps"."done";--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_conversation_id_author_id_index" ON "reviews" USING btree ("conversation_id","author_id");--> statement-breakpoint
 CREATE INDEX "reviews_subject_id_subject_role_created_at_id_index" ON "reviews" USING btree ("subject_id","subject_role","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint

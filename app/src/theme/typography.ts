@@ -33,8 +33,10 @@ export type TextVariant = keyof typeof textVariants
 
 export const MAX_FONT_SCALE = 1.6
 
-// Alexandria's descenders, such as the dots under ي, are clipped at a tighter ratio.
-const LINE_HEIGHT_RATIOS = { en: 1.5, ar: 1.7 }
+const LINE_HEIGHT_RATIO = 1.5
+const ARABIC_BODY_LINE_HEIGHT_RATIO = 1.7
+/** The line height at which Alexandria's deepest marks, the dots under ي, fit inside the line. */
+export const ARABIC_UNCLIPPED_RATIO = 1.9
 
 /** Returns the font style of `variant` for text in `script`. */
 export const getFontStyle = (
@@ -44,9 +46,14 @@ export const getFontStyle = (
 ) => {
   const { fontSize } = textVariants[variant]
 
+  const isArabicBody = script === "ar" && (variant === "body" || variant === "small")
+  const ratio = isArabicBody ? ARABIC_BODY_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO
   return {
     fontFamily: fontFamilies[script][weight],
     fontSize,
-    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[script]),
+    lineHeight: Math.round(fontSize * ratio),
+    ...(script === "ar" && {
+      paddingBottom: Math.ceil((fontSize * (ARABIC_UNCLIPPED_RATIO - ratio)) / 2),
+    }),
   }
 }

@@ -22,6 +22,15 @@ export const hasReminder = (
   trackerStage: Stage,
 ) => step.kind === "follow_up" && step.stage === trackerStage && !step.done && step.due !== null
 
+/** The apply step and the applied stage go together, in both directions. */
+export const getStageAfterTick = (
+  trackerStage: Stage,
+  { kind, done }: Pick<PlanStep, "kind" | "done">,
+): Stage => {
+  if (kind !== "apply" || hasReachedStage(trackerStage, "interview")) return trackerStage
+  return done ? "applied" : "saved"
+}
+
 export const findNextStep = (tracker: Tracker): NextStep | null => {
   const steps = tracker.plan?.steps ?? []
   const step = steps.find((candidate) => isStepPending(candidate, tracker.stage))

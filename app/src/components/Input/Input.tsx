@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-nati
 import { SheetContext } from "#components/Sheet/SheetContext.ts"
 import { useLanguage } from "#hooks/useLanguage.ts"
 import { colors } from "#theme/tokens.ts"
-import { getFontStyle, MAX_FONT_SCALE } from "#theme/typography.ts"
+import { ARABIC_UNCLIPPED_RATIO, getFontStyle, MAX_FONT_SCALE } from "#theme/typography.ts"
 import { getFontScript, getUserTextDirection } from "#utils/textDirection.ts"
 
 export interface InputProps extends Omit<TextInputProps, "className"> {
@@ -36,7 +36,7 @@ const Input = ({ isLeftToRight = false, style, ...props }: InputProps) => {
   const Component = use(SheetContext) ? SheetTextInput : TextInput
   const text = props.value ?? ""
   const writingDirection = isLeftToRight ? "ltr" : getUserTextDirection(text, language)
-  const { lineHeight, ...font } = getFontStyle(
+  const { fontFamily, fontSize, lineHeight } = getFontStyle(
     "body",
     getFontScript(text || (props.placeholder ?? ""), language),
   )
@@ -49,8 +49,9 @@ const Input = ({ isLeftToRight = false, style, ...props }: InputProps) => {
       {...props}
       style={[
         styles.input,
-        font,
+        { fontFamily, fontSize },
         // On iOS a line height pushes the text of a single-line input off centre.
+        Platform.OS !== "ios" && { lineHeight: Math.ceil(fontSize * ARABIC_UNCLIPPED_RATIO) },
         props.multiline && { lineHeight, verticalAlign: "top" },
         { writingDirection, textAlign: writingDirection === "rtl" ? "right" : "left" },
         style,

@@ -1,6 +1,7 @@
 import type { Concept } from "@sekka/contract"
-import { xorBy } from "es-toolkit"
+import { differenceBy, xorBy } from "es-toolkit"
 import Plus from "lucide-react-native/icons/plus"
+import Search from "lucide-react-native/icons/search"
 import { useTranslation } from "react-i18next"
 import Button from "#components/Button/Button.tsx"
 import Chip from "#components/Chip/Chip.tsx"
@@ -11,13 +12,23 @@ import { useDisclosure } from "#hooks/useDisclosure.ts"
 import { useLanguage } from "#hooks/useLanguage.ts"
 import SkillPicker from "./SkillPicker.tsx"
 
+const MAX_SUGGESTION_COUNT = 5
+
 interface SkillsFieldProps extends FieldProps {
   value: readonly Concept[]
   onChange: (concepts: Concept[]) => void
   maxCount?: number
+  /** Offered as one-tap additions. */
+  suggestions?: readonly Concept[]
 }
 
-const SkillsField = ({ value, onChange, maxCount, ...fieldProps }: SkillsFieldProps) => {
+const SkillsField = ({
+  value,
+  onChange,
+  maxCount,
+  suggestions = [],
+  ...fieldProps
+}: SkillsFieldProps) => {
   const { t } = useTranslation()
   const { language } = useLanguage()
   const sheet = useDisclosure()
@@ -33,7 +44,21 @@ const SkillsField = ({ value, onChange, maxCount, ...fieldProps }: SkillsFieldPr
             onRemove={() => toggleConcept(concept)}
           />
         ))}
-        <Chip icon={Plus} label={t("skill_add")} onPress={sheet.open} />
+        {differenceBy(suggestions, value, ({ id }) => id)
+          .slice(0, MAX_SUGGESTION_COUNT)
+          .map((concept) => (
+            <Chip
+              key={concept.id}
+              icon={Plus}
+              label={concept.name[language]}
+              onPress={() => toggleConcept(concept)}
+            />
+          ))}
+        <Chip
+          icon={suggestions.length > 0 ? Search : Plus}
+          label={t("skill_add")}
+          onPress={sheet.open}
+        />
       </ChipRow>
       <Sheet
         isOpen={sheet.isOpen}

@@ -1,4 +1,10 @@
-import type { PlanStep, StepChanges, Tracker, TrackerChanges } from "@sekka/contract"
+import {
+  getStageAfterTick,
+  type PlanStep,
+  type StepChanges,
+  type Tracker,
+  type TrackerChanges,
+} from "@sekka/contract"
 import type { QueryClient } from "@tanstack/react-query"
 import { TRACKERS_KEY } from "./useTrackers.ts"
 
@@ -38,7 +44,7 @@ export const mapSteps = (
   },
 })
 
-// These two predict the server's answer: the apply step and the applied stage go together.
+// These two predict the server's answer.
 
 export const applyTrackerChanges = (tracker: Tracker, changes: TrackerChanges) =>
   mapSteps({ ...tracker, ...changes }, (step) =>
@@ -51,8 +57,6 @@ export const applyStepChanges = (
   changes: StepChanges,
 ): Tracker => {
   const changed = mapSteps(tracker, (step) => (step.id === stepId ? { ...step, ...changes } : step))
-  const isApplyStep = tracker.plan?.steps.some(({ id, kind }) => id === stepId && kind === "apply")
-  return isApplyStep && changes.done && tracker.stage === "saved"
-    ? { ...changed, stage: "applied" }
-    : changed
+  const step = changed.plan?.steps.find(({ id }) => id === stepId)
+  return step ? { ...changed, stage: getStageAfterTick(tracker.stage, step) } : changed
 }

@@ -1,4 +1,10 @@
-import { isStepPending, PLAN_LIMITS, type NewStep, type StepChanges } from "@sekka/contract"
+import {
+  getStageAfterTick,
+  isStepPending,
+  PLAN_LIMITS,
+  type NewStep,
+  type StepChanges,
+} from "@sekka/contract"
 import { and, eq } from "drizzle-orm"
 import { moveTracker } from "#features/trackers/moveTracker.ts"
 import { withOwnTracker, type TrackerKey } from "#features/trackers/ownTracker.ts"
@@ -75,9 +81,9 @@ export const updateStep = (outerContext: DataContext, key: StepKey, changes: Ste
       })
       .where(eq(planSteps.id, row.id))
 
-    if (row.kind !== "apply") return
-    if (done && tracker.stage === "saved") await moveTracker(context, tracker, "applied")
-    else if (isRescheduled) await syncPlan(context, tracker)
+    const stage = getStageAfterTick(tracker.stage, { kind: row.kind, done })
+    if (stage !== tracker.stage) await moveTracker(context, tracker, stage)
+    else if (row.kind === "apply" && isRescheduled) await syncPlan(context, tracker)
   })
 
 /** Deleting a step that is already gone succeeds, so a retry is harmless. */

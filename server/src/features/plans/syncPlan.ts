@@ -46,11 +46,11 @@ export const syncPlan = async (
   for (const row of rows) {
     const step = steps.find(({ templateKey }) => templateKey === row.templateKey)
     if (!step || row.done || !hasReachedStage(step.stage, tracker.stage)) continue
-    const { text, draft } = row.isWordingEdited ? row : step
+    const { text, detail, draft } = row.isWordingEdited ? row : step
     const due = row.isDueEdited || step.stage === "saved" ? row.due : step.due
     await context.db
       .update(planSteps)
-      .set({ text, draft, due, detail: row.isWordingEdited ? row.detail : step.detail })
+      .set({ text, detail, draft, due })
       .where(eq(planSteps.id, row.id))
   }
 
@@ -64,12 +64,8 @@ export const syncPlan = async (
   if (newSteps.length > 0) await context.db.insert(planSteps).values(newSteps).onConflictDoNothing()
 }
 
-/** Updates the plan of a tracker that has just moved from `previousStage`. */
-export const syncPlanWithStage = async (
-  context: DataContext,
-  tracker: TrackerRow,
-  previousStage: Stage,
-) => {
+/** Updates the plan of a tracker whose stage has just changed. */
+export const syncPlanWithStage = async (context: DataContext, tracker: TrackerRow) => {
   const isOwnStep = eq(planSteps.trackerId, tracker.id)
   await context.db
     .update(planSteps)
@@ -84,9 +80,7 @@ export const syncPlanWithStage = async (
     .delete(planSteps)
     .where(and(isOwnStep, inArray(planSteps.stage, unreachedStages), isUntouched))
 
-  const addsSteps =
-    hasReachedStage(tracker.stage, previousStage) && !INITIAL_STAGES.includes(tracker.stage)
-  await syncPlan(context, tracker, addsSteps ? [tracker.stage] : [])
+  await syncPlan(context, tracker, INITIAL_STAGES.includes(tracker.stage) ? [] : [tracker.stage])
 }
 
 /** Rewrites the plans of jobs not yet applied for, after About me has changed. */

@@ -1,8 +1,10 @@
 import type { LocalizedText, Stage, StepKind } from "@sekka/contract"
+import { sql } from "drizzle-orm"
 import {
   boolean,
   date,
   doublePrecision,
+  index,
   jsonb,
   pgTable,
   text,
@@ -44,6 +46,11 @@ export const planSteps = pgTable(
     isWordingEdited: boolean().notNull().default(false),
     isDueEdited: boolean().notNull().default(false),
   },
-  (table) => [unique("plan_steps_one_per_template").on(table.trackerId, table.templateKey)],
+  (table) => [
+    unique("plan_steps_one_per_template").on(table.trackerId, table.templateKey),
+    index()
+      .on(table.due)
+      .where(sql`${table.kind} = 'follow_up' and not ${table.done}`),
+  ],
 )
 export type PlanStepRow = typeof planSteps.$inferSelect

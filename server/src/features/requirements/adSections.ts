@@ -40,6 +40,8 @@ const EMPLOYER_CUE = compileWords(
   "we (?:offer|provide|have been|are an?)|our (?:mission|company)|is an? (?:leading|global)|founded|equal opportunity|" +
     "(?:medical|social|health) insurance|salary|تامين(?:ات)? (?:اجتماعي|طبي|صحي)ه?|تامينات|مرتب|راتب",
 )
+export const GERUND_OPENING =
+  /^(?!Accounting|Marketing|Engineering|Working|Living|Having|Being|Outstanding|Willing|Training|Starting|Leading|Looking|Seeking|Hiring|Exciting|Ongoing|Morning|Bring)[A-Z][a-z]{2,}ing [a-z]/
 export const DUTY_OPENING = new RegExp(`^(?:${DUTY_VERB}),? `, "i")
 
 export const toHeadingKey = (text: string) =>
@@ -52,7 +54,8 @@ const classifyClause = (text: string, heading: Section | null): Section | null =
   if (DUTY_OPENING.test(text)) return "duties"
   const normalized = normalizeText(text).text
   if (EMPLOYER_CUE.test(normalized)) return "employer"
-  return REQUIREMENT_CUE.test(normalized) ? "requirements" : null
+  if (REQUIREMENT_CUE.test(normalized)) return "requirements"
+  return GERUND_OPENING.test(text) ? "duties" : null
 }
 
 /**

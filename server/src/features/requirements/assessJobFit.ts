@@ -11,6 +11,8 @@ import type {
 
 export type AssessedRequirement = Requirement & { status: FitStatus }
 
+const UNRECOGNIZED_FIELD = /(?:degree|bachelor\S*) (?:in|of)(?! any)/i
+
 const toStatus = (isMet: boolean): FitStatus => (isMet ? "met" : "missing")
 
 /** Returns the skills the person has named that meet `requirement`: MySQL meets "SQL". */
@@ -47,7 +49,7 @@ const assessLanguage = (
 }
 
 const assessEducation = (
-  { level, fields }: EducationRequirement,
+  { level, fields, quote }: EducationRequirement,
   { education }: AboutMe,
 ): FitStatus => {
   const ownLevel = findDegreeLevels(education).at(-1)
@@ -55,7 +57,7 @@ const assessEducation = (
   if (isStillStudying(education) || (!ownLevel && ownFields.length === 0)) return "unknown"
   // «تجارة المنصورة» names a faculty, and so a bachelor's degree.
   if (DEGREE_LEVELS.indexOf(ownLevel ?? "bachelor") < DEGREE_LEVELS.indexOf(level)) return "missing"
-  if (fields.length === 0) return "met"
+  if (fields.length === 0) return UNRECOGNIZED_FIELD.test(quote) ? "unknown" : "met"
 
   const ownFieldIds = ownFields.flatMap(({ id, countsAs }) => [id, ...countsAs])
   if (fields.some(({ id }) => ownFieldIds.includes(id))) return "met"

@@ -50,16 +50,19 @@ const describeExperience = (minYears: number): LocalizedText => {
 }
 
 export const readEducationRequirement = (clause: AdClause): EducationRequirement[] => {
-  const [level] = findDegreeLevels(clause.text)
+  const [level, ...higherLevels] = findDegreeLevels(clause.text)
   if (!level) return []
   const fields = findStudyFields(clause.text)
+  const { quote, isPreferred } = quoteClause(clause, 0)
+  // In "Bachelor's degree, master's preferred", only the higher level is optional.
   return [
     {
       kind: "education",
       level,
       fields,
       label: describeDegree(level, fields),
-      ...quoteClause(clause, 0),
+      quote,
+      isPreferred: isPreferred && higherLevels.length === 0,
     },
   ]
 }

@@ -15,6 +15,7 @@ export const DUTY_VERB =
   "follow up|generate|handle|identify|implement|improve|inspect|install|lead|maintain|manage|" +
   "monitor|negotiate|operate|optimi[sz]e|organi[sz]e|oversee|participate|perform|plan|prepare|" +
   "present|produce|promote|provide|reconcile|record|resolve|respond|review|sell|supervise|" +
+  "greet|issue|receive|repair|serve|take|visit|welcome|automate|animate|explain|" +
   "teach|track|train|translate|troubleshoot|write"
 
 const FUNCTION_WORD = "and|or|with|in|of|an?|the|to|for|have|has|as|is|on|years?|very|user"

@@ -7,10 +7,10 @@ export type DegreeLevel = (typeof DEGREE_LEVELS)[number]
 const DEGREE_PATTERNS: Record<DegreeLevel, RegExp> = {
   diploma: compileWords("diploma|high school|deblom|دبلوم|مؤهل (?:فوق )?متوسط|ثانويه|معهد فني"),
   bachelor: compileWords(
-    "bachelor(?:'?s)?|b\\.? ?sc|b\\.?com|b\\.?[as]\\.? (?:in|degree)|(?<!(?:high|master'?s?|360)[ -])degree|faculty of|" +
+    "bachelor(?:'?s)?|b\\.? ?sc|b\\.?com|b\\.?[as]\\.? (?:in|degree)|(?<!(?:high|master'?s?|mba|360)[ -])degree|faculty of|" +
       "graduated? (?:of|from|in)|(?:kh|5)err?[ie]e?ga?|بكالوريوس|ليسانس|مؤهل (?:عالي?|جامعي)|شهاده جامعيه|خريج(?:ه|ي)?|كليه",
   ),
-  master: compileWords("master'?s|master (?:of|degree|in)|m\\.?sc|phd|ماجستير|دكتوراه"),
+  master: compileWords("master'?s|master (?:of|degree|in)|m\\.?sc|mba degree|phd|ماجستير|دكتوراه"),
 }
 
 export interface StudyField {
@@ -86,7 +86,11 @@ const STUDY_FIELDS = [
   defineField("pharmacy", "صيدلة", "pharmacy|pharmaceutical sciences?|صيدله"),
   defineField("veterinary medicine", "طب بيطري", "veterinary|بيطري"),
   defineField("dentistry", "طب أسنان", "dentistry|اسنان"),
-  defineField("medicine", "طب", "(?<!veterinary )medicine|طب(?! (?:ال)?(?:بيطري|اسنان))"),
+  defineField(
+    "medicine",
+    "طب",
+    "(?<!veterinary )medicine|medical degree|طب(?! (?:ال)?(?:بيطري|اسنان))",
+  ),
   defineField("nursing", "تمريض", "nursing|تمريض"),
   defineField("law", "حقوق", "law|7o2oo?2|حقوق|قانون"),
   defineField(
@@ -104,6 +108,9 @@ const STUDY_FIELDS = [
     "سياحة وفنادق",
     "tourism|hospitality|hotel management|سياحه|فنادق",
   ),
+  defineField("psychology", "علم نفس", "psychology|علم (?:ال)?نفس"),
+  defineField("social work", "خدمة اجتماعية", "social work|sociology|خدمه اجتماعيه"),
+  defineField("physiotherapy", "علاج طبيعي", "physiotherapy|physical therapy|علاج طبيعي"),
   defineField("agriculture", "زراعة", "agricultur(?:e|al)|زراعه"),
   defineField("statistics", "إحصاء", "statistics|math(?:s|ematics)?|احصاء|رياضيات", ["science"]),
   defineField(

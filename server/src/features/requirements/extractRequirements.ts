@@ -1,5 +1,5 @@
 import type { Job } from "@sekka/contract"
-import { sortBy, uniqBy } from "es-toolkit"
+import { partition, sortBy, uniqBy } from "es-toolkit"
 import { getAncestorIds } from "#language/index.ts"
 import { readAdClauses, type AdClause } from "./adSections.ts"
 import {
@@ -9,10 +9,12 @@ import {
 } from "./backgroundRequirements.ts"
 import { findDegreeLevels } from "./education.ts"
 import type { LanguageRequirement, Requirement, SkillRequirement } from "./requirement.ts"
+import { createSkillRater, RELEVANCE } from "./skillRelevance.ts"
 import { readSkillRequirements, readUnlistedSkill } from "./skillRequirements.ts"
 
 const MIN_SKILL_COUNT = 3
 const MAX_SKILL_COUNT = 8
+const OFFICE_SUITE_ID = "microsoft-office"
 
 type Posting = Pick<Job, "title" | "description">
 
@@ -21,12 +23,11 @@ const putRequiredFirst = <Item extends Requirement>(requirements: Item[]) =>
 
 /** Keeps the first mention of each skill, and drops "Microsoft Office" where Excel is named. */
 const removeRepeats = (requirements: (SkillRequirement | LanguageRequirement)[]) => {
-  const narrowerIds = requirements
-    .filter(({ isPreferred }) => !isPreferred)
-    .flatMap(({ conceptIds }) => conceptIds)
-  const seenIds = new Set<string>(
-    narrowerIds.flatMap(getAncestorIds).filter((id) => id === "microsoft-office"),
+  const namesOfficeProgram = requirements.some(
+    ({ isPreferred, conceptIds }) =>
+      !isPreferred && conceptIds.flatMap(getAncestorIds).includes(OFFICE_SUITE_ID),
   )
+  const seenIds = new Set(namesOfficeProgram ? [OFFICE_SUITE_ID] : [])
   return uniqBy(requirements, ({ label }) => label.en.toLowerCase()).filter(({ conceptIds }) => {
     const isRepeat = conceptIds.some((id) => seenIds.has(id))
     conceptIds.forEach((id) => seenIds.add(id))
@@ -37,21 +38,33 @@ const removeRepeats = (requirements: (SkillRequirement | LanguageRequirement)[])
 const readSkillsAndLanguages = (title: string, stated: AdClause[], implied: AdClause[]) => {
   // In "a degree in accounting or statistics", the subjects are not skills.
   const skillClauses = stated.filter(({ text }) => findDegreeLevels(text).length === 0)
-  const requirements = removeRepeats(putRequiredFirst(skillClauses.flatMap(readSkillRequirements)))
-  const skills = requirements.filter(({ kind }) => kind === "skill")
-  const languages = requirements.filter(({ kind }) => kind === "language")
-  if (skills.length >= MIN_SKILL_COUNT) return [...skills.slice(0, MAX_SKILL_COUNT), ...languages]
+  const titleRequirements = readSkillRequirements({ text: title, section: null })
+  const statedRequirements = putRequiredFirst([
+    ...skillClauses.flatMap(readSkillRequirements),
+    ...titleRequirements.filter(({ kind }) => kind === "language"),
+  ])
+  const [languages, skills] = partition(
+    removeRepeats(statedRequirements),
+    ({ kind }) => kind === "language",
+  )
+  const rateSkill = createSkillRater(title)
+  const rankSkills = (candidates: typeof skills) =>
+    sortBy(candidates, [
+      ({ isPreferred }) => Number(isPreferred),
+      ({ conceptIds }) => -rateSkill(conceptIds[0]),
+    ])
+  if (skills.length >= MIN_SKILL_COUNT)
+    return [...rankSkills(skills).slice(0, MAX_SKILL_COUNT), ...languages]
 
   // A short ad or a client's request names its skills only in the work that it describes.
-  const impliedSkills = [...implied, { text: title, section: null }]
-    .flatMap(readSkillRequirements)
-    .filter(({ kind }) => kind === "skill")
-  const allSkills = removeRepeats([
-    ...skills,
-    ...impliedSkills,
-    ...skillClauses.flatMap(readUnlistedSkill),
-  ])
-  return [...allSkills.slice(0, MIN_SKILL_COUNT + 1), ...languages]
+  const impliedSkills = [...implied.flatMap(readSkillRequirements), ...titleRequirements].filter(
+    ({ kind, conceptIds }) => kind === "skill" && rateSkill(conceptIds[0]) > RELEVANCE.misread,
+  )
+  const additions = rankSkills([...skillClauses.flatMap(readUnlistedSkill), ...impliedSkills])
+  return [
+    ...rankSkills(removeRepeats([...skills, ...additions]).slice(0, MIN_SKILL_COUNT + 1)),
+    ...languages,
+  ]
 }
 
 /** Reads what a posting asks for, each with the ad's own words: musts first, then pluses. */
@@ -76,5 +89,5 @@ export const extractRequirements = ({ title, description }: Posting): Requiremen
 /** Returns the day-to-day tasks that a posting lists, verbatim. */
 export const extractDuties = ({ description }: Pick<Job, "description">) =>
   readAdClauses(description)
-    .filter(({ section }) => section === "duties")
+    .filter(({ text, section }) => section === "duties" && !text.endsWith(":"))
     .map(({ text }) => text)

@@ -11,7 +11,7 @@ const MAX_NAMED_ALTERNATIVE_COUNT = 3
 const OR_SEPARATOR = /^[\s,،]*(?:or|and\/or|[اأ]و)\s*$/i
 const LIST_SEPARATOR = /^\s*[,،/]\s*$/
 const SUBJECT =
-  /(?:experience (?:in|with)|knowledge (?:of|in)|background in|understanding of|familiar(?:ity)? with|proficien(?:t|cy) in|خبر[ةه] (?:سابق[ةه] )?في|[إا]جاد[ةه]) (?!an? |the |all |similar|same|this|نفس|المجال)((?:[\p{L}-]+ ){0,3}?[\p{L}-]+)(?=$|[,،(]| (?:and|or|is|are|to|for|in|with|such|including|like) | [و(])/iu
+  /(?:experience (?:in|with)|knowledge (?:of|in)|background in|understanding of|familiar(?:ity)? with|proficien(?:t|cy) in|خبر[ةه] (?:سابق[ةه] )?في|[إا]جاد[ةه]) (?!an? |the |all |similar|same|this|relevant|related|various|tools|using|working|how|نفس|المجال|القراء)((?:[\p{L}-]+ ){0,3}?[\p{L}-]+)(?=$|[,،(]| (?:and|or|is|are|to|for|in|with|such|including|like) | [و(])/iu
 
 type Mention = Span & { entry: VocabularyEntry }
 
@@ -68,8 +68,8 @@ export const readSkillRequirements = (clause: AdClause) =>
 /** Reads "Knowledge of food safety regulations", whose subject the vocabulary does not know. */
 export const readUnlistedSkill = (clause: AdClause): SkillRequirement[] => {
   const match = SUBJECT.exec(clause.text)
-  const subject = match?.[1]
-  if (!subject || findSkillMentions(clause.text).length > 0) return []
+  const subject = match?.[1]?.replace(/ (?:for|of|in|with|the|and|to|a)$/, "")
+  if (!match || !subject || findSkillMentions(clause.text).length > 0) return []
   return [
     {
       kind: "skill",

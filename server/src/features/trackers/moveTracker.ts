@@ -17,6 +17,6 @@ export const moveTracker = async (context: DataContext, tracker: TrackerRow, sta
       .returning(),
   )
   await recordMilestone(context, moved)
-  await syncPlanWithStage(context, moved, tracker.stage)
+  await syncPlanWithStage(context, moved)
   return moved
 }

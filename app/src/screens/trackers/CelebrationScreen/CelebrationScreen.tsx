@@ -1,7 +1,7 @@
+import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StatusBar, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import X from "lucide-react-native/icons/x"
 import Button from "#components/Button/Button.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
 import StageLine from "#components/StageLine/StageLine.tsx"
@@ -35,7 +35,13 @@ const CelebrationScreen = ({ route, navigation }: StackScreenProps<"Celebration"
       <ScrollView contentContainerClassName="grow">
         <CelebrationAnimation stage={stage} />
         <View className="grow gap-3 px-6 pb-4">
-          <Text role="heading" variant="display" color="white" align="center">
+          <Text
+            role="heading"
+            variant="display"
+            color="white"
+            align="center"
+            className="max-w-[300px] self-center"
+          >
             {t(`celebration_${stage}_title`)}
           </Text>
           <Text variant="cardTitle" weight="regular" color="white" align="center">

@@ -8,6 +8,7 @@ import { joinFirstNames } from "./skillNames.ts"
 
 const NAMED_SKILL_COUNT = 4
 const NAMED_LANGUAGE_COUNT = 2
+const DEGREE_NAME = /^(?:bachelor|master|diploma|degree|b\.?(?:com|sc|a)\b)/i
 const FIRST_PERSON_OPENING =
   /^(?:i\b|[أا]نا |اشتغلت|اتدربت|تدربت|عملت|بشتغل|[أا]عمل|درست|بدرس|اتخرجت|تخرجت|عندي|معايا)/i
 
@@ -27,7 +28,7 @@ const describeEducation = (brief: PlanBrief): LocalizedText | null => {
   const { education } = brief.aboutMe
   const isSelfDescription = /^(?:خريج|طالب|حاصل)/.test(education)
   const ownWords = quoteOwnWords(brief, education, {
-    en: "My education:",
+    en: DEGREE_NAME.test(education) && !isStillStudying(education) ? "I have a" : "My education:",
     ar: isSelfDescription ? "أنا" : "مؤهلي",
   })
   if (ownWords) return ownWords
@@ -74,7 +75,7 @@ export const describeApplicant = (brief: PlanBrief) =>
     describeYears(brief),
     !brief.isGig &&
       quoteOwnWords(brief, brief.aboutMe.experience, {
-        en: "My experience so far:",
+        en: "My background:",
         ar: "من خبرتي:",
       }),
     describeSkills(brief),

@@ -1,44 +1,23 @@
-import { detectMainScript, type LocalizedText } from "@sekka/contract"
-import { lowerFirst } from "es-toolkit"
-import { DUTY_OPENING } from "#features/requirements/adSections.ts"
-import { extractDuties } from "#features/requirements/extractRequirements.ts"
+import type { LocalizedText } from "@sekka/contract"
 import { describeApplicant } from "./applicantFacts.ts"
 import { composeLetter, getEmployerName, referToJob } from "./letter.ts"
 import type { PlanBrief } from "./planBrief.ts"
+import { findQuotableDuty } from "./quotableDuty.ts"
 import { joinSentences } from "./sentences.ts"
 import { joinFirstNames } from "./skillNames.ts"
-
-const DUTY_LENGTH = { min: 18, max: 105 }
-const DUTY_ELABORATION =
-  /,? (?:including|such as|ensuring|to ensure|in order to|while|as needed|as required|in accordance|in line with|according to|that|which)\b.*|, \w+ing\b.*|\s*\(.*/
-// In a letter, the ad's "our" and "your" would point at the wrong party.
-const UNQUOTABLE_DUTY =
-  /[:!?]|\b(?:our|we|us|you|your|other|assigned|etc)\b|(?:,|\b(?:and|or|the|of|to|with|for|in|on|using))$/i
-
-const findQuotableDuty = ({ job, postingLanguage }: PlanBrief) =>
-  extractDuties(job)
-    .map((duty) => duty.replace(DUTY_ELABORATION, "").replace(/\s+/g, " "))
-    .find(
-      (duty) =>
-        duty.length >= DUTY_LENGTH.min &&
-        duty.length <= DUTY_LENGTH.max &&
-        !UNQUOTABLE_DUTY.test(duty) &&
-        detectMainScript(duty) === postingLanguage &&
-        (postingLanguage === "ar" || DUTY_OPENING.test(duty)),
-    )
 
 /** Shows that the ad was read, in words of interest that claim no ability. */
 const describeInterest = (brief: PlanBrief): LocalizedText => {
   const duty = findQuotableDuty(brief)
   const skills = brief.matchingSkills.length === 0 ? joinFirstNames(brief.askedSkills, 2) : null
   return joinSentences(
-    duty !== undefined && {
-      en: `What draws me to it is the chance to ${lowerFirst(duty)}.`,
-      ar: `أكتر حاجة شدّتني في الإعلان: ${duty}.`,
+    duty && {
+      en: `What draws me to it is ${duty.en}.`,
+      ar: `أكتر حاجة شدّتني في الإعلان: ${duty.ar}.`,
     },
     skills && {
       en: `I'm keen on work that involves ${skills.en}.`,
-      ar: `يهمني أشتغل في ${skills.ar}.`,
+      ar: `ويهمني إن الشغل فيه ${skills.ar}.`,
     },
   )
 }
@@ -60,11 +39,16 @@ const CV_CLOSING = {
 
 const writeProposal = (brief: PlanBrief) => {
   const request = referToJob(brief)
+  const skills = joinFirstNames(brief.askedSkills, 3)
   return composeLetter(brief, [
     joinSentences(
       {
         en: `I read ${request.en} and I'd like to take it on.`,
         ar: `قريت ${request.ar} ويسعدني أنفّذه.`,
+      },
+      skills && {
+        en: `I understand that it involves ${skills.en}.`,
+        ar: `فهمت إن الشغل فيه ${skills.ar}.`,
       },
       describeApplicant(brief),
     ),

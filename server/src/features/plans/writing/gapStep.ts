@@ -1,15 +1,23 @@
 import type { LocalizedText } from "@sekka/contract"
 import { sortBy } from "es-toolkit"
 import type { AssessedRequirement } from "#features/requirements/assessJobFit.ts"
+import { excerptClause } from "#features/requirements/clauses.ts"
 import { formatYears } from "#features/requirements/experienceYears.ts"
-import type { SkillRequirement } from "#features/requirements/requirement.ts"
-import { getConcept } from "#language/index.ts"
+import { extractDuties } from "#features/requirements/extractRequirements.ts"
+import { MAX_QUOTE_LENGTH, type SkillRequirement } from "#features/requirements/requirement.ts"
 import type { PlanBrief, StepContent } from "./planBrief.ts"
 import { joinSentences, quoteAd } from "./sentences.ts"
-import { nameRequiredSkill } from "./skillNames.ts"
+import { NAMED_SKILL_COUNT } from "./showFirstStep.ts"
+import { getSkillType, nameRequiredSkill } from "./skillNames.ts"
 
 /** What a day of preparation helps with most comes first. */
 const GAP_KINDS = ["skill", "language", "experience", "education"]
+
+const LONG_SHOT_YEAR_GAP = 3
+const LONG_SHOT_WARNING = {
+  en: "This one is a long shot, so apply to more junior roles too.",
+  ar: "فرصتها صعبة شوية، فقدّم كمان على وظايف خبرتها أقل.",
+}
 
 interface GapAdvice {
   text: LocalizedText
@@ -21,17 +29,17 @@ const adviseOnSkill = (requirement: SkillRequirement, isMissing: boolean): GapAd
   const reason = requirement.isPreferred
     ? { en: "it's a plus", ar: "هتفرق معاهم" }
     : { en: "they ask for it", ar: "من شروطهم" }
-  const skillType = getConcept(requirement.conceptIds[0] ?? "")?.skillType
+  const skillType = getSkillType(requirement)
 
   if (skillType === "certificate") {
     return {
       text: {
-        en: `${name.en}: have yours ready, or a date for it`,
-        ar: `${name.ar}: جهّز ورقتك أو ميعاد تطلّعها فيه`,
+        en: `Be ready to answer about the ${name.en}`,
+        ar: `جهّز ردك: هيسألوا عن ${name.ar}`,
       },
       tip: {
-        en: "If you don't hold it yet, say so, and say when you will.",
-        ar: "لو لسه مش معاك، قول كده بصراحة وقول هتطلع إمتى.",
+        en: "If you hold it, attach a copy. If not, say so, and say when you could get it.",
+        ar: "لو معاك، ابعت صورة منها. لو لأ، قول كده بصراحة وقول تقدر تطلّعها إمتى.",
       },
     }
   }
@@ -102,14 +110,27 @@ const adviseOnGap = (gap: AssessedRequirement): GapAdvice => {
   }
 }
 
-const findGap = ({ requirements }: PlanBrief) => {
-  const candidates = requirements.filter(
+const isFarShortOfYears = ({ requirements, aboutMe }: PlanBrief) =>
+  requirements.some(
     (requirement) =>
-      requirement.status !== "met" &&
-      GAP_KINDS.includes(requirement.kind) &&
-      !(requirement.kind === "language" && requirement.conceptIds.includes("arabic")),
+      requirement.kind === "experience" &&
+      requirement.minYears - (aboutMe.experience_years ?? Infinity) >= LONG_SHOT_YEAR_GAP,
   )
-  return sortBy(candidates, [
+
+const findGap = (brief: PlanBrief) => {
+  const { requirements } = brief
+  if (isFarShortOfYears(brief)) return requirements.find(({ kind }) => kind === "experience")
+
+  // While About me is empty, the step before this one already names the first skills.
+  const namedSkills = requirements
+    .filter(({ kind }) => kind === "skill")
+    .slice(0, NAMED_SKILL_COUNT)
+  const isWorthPreparing = (requirement: AssessedRequirement) => {
+    if (requirement.status !== "unknown") return requirement.status === "missing"
+    if (requirement.kind === "language") return !requirement.conceptIds.includes("arabic")
+    return requirement.kind === "skill" && !namedSkills.includes(requirement)
+  }
+  return sortBy(requirements.filter(isWorthPreparing), [
     ({ status }) => Number(status !== "missing"),
     ({ isPreferred }) => Number(isPreferred),
     ({ kind }) => GAP_KINDS.indexOf(kind),
@@ -121,21 +142,26 @@ export const writeGapStep = (brief: PlanBrief): StepContent => {
   const gap = findGap(brief)
   if (gap) {
     const { text, tip } = adviseOnGap(gap)
-    return { kind: "close_gap", text, detail: joinSentences(quoteAd(gap.quote), tip) }
+    return {
+      kind: "close_gap",
+      text,
+      detail: joinSentences(quoteAd(gap.quote), tip, isFarShortOfYears(brief) && LONG_SHOT_WARNING),
+    }
   }
 
-  const [skill] = brief.matchingSkills
+  const [skill] = [...brief.matchingSkills, ...brief.askedSkills]
+  const [duty] = extractDuties(brief.job)
   return {
     kind: "close_gap",
     text: skill
       ? {
-          en: `Prepare one example of your work in ${skill.en}`,
-          ar: `جهّز مثال واحد من شغلك في ${skill.ar}`,
+          en: `Prepare one example that shows ${skill.en}`,
+          ar: `جهّز مثال واحد يبيّن مستواك في ${skill.ar}`,
         }
       : { en: "Prepare one example of similar work", ar: "جهّز مثال واحد لشغل شبه ده" },
-    detail: {
-      en: "Three sentences: the problem, what you did, and how it ended.",
-      ar: "تلات جمل: المشكلة كانت إيه، عملت إيه، والنتيجة.",
-    },
+    detail: joinSentences(duty !== undefined && quoteAd(excerptClause(duty, 0, MAX_QUOTE_LENGTH)), {
+      en: "Take it from work, study or home. Say what was needed, what you did and how it ended.",
+      ar: "من شغل أو دراسة أو حتى من البيت. قول كان المطلوب إيه، عملت إيه، والنتيجة.",
+    }),
   }
 }

@@ -18,20 +18,20 @@ import {
   writeThankYouStep,
 } from "./interviewSteps.ts"
 import { writeNegotiateStep, writePapersStep, writeReviewOfferStep } from "./offerSteps.ts"
-import type { PlanBrief, StepContent } from "./planBrief.ts"
+import type { PlanBrief, StageDates, StepContent } from "./planBrief.ts"
 import { writeShowFirstStep } from "./showFirstStep.ts"
 import { writeFollowUpStep, writeLastFollowUpStep, writePracticeStep } from "./waitingSteps.ts"
 
-/** The YYYY-MM-DD dates that a stage's steps are counted from. */
-export interface StageDates {
-  start: string
-  interview: string | null
-}
-
 type Schedule = (dates: StageDates) => string | null
-type Template = [key: string, write: (brief: PlanBrief) => StepContent | null, schedule: Schedule]
+type Template = [
+  key: string,
+  write: (brief: PlanBrief, dates: StageDates) => StepContent | null,
+  schedule: Schedule,
+]
 
 const atStart: Schedule = ({ start }) => start
+
+const onFirstWorkingDay: Schedule = ({ start }) => addWorkingDays(addCalendarDays(start, -1), 1)
 
 const afterWorkingDays =
   (dayCount: number): Schedule =>
@@ -56,7 +56,7 @@ const JOB_TEMPLATES: Record<Stage, Template[]> = {
     ["conditions", writeConditionsStep, atStart],
     ["show_first", writeShowFirstStep, atStart],
     ["close_gap", writeGapStep, atStart],
-    ["apply", writeApplyStep, afterWorkingDays(1)],
+    ["apply", writeApplyStep, onFirstWorkingDay],
   ],
   applied: [
     ["practice", writePracticeStep, afterWorkingDays(1)],
@@ -110,7 +110,7 @@ const POSITIONS_PER_STAGE = 100
 export const generateSteps = (brief: PlanBrief, stage: Stage, dates: StageDates) =>
   (brief.isGig ? GIG_TEMPLATES : JOB_TEMPLATES)[stage].flatMap(
     ([templateKey, write, schedule], index) => {
-      const content = write(brief)
+      const content = write(brief, dates)
       if (!content) return []
       const position = STAGES.indexOf(stage) * POSITIONS_PER_STAGE + index
       return {

@@ -1,6 +1,6 @@
 import type { LocalizedText } from "@sekka/contract"
 import { composeLetter, getEmployerName, referToJob } from "./letter.ts"
-import type { PlanBrief, StepContent } from "./planBrief.ts"
+import type { PlanBrief, StageDates, StepContent } from "./planBrief.ts"
 import { describeLikelyQuestions } from "./waitingSteps.ts"
 
 export const writeResearchStep = (brief: PlanBrief): StepContent => {
@@ -11,15 +11,29 @@ export const writeResearchStep = (brief: PlanBrief): StepContent => {
       ? { en: `Read about ${employer}`, ar: `اقرا عن ${employer}` }
       : { en: "Ask for the company's name and read about it", ar: "اسأل عن اسم الشركة واقرا عنها" },
     detail: {
-      en: "Find out what they sell and to whom, then write two questions to ask them.",
+      en: "Find out what they do and for whom, then write two questions to ask them.",
       ar: "اعرف بيقدّموا إيه ولمين، واكتب سؤالين تسألهم في الآخر.",
     },
   }
 }
 
-export const writeRehearsalStep = (brief: PlanBrief): StepContent => ({
+const WEEKDAYS = {
+  en: ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"],
+  ar: ["الحد", "الاتنين", "التلات", "الأربع", "الخميس", "الجمعة", "السبت"],
+}
+
+const describeRehearsal = (interviewDate: string | null): LocalizedText => {
+  if (!interviewDate) return { en: "Practise for the interview", ar: "اتمرّن للمقابلة" }
+  const weekday = new Date(interviewDate).getUTCDay()
+  return {
+    en: `Practise for ${WEEKDAYS.en[weekday]}'s interview`,
+    ar: `اتمرّن لمقابلة يوم ${WEEKDAYS.ar[weekday]}`,
+  }
+}
+
+export const writeRehearsalStep = (brief: PlanBrief, dates: StageDates): StepContent => ({
   kind: "practice",
-  text: { en: "Practise for the interview", ar: "اتمرّن للمقابلة" },
+  text: describeRehearsal(dates.interview),
   detail: describeLikelyQuestions(brief),
 })
 

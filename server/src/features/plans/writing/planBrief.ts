@@ -12,7 +12,7 @@ import {
   findMatchingSkillIds,
   type AssessedRequirement,
 } from "#features/requirements/assessJobFit.ts"
-import { formatSkillName, nameRequiredSkill } from "./skillNames.ts"
+import { formatSkillName, getSkillType, nameRequiredSkill } from "./skillNames.ts"
 import { getTradeAdvice, type TradeAdvice } from "./tradeAdvice.ts"
 
 export interface Applicant {
@@ -27,11 +27,17 @@ export interface PlanBrief extends Applicant {
   isGig: boolean
   postingLanguage: Language
   requirements: AssessedRequirement[]
-  /** The skills that the ad asks for, worded for use inside a sentence. */
+  /** The skills that the ad asks for, certificates aside, worded for use inside a sentence. */
   askedSkills: LocalizedText[]
   /** The person's own skills that meet one of them. */
   matchingSkills: LocalizedText[]
   advice: TradeAdvice
+}
+
+/** The YYYY-MM-DD dates that a stage's steps are counted from. */
+export interface StageDates {
+  start: string
+  interview: string | null
 }
 
 export interface StepContent {
@@ -55,7 +61,9 @@ export const createPlanBrief = (job: Job, applicant: Applicant): PlanBrief => {
     isGig: job.source === "app" || job.pay_period === "job" || isFreelanceOnly,
     postingLanguage: detectMainScript(`${job.title} ${job.description}`) ?? "ar",
     requirements,
-    askedSkills: skillRequirements.map(nameRequiredSkill),
+    askedSkills: skillRequirements
+      .filter((requirement) => getSkillType(requirement) !== "certificate")
+      .map(nameRequiredSkill),
     matchingSkills: uniq(matchingSkillIds).flatMap((id) => formatSkillName(id) ?? []),
     advice: getTradeAdvice(job),
   }

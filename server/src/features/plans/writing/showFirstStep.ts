@@ -1,9 +1,9 @@
 import type { LocalizedText } from "@sekka/contract"
 import type { PlanBrief, StepContent } from "./planBrief.ts"
-import { isolateText, joinSentences } from "./sentences.ts"
+import { joinSentences } from "./sentences.ts"
 import { joinFirstNames } from "./skillNames.ts"
 
-const NAMED_SKILL_COUNT = 2
+export const NAMED_SKILL_COUNT = 2
 
 const describeSamples = (skills: LocalizedText | null): LocalizedText =>
   skills
@@ -19,19 +19,25 @@ const describeCvOpening = ({
   matchingSkills,
   askedSkills,
   requirements,
-  aboutMe,
 }: PlanBrief): LocalizedText => {
   const matching = joinFirstNames(matchingSkills, NAMED_SKILL_COUNT)
   if (matching)
     return { en: `Put ${matching.en} first on your CV`, ar: `حط ${matching.ar} في أول الـCV` }
 
-  if (requirements.some(({ kind, status }) => kind === "education" && status === "met")) {
+  if (
+    requirements.some(
+      (requirement) =>
+        requirement.kind === "education" &&
+        requirement.fields.length > 0 &&
+        requirement.status === "met",
+    )
+  ) {
     return { en: "Put your degree first on your CV", ar: "حط مؤهلك في أول الـCV" }
   }
   const asked = joinFirstNames(askedSkills, NAMED_SKILL_COUNT)
-  return asked && aboutMe.skills.length === 0
-    ? { en: `Open your CV with any work in ${asked.en}`, ar: `ابدأ الـCV بأي خبرة في ${asked.ar}` }
-    : { en: "Open your CV with your closest experience", ar: "ابدأ الـCV بأقرب خبرة عندك للوظيفة" }
+  return asked
+    ? { en: `Lead your CV with any work in ${asked.en}`, ar: `ابدأ الـCV بأي خبرة في ${asked.ar}` }
+    : { en: "Lead your CV with your closest experience", ar: "ابدأ الـCV بأقرب خبرة عندك للوظيفة" }
 }
 
 const describeText = (brief: PlanBrief) => {
@@ -51,8 +57,7 @@ const GIG_ADVICE = {
 
 /** What to put in front of this employer first. */
 export const writeShowFirstStep = (brief: PlanBrief): StepContent => {
-  const { isGig, advice, job, matchingSkills } = brief
-  const title = isolateText(job.title)
+  const { isGig, advice, matchingSkills } = brief
   return {
     kind: "show_first",
     text: describeText(brief),
@@ -64,8 +69,8 @@ export const writeShowFirstStep = (brief: PlanBrief): StepContent => {
       isGig ? GIG_ADVICE : advice.showFirst,
       !isGig &&
         advice.evidence === "cv" && {
-          en: `Save it as a PDF named with your name and “${title}”.`,
-          ar: `احفظه PDF باسمك وجنبه «${title}».`,
+          en: "Keep it to one page, as a PDF.",
+          ar: "وخلّيه صفحة واحدة PDF.",
         },
     ),
   }

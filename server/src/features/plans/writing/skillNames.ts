@@ -4,9 +4,12 @@ import { joinNames } from "#features/requirements/joinNames.ts"
 import type { LanguageRequirement, SkillRequirement } from "#features/requirements/requirement.ts"
 import { getConcept } from "#language/index.ts"
 
-const PROPER_NAME =
-  /^.+[A-Z]|^(?:Arabic|English|Egyptian|Android|Quran|Agile|Facebook|Instagram|Amazon|Shopify)\b/
-const GENERIC_TOOL_NAME = /^[A-Z][a-z]+ (?:software|systems|tools|skills|machines|platforms)$/
+const PROPER_NAME = /^.+[A-Z]|^(?:Arabic|English|Egyptian|Quran|Agile|Montessori)\b/
+const GENERIC_TOOL_NAME =
+  /^.[^A-Z]*(?:software|systems|tools|skills|servers|queues|licence|diploma|scripting|monitoring|walls| sale| aid)$/
+
+export const getSkillType = ({ conceptIds: [conceptId = ""] }: SkillRequirement) =>
+  getConcept(conceptId)?.skillType
 
 /** Returns a skill's name as it reads inside a sentence: "journal entries", but "Excel". */
 export const formatSkillName = (conceptId: string): LocalizedText | null => {

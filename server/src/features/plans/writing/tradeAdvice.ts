@@ -12,6 +12,7 @@ export interface TradeAdvice {
 }
 
 const ADVICE_GROUPS: TradeAdvice[] = Object.values(adviceByGroup)
+const WORKER_TITLE = /\b(?:warehouse worker|labou?rer|office boy|packer|porter)\b|(?:^|\s)عامل/i
 const PROFESSIONAL_TITLE =
   /engineer|architect|manager|specialist|planner|coordinator|مهندس|مدير|[أا]خصائي/i
 
@@ -22,6 +23,7 @@ export const getTradeAdvice = ({ title, skills }: Pick<Job, "title" | "skills">)
   const advice =
     ADVICE_GROUPS.find(({ trades }) => trades.includes(tradeId)) ?? adviceByGroup.office
 
+  if (advice.evidence === "cv" && WORKER_TITLE.test(title)) return adviceByGroup.service
   // A factory or a site hires its engineers and managers by CV, and its workers by a trial.
   if (advice.evidence !== "practical" || !PROFESSIONAL_TITLE.test(title)) return advice
   return advice === adviceByGroup.manual ? adviceByGroup.engineering : adviceByGroup.office

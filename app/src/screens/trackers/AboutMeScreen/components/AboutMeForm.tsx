@@ -12,6 +12,7 @@ import Sheet from "#components/Sheet/Sheet.tsx"
 import SkillsField from "#components/SkillPicker/SkillsField.tsx"
 import { useDisclosure } from "#hooks/useDisclosure.ts"
 import { useAboutMeForm } from "../useAboutMeForm.ts"
+import { useSuggestedSkills } from "../useSuggestedSkills.ts"
 import CvReader from "./CvReader.tsx"
 import LanguagesField from "./LanguagesField.tsx"
 
@@ -24,6 +25,7 @@ interface AboutMeFormProps {
 const AboutMeForm = ({ header, aboutMe, onSaved }: AboutMeFormProps) => {
   const { t } = useTranslation("trackers")
   const cvSheet = useDisclosure()
+  const suggestedSkills = useSuggestedSkills()
   const { control, submit, addToForm, isSaving } = useAboutMeForm(aboutMe, onSaved)
 
   const handleCvConfirm = (found: AboutMe) => {
@@ -60,6 +62,7 @@ const AboutMeForm = ({ header, aboutMe, onSaved }: AboutMeFormProps) => {
             label={t("about_skills")}
             value={field.value}
             onChange={field.onChange}
+            suggestions={suggestedSkills}
             maxCount={ABOUT_ME_LIMITS.skillCount}
             error={fieldState.error?.message}
           />

@@ -1,7 +1,7 @@
 import type { MilestoneStage } from "@sekka/contract"
 import LottieView, { type AnimationObject } from "lottie-react-native"
 import { useMemo } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useReducedMotion } from "react-native-reanimated"
 import applied from "#assets/animations/applied.json"
 import hired from "#assets/animations/hired.json"
@@ -9,9 +9,12 @@ import interview from "#assets/animations/interview.json"
 import offer from "#assets/animations/offer.json"
 
 const ANIMATIONS: Record<MilestoneStage, AnimationObject> = { applied, interview, offer, hired }
-const FULL_SIZE = { position: "absolute", width: "100%", height: "100%" } as const
+const MAX_HEIGHT_FRACTION = 0.47
 
 const CelebrationAnimation = ({ stage }: { stage: MilestoneStage }) => {
+  const { width, height } = useWindowDimensions()
+  const side = Math.min(width, height * MAX_HEIGHT_FRACTION)
+  const size = { width: side, height: side }
   const isMotionReduced = useReducedMotion()
   const source = useMemo(() => {
     const animation = ANIMATIONS[stage]
@@ -20,8 +23,8 @@ const CelebrationAnimation = ({ stage }: { stage: MilestoneStage }) => {
   }, [stage, isMotionReduced])
 
   return (
-    <View aria-hidden className="max-h-[400px] min-h-[200px] w-full grow-[4]">
-      <LottieView source={source} autoPlay loop={false} style={FULL_SIZE} webStyle={FULL_SIZE} />
+    <View aria-hidden className="items-center">
+      <LottieView source={source} autoPlay loop={false} style={size} webStyle={size} />
     </View>
   )
 }

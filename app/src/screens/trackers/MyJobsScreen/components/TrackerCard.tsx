@@ -1,37 +1,25 @@
 import { useNavigation } from "@react-navigation/native"
 import { findNextStep, hasMissedJob, type Tracker } from "@sekka/contract"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
-import Route from "lucide-react-native/icons/route"
 import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import Banner from "#components/Banner/Banner.tsx"
-import Button from "#components/Button/Button.tsx"
 import Card from "#components/Card/Card.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
+import JobHeading from "#components/JobHeading/JobHeading.tsx"
+import MakePlanButton from "#components/MakePlanButton/MakePlanButton.tsx"
 import StageLine from "#components/StageLine/StageLine.tsx"
-import TrackedJobHeading from "#screens/trackers/components/TrackedJobHeading.tsx"
-import { useOpenPlan } from "#services/trackers/useOpenPlan.ts"
 import NextStepStrip from "./NextStepStrip.tsx"
 
-const TrackerAction = ({ tracker }: { tracker: Tracker }) => {
+const TrackerAction = ({ tracker, onOpen }: { tracker: Tracker; onOpen: () => void }) => {
   const { t } = useTranslation("trackers")
-  const { isCreating, openPlan } = useOpenPlan(tracker.job)
   const nextStep = findNextStep(tracker)
 
   if (hasMissedJob(tracker)) return <Banner tone="warning" message={t("job_closed")} />
-  if (nextStep) return <NextStepStrip nextStep={nextStep} onPress={openPlan} />
+  if (nextStep) return <NextStepStrip nextStep={nextStep} onPress={onOpen} />
   if (tracker.plan || tracker.stage === "hired") return null
-  return (
-    <Button
-      variant="tinted"
-      size="medium"
-      icon={Route}
-      label={t("make_plan")}
-      isLoading={isCreating}
-      onPress={openPlan}
-    />
-  )
+  return <MakePlanButton job={tracker.job} size="medium" />
 }
 
 interface TrackerCardProps {
@@ -42,16 +30,13 @@ interface TrackerCardProps {
 const TrackerCard = ({ tracker, onMenuPress }: TrackerCardProps) => {
   const { t } = useTranslation("trackers")
   const navigation = useNavigation()
+  const openPlan = () => navigation.navigate("Plan", { trackerId: tracker.id })
 
   return (
     <Card className="gap-3">
-      <Pressable
-        role="button"
-        onPress={() => navigation.navigate("Plan", { trackerId: tracker.id })}
-        className="gap-2.5 active:opacity-60"
-      >
+      <Pressable role="button" onPress={openPlan} className="gap-2.5 active:opacity-60">
         <View className="pe-8">
-          <TrackedJobHeading job={tracker.job} />
+          <JobHeading job={tracker.job} />
         </View>
         <StageLine stage={tracker.stage} className="-mx-2" />
       </Pressable>
@@ -62,7 +47,7 @@ const TrackerCard = ({ tracker, onMenuPress }: TrackerCardProps) => {
         onPress={() => onMenuPress(tracker.id)}
         className="absolute end-1.5 top-1"
       />
-      {!tracker.archived && <TrackerAction tracker={tracker} />}
+      {!tracker.archived && <TrackerAction tracker={tracker} onOpen={openPlan} />}
     </Card>
   )
 }

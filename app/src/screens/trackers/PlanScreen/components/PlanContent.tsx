@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import EmptyState from "#components/EmptyState/EmptyState.tsx"
 import StageLine from "#components/StageLine/StageLine.tsx"
-import TrackedJobHeading from "#screens/trackers/components/TrackedJobHeading.tsx"
+import JobHeading from "#components/JobHeading/JobHeading.tsx"
 import type { TrackerSheetName } from "#screens/trackers/components/TrackerSheets/useTrackerMenu.ts"
 import { useCreatePlan } from "#services/trackers/trackerMutations.ts"
 import PlanNotices from "./PlanNotices.tsx"
@@ -29,7 +29,7 @@ const PlanContent = ({ tracker, onOpenSheet }: PlanContentProps) => {
         onPress={() => navigation.navigate("JobDetail", { jobId: tracker.job_id }, { pop: true })}
         className="active:opacity-60"
       >
-        <TrackedJobHeading job={tracker.job} />
+        <JobHeading job={tracker.job} />
       </Pressable>
       <Pressable
         role="button"

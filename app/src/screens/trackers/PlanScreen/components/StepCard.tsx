@@ -8,6 +8,7 @@ import IconButton from "#components/IconButton/IconButton.tsx"
 import Tag from "#components/Tag/Tag.tsx"
 import Text from "#components/Text/Text.tsx"
 import DueTag from "#screens/trackers/components/DueTag.tsx"
+import DraftPreview from "./DraftPreview.tsx"
 import StepActions from "./StepActions.tsx"
 
 interface StepCardProps {
@@ -45,15 +46,7 @@ const StepCard = ({ tracker, step, onDone, onDuePress, onMenuPress }: StepCardPr
           {step.detail}
         </Text>
       )}
-      {step.draft !== null && (
-        <Card variant="wash" padding="compact" className="gap-1.5">
-          {step.draft.split(/\n{2,}/).map((paragraph, index) => (
-            <Text key={index} variant="small" isUserText selectable>
-              {paragraph}
-            </Text>
-          ))}
-        </Card>
-      )}
+      {step.draft !== null && <DraftPreview draft={step.draft} />}
       <View className="flex-row items-end">
         <View className="flex-1">
           <StepActions tracker={tracker} step={step} onDone={onDone} />
