@@ -1,12 +1,19 @@
 import { z } from "zod"
+import { threadSummarySchema } from "../coach/index.ts"
 import { createPageSchema, defineEndpoint, idParamsSchema, pageQuerySchema } from "../core/index.ts"
-import { jobPostInputSchema, jobPostSchema, newJobPostSchema } from "./jobPost.ts"
 import {
   applicationInputSchema,
   applicationSchema,
   applicationSortSchema,
   applicationStatusSchema,
 } from "./application.ts"
+import {
+  hireMessageInputSchema,
+  hireReplySchema,
+  hireThreadSchema,
+  postDraftSchema,
+} from "./assistant.ts"
+import { jobPostInputSchema, jobPostSchema, newJobPostSchema } from "./jobPost.ts"
 
 const jobPostEndpoints = {
   createJobPost: defineEndpoint({
@@ -111,4 +118,44 @@ const applicationEndpoints = {
   }),
 }
 
-export const hiringEndpoints = { ...jobPostEndpoints, ...applicationEndpoints }
+const assistantEndpoints = {
+  sendHireMessage: defineEndpoint({
+    method: "POST",
+    path: "/hire/messages",
+    summary: "Tell the hire assistant who you need",
+    access: "member",
+    body: hireMessageInputSchema,
+    output: hireReplySchema,
+  }),
+  draftJobPost: defineEndpoint({
+    method: "POST",
+    path: "/hire/messages/:id/draft",
+    summary: "Draft a job post for one need of a reply",
+    access: "member",
+    params: idParamsSchema,
+    body: z.object({ group_index: z.int().min(0).default(0) }),
+    output: postDraftSchema,
+  }),
+  listHireThreads: defineEndpoint({
+    method: "GET",
+    path: "/hire/threads",
+    summary: "List your threads with the hire assistant",
+    access: "member",
+    query: pageQuerySchema,
+    output: createPageSchema(threadSummarySchema),
+  }),
+  getHireThread: defineEndpoint({
+    method: "GET",
+    path: "/hire/threads/:id",
+    summary: "Read the latest messages of one of your threads",
+    access: "member",
+    params: idParamsSchema,
+    output: hireThreadSchema,
+  }),
+}
+
+export const hiringEndpoints = {
+  ...jobPostEndpoints,
+  ...applicationEndpoints,
+  ...assistantEndpoints,
+}

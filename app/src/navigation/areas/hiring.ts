@@ -1,9 +1,17 @@
-import type { Area } from "#navigation/Area.ts"
+import ApplicationsScreen from "#screens/hiring/ApplicationsScreen/ApplicationsScreen.tsx"
+import ApplyScreen from "#screens/hiring/ApplyScreen/ApplyScreen.tsx"
+import AssistantHistoryScreen from "#screens/hiring/AssistantHistoryScreen/AssistantHistoryScreen.tsx"
+import MyPostsScreen from "#screens/hiring/MyPostsScreen/MyPostsScreen.tsx"
+import PostJobScreen from "#screens/hiring/PostJobScreen/PostJobScreen.tsx"
+import HiringWatcher from "#services/hiring/HiringWatcher.tsx"
+import { useNewApplicationCount } from "#services/hiring/posts.ts"
+import type { Area } from "../Area.ts"
 
 export type HiringStackParams = {
   PostJob: { jobId?: string } | undefined
   Apply: { jobId: string }
   Applications: { jobId: string }
+  AssistantHistory: undefined
 }
 
 export type HiringTabParams = {
@@ -12,6 +20,14 @@ export type HiringTabParams = {
 }
 
 export const hiringArea: Area = {
-  screens: {},
-  tabs: {},
+  screens: {
+    PostJob: { component: PostJobScreen, path: "post-job" },
+    Apply: { component: ApplyScreen, path: "jobs/:jobId/apply" },
+    Applications: { component: ApplicationsScreen, path: "jobs/:jobId/applications" },
+    AssistantHistory: { component: AssistantHistoryScreen, path: "assistant-history" },
+  },
+  tabs: {
+    MyPosts: { component: MyPostsScreen, useBadgeCount: useNewApplicationCount },
+  },
+  effects: [HiringWatcher],
 }

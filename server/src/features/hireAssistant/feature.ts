@@ -1,3 +1,4 @@
 import type { Feature } from "#platform/feature.ts"
+import { hireAssistantRoutes } from "./routes.ts"
 
-export const hireAssistantFeature: Feature = {}
+export const hireAssistantFeature: Feature = { routes: hireAssistantRoutes }

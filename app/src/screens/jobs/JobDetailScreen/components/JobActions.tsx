@@ -1,5 +1,6 @@
 import type { Job } from "@sekka/contract"
 import { View } from "react-native"
+import ApplyAction from "#components/ApplyAction/ApplyAction.tsx"
 import MakePlanButton from "#components/MakePlanButton/MakePlanButton.tsx"
 import OpenOriginalButton from "#components/OpenOriginalButton/OpenOriginalButton.tsx"
 
@@ -16,6 +17,7 @@ const JobActions = ({ job, isOwnPost }: JobActionsProps) => {
         <MakePlanButton job={job} variant={hasWayToApply ? "tinted" : "primary"} className="grow" />
       )}
       <OpenOriginalButton job={job} className="grow" />
+      <ApplyAction job={job} className="grow" />
     </View>
   )
 }

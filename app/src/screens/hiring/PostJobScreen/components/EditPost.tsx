@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next"
+import Banner from "#components/Banner/Banner.tsx"
+import QueryView from "#components/QueryView/QueryView.tsx"
+import Screen from "#components/Screen/Screen.tsx"
+import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
+import { showToast } from "#components/Toast/toastStore.ts"
+import { useJobPost, usePostMutation } from "#services/hiring/posts.ts"
+import PostForm from "./PostForm.tsx"
+
+interface EditPostProps {
+  jobId: string
+  onSaved: () => void
+}
+
+const EditPost = ({ jobId, onSaved }: EditPostProps) => {
+  const { t } = useTranslation("hiring")
+  const query = useJobPost(jobId)
+  const update = usePostMutation("updateJobPost", {
+    isErrorHandled: true,
+    onSuccess: () => {
+      showToast(t("post_saved"))
+      onSaved()
+    },
+  })
+
+  if (!query.data) {
+    return (
+      <Screen header={<ScreenHeader title={t("edit_post")} />}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    )
+  }
+
+  const hasApplications = Object.values(query.data.application_counts).some((count) => count > 0)
+  return (
+    <PostForm
+      title={t("edit_post")}
+      submitLabel={t("save_changes")}
+      notice={hasApplications && <Banner message={t("edit_notice")} />}
+      post={query.data}
+      draftKey={`post:${jobId}`}
+      requestError={update.error}
+      onSubmit={(body) => update.mutateAsync({ params: { id: jobId }, body })}
+    />
+  )
+}
+
+export default EditPost

@@ -1,0 +1,51 @@
+import type { FreelancerCard } from "@sekka/contract"
+import { compact } from "es-toolkit"
+import type { FreelancerSearch } from "#features/freelancers/search/searchFreelancers.ts"
+import { listProviderIds } from "#features/freelancers/search/workConcepts.ts"
+import { getConcept } from "#language/index.ts"
+import type { HireRequest, Need } from "../hireRequest.ts"
+import { statesWork, suggestsDetail } from "./cardFacts.ts"
+
+/** One reading of the work asked for. */
+interface WorkMatch {
+  conceptIds: string[]
+  /** A further test of the cards that the index returns. */
+  accepts?: (card: FreelancerCard) => boolean
+  isApproximate: boolean
+}
+
+export interface Attempt extends WorkMatch, Pick<FreelancerSearch, "maxPriceEgp" | "sort"> {
+  isOverBudget: boolean
+}
+
+/** Lists ever broader readings of a need. */
+const listWorkMatches = ({ conceptId, detailIds }: Need): WorkMatch[] => {
+  const entry = getConcept(conceptId ?? "")
+  if (!entry) return [{ conceptIds: [], isApproximate: true }]
+
+  const isExactMatch = (card: FreelancerCard) =>
+    (entry.skillType !== "service" || statesWork(card, entry.id)) &&
+    detailIds.every((detailId) => suggestsDetail(card, detailId))
+  // An occupation's parent can be as wide as "technician", who is no substitute for a plumber.
+  const substituteId = entry.kind === "skill" && (entry.parentId ?? listProviderIds(entry.id)[0])
+
+  return compact<WorkMatch | false | "" | undefined>([
+    detailIds.length > 0 && { conceptIds: [entry.id, ...detailIds], isApproximate: false },
+    { conceptIds: [entry.id], accepts: isExactMatch, isApproximate: false },
+    { conceptIds: [entry.id], isApproximate: true },
+    substituteId && { conceptIds: [substituteId], isApproximate: true },
+  ])
+}
+
+/** Lists the searches to try, in order. The budget gives way before the kind of work does. */
+export const listAttempts = (need: Need, { sort }: HireRequest) => {
+  const priceLimits = compact([need.budget?.maxEgp, need.priceCeilingEgp])
+  const maxPriceEgp = priceLimits.length > 0 ? Math.min(...priceLimits) : undefined
+
+  return listWorkMatches(need).flatMap((match): Attempt[] => {
+    const withinBudget = { ...match, maxPriceEgp, sort, isOverBudget: false }
+    return need.budget
+      ? [withinBudget, { ...match, sort: "price", isOverBudget: true }]
+      : [withinBudget]
+  })
+}

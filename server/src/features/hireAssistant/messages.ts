@@ -1,0 +1,119 @@
+import { formatNumber, type LocalizedText } from "@sekka/contract"
+
+export const TOP_RATING = 4.7
+
+const DAY_FORMAT = { day: "numeric", month: "long", timeZone: "UTC" } as const
+const englishDayFormat = new Intl.DateTimeFormat("en-GB", DAY_FORMAT)
+const arabicDayFormat = new Intl.DateTimeFormat("ar-EG-u-nu-latn", DAY_FORMAT)
+
+export const replies = {
+  greeting: {
+    en: "Hello! Tell me what you need done, and your budget and deadline if you have them. I'll find people and show their work and prices.",
+    ar: "أهلاً! إيه الشغل المطلوب؟ ولو فيه ميزانية أو ميعاد يبقى أحسن. هرشّح لك ناس بشغلهم وأسعارهم.",
+  },
+  thanks: {
+    en: "Any time. Tell me when you need someone else.",
+    ar: "العفو! أنا هنا لأي شغلانة تانية.",
+  },
+  help: {
+    en: "Message a freelancer or post a job, both for free. You agree the price in chat, then you see each other's contacts and you pay them directly. Sekka takes no fee.",
+    ar: "الرسايل والإعلانات ببلاش. بتتفقوا على السعر في المحادثة، وبعدها الأرقام بتظهر والدفع بينكم مباشرة. سِكّة مش بتاخد عمولة.",
+  },
+  delegation: {
+    en: "I never message or hire anyone for you. Tap Message on the card of the person you like, and agree the deal together.",
+    ar: "أنا مش ببعت ولا بتفق مع حد بدالك. زرار «ابعت» على الكارت بيفتح المحادثة، والاتفاق بينكم.",
+  },
+  draft: {
+    en: "I can write the draft. You check it and post it yourself, for free.",
+    ar: "هجهّز لك الإعلان، والمراجعة والنشر عندك، وببلاش.",
+  },
+  unclear: {
+    en: "What work do you need done? For example: a logo for a café, a plumber in Maadi, or a maths tutor.",
+    ar: "إيه الشغل المطلوب بالظبط؟ مثلاً: لوجو لكافيه، سباك في المعادي، أو مدرس رياضيات.",
+  },
+  unclearFollowUp: {
+    en: "I didn't catch that. You can give a budget, a place or a deadline, ask for cheaper or top rated, or name other work.",
+    ar: "دي مفهمتهاش. ممكن ميزانية أو مكان أو ميعاد، أو «أرخص» أو «الأعلى تقييم»، أو شغلانة تانية.",
+  },
+  bestFits: { en: "These fit what you need best:", ar: "دول أنسب ناس لطلبك:" },
+  onlyFit: { en: "I found one person for this:", ar: "لقيت لك اختيار واحد:" },
+  closestFits: { en: "This is the closest I found:", ar: "ده أقرب حاجة لقيتها:" },
+  severalNeeds: {
+    en: "These are separate jobs, so I searched for each one:",
+    ar: "طلبك فيه أكتر من شغلانة، فدوّرت لكل واحدة لوحدها:",
+  },
+  cheapestFirst: { en: "Lowest prices first:", ar: "من الأرخص للأغلى:" },
+  nothingCheaper: { en: "Nobody lists a lower price than this:", ar: "مفيش سعر أقل من كده:" },
+  topRated: {
+    en: `Only people rated ${TOP_RATING} or higher:`,
+    ar: `دول اللي تقييمهم ${TOP_RATING} أو أعلى:`,
+  },
+  nobody: {
+    en: "I found nobody who fits yet. Post the job for free, and freelancers will send you their prices.",
+    ar: "ملقيتش حد مناسب دلوقتي. إعلان ببلاش يخلّي الفريلانسرز يبعتولك أسعارهم.",
+  },
+  nobodyElse: {
+    en: "That was everyone who fits. Post the job for free to reach more people.",
+    ar: "دول كانوا كل المناسبين. إعلان ببلاش يوصّل طلبك لناس أكتر.",
+  },
+}
+
+export const notes = {
+  remote: {
+    en: "This can be done remotely, so I looked across Egypt.",
+    ar: "الشغل ده ينفع من أي مكان، فدوّرت في مصر كلها.",
+  },
+  local: (city: LocalizedText) => ({
+    en: `I looked in and around ${city.en}.`,
+    ar: `دوّرت في ${city.ar} واللي جنبها.`,
+  }),
+  inPerson: (city: LocalizedText) => ({
+    en: `This is done in person, so I looked in and around ${city.en}.`,
+    ar: `الشغل ده محتاج حد قريب، فدوّرت في ${city.ar} واللي جنبها.`,
+  }),
+  nearbyOnly: (city: LocalizedText) => ({
+    en: `Nobody in ${city.en} yet, so I looked in the governorates next to it.`,
+    ar: `لسه مفيش حد في ${city.ar}، فدوّرت في المحافظات اللي جنبها.`,
+  }),
+  nobodyNear: (city: LocalizedText) => ({
+    en: `Nobody fits in or around ${city.en} yet.`,
+    ar: `لسه مفيش حد مناسب في ${city.ar} ولا جنبها.`,
+  }),
+  nobody: { en: "Nobody fits this yet.", ar: "لسه مفيش حد مناسب للشغل ده." },
+  overBudget: (budgetEgp: number) => ({
+    en: `Nobody lists this for EGP ${formatNumber(budgetEgp)} or less. A post may bring lower offers.`,
+    ar: `مفيش سعر في حدود ${formatNumber(budgetEgp)} ج.م. الإعلان ممكن يجيب عروض أقل.`,
+  }),
+  approximate: {
+    en: "Nobody lists exactly this, so ask before you agree.",
+    ar: "محدش كاتب الشغل ده بالظبط في بروفايله، فالأحسن السؤال قبل الاتفاق.",
+  },
+}
+
+/** Each is understood when it is sent back as a message. */
+export const suggestions = {
+  cheaper: { en: "Cheaper", ar: "أرخص" },
+  topRated: { en: "Only top rated", ar: "الأعلى تقييم بس" },
+  local: { en: "Near me", ar: "قريب مني" },
+  anywhere: { en: "Anywhere in Egypt", ar: "في أي محافظة" },
+  others: { en: "Show others", ar: "ورّيني غيرهم" },
+}
+
+export const EXAMPLE_NEEDS = [
+  { en: "A logo for my café", ar: "لوجو لكافيه" },
+  { en: "Photos of my products", ar: "تصوير منتجات" },
+  { en: "A plumber near me", ar: "سباك قريب مني" },
+]
+
+export const filterLabels = {
+  topRated: { en: "Top rated", ar: "الأعلى تقييم" },
+  cheapest: { en: "Cheapest first", ar: "الأرخص الأول" },
+  budget: (amountEgp: number) => ({
+    en: `Up to EGP ${formatNumber(amountEgp)}`,
+    ar: `لحد ${formatNumber(amountEgp)} ج.م`,
+  }),
+  deadline: (date: string) => ({
+    en: `By ${englishDayFormat.format(new Date(date))}`,
+    ar: `لحد ${arabicDayFormat.format(new Date(date))}`,
+  }),
+}

@@ -1,0 +1,91 @@
+import { findConcepts, getTradeId, type VocabularyEntry } from "#language/index.ts"
+import type { HireTerm } from "./readHireTerms.ts"
+
+/**
+ * Why a concept is named.
+ * - requested: it is the work asked for.
+ * - self: it describes the hirer, as in "I am a dentist".
+ * - purpose: it is what the work is for, as in "a logo for my online store".
+ * - excluded: it is not needed.
+ */
+export type MentionRole = "requested" | "self" | "purpose" | "excluded"
+
+export interface Mention {
+  entry: VocabularyEntry
+  role: MentionRole
+  /** Mentions that no conjunction or punctuation separates share a segment. */
+  segmentIndex: number
+  /** Whether it qualifies other work: "dentist" in "dentist website", or "my site". */
+  isModifier: boolean
+}
+
+const FUNCTION_WORD_TYPES = new Set<HireTerm["type"]>(["stopWord", "request", "negation"])
+
+/** Whether the Arabic letter `prefix` is attached to the term rather than part of its word. */
+export const hasPrefix = (term: HireTerm, text: string, prefix: "و" | "ل") => {
+  const written = text.slice(term.start, term.end)
+  if (term.type === "unknown" || !written.startsWith(prefix)) return false
+  const ownInitial = prefix === "و" ? /^[وw]/i : /^[لl]/i
+  return written[1] === prefix || !ownInitial.test(term.phrase)
+}
+
+const startsSegment = (term: HireTerm, text: string) =>
+  term.startsClause || ["conjunction", "also"].includes(term.type) || hasPrefix(term, text, "و")
+
+const getRoleAt = (term: HireTerm, text: string, role: MentionRole): MentionRole => {
+  if (term.type === "negation") return "excluded"
+  if (term.type === "request") return role === "excluded" ? role : "requested"
+  if (term.type === "self") return "self"
+  const isNoun = term.type === "concept" || term.type === "client"
+  return term.type === "purpose" || (isNoun && hasPrefix(term, text, "ل")) ? "purpose" : role
+}
+
+const findTradeId = (term: HireTerm | undefined) => {
+  if (term?.type === "concept") return term.entry.tradeId
+  if (term?.type !== "client") return null
+  return getTradeId(findConcepts(term.noun.ar, "title")[0]?.id ?? "")
+}
+
+/** «لمحل حلويات ومخبوزات»: a list within one trade keeps the role of its first item. */
+const continuesList = (term: HireTerm, earlierTerms: HireTerm[]) =>
+  term.type === "concept" &&
+  !term.startsClause &&
+  term.entry.tradeId === findTradeId(earlierTerms.findLast(({ type }) => type !== "conjunction"))
+
+const isModifierAt = (terms: HireTerm[], index: number) => {
+  const nextTerm = terms.slice(index + 1).find(({ type }) => type !== "client")
+  const isOwned = ["my", "our"].includes(terms[index - 1]?.phrase ?? "")
+  return isOwned || (nextTerm?.type === "concept" && !nextTerm.startsClause)
+}
+
+export const listMentions = (terms: HireTerm[], text: string) => {
+  const mentions: Mention[] = []
+  let role: MentionRole = "requested"
+  let previousSegmentRole: MentionRole = role
+  let segmentIndex = 0
+
+  for (const [index, term] of terms.entries()) {
+    if (startsSegment(term, text)) {
+      segmentIndex += 1
+      previousSegmentRole = role
+      role = "requested"
+    }
+    const followsConjunction =
+      hasPrefix(term, text, "و") || terms[index - 1]?.type === "conjunction"
+    role =
+      followsConjunction && continuesList(term, terms.slice(0, index))
+        ? previousSegmentRole
+        : getRoleAt(term, text, role)
+
+    if (term.type === "concept")
+      mentions.push({
+        entry: term.entry,
+        role,
+        segmentIndex,
+        isModifier: isModifierAt(terms, index),
+      })
+    // A negation reaches only the next content word: «التكييف مش بيسقع عايز فني».
+    if (role === "excluded" && !FUNCTION_WORD_TYPES.has(term.type)) role = "requested"
+  }
+  return mentions
+}

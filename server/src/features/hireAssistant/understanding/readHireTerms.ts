@@ -1,0 +1,23 @@
+import { createTermReader, type Span, type Term } from "#language/index.ts"
+import { HIRE_CUE_PHRASES, type HireCue } from "./cues.ts"
+import { WORK_PHRASES } from "./workPhrases.ts"
+
+export type HireTerm = Term<HireCue>
+type WorkMeaning = (typeof WORK_PHRASES)[number]["value"]
+
+/** The "for me" that Egyptians attach to a verb: «يترجملي», "ysawarly". */
+const DATIVE_SUFFIX =
+  /(?<=(?:^|\s)و?ي\p{L}{3,8})(?:لي|لى|لنا)(?!\p{L})|(?<=\by\w{4,10})l(?:y|i|e?na)\b/giu
+
+const readTerms = createTermReader<HireCue | WorkMeaning>([...HIRE_CUE_PHRASES, ...WORK_PHRASES])
+
+/** Replaces spans with spaces, so that offsets into `text` stay valid. */
+export const blankSpans = (text: string, spans: Span[]) =>
+  spans.reduce(
+    (result, { start, end }) =>
+      result.slice(0, start) + " ".repeat(end - start) + result.slice(end),
+    text,
+  )
+
+export const readHireTerms = (text: string): HireTerm[] =>
+  readTerms(text.replace(DATIVE_SUFFIX, (suffix) => " ".repeat(suffix.length)))
