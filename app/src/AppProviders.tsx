@@ -18,6 +18,7 @@ interface AppProvidersProps extends PropsWithChildren {
 
 const AppProviders = ({ ports, children }: AppProvidersProps) => {
   const [i18n] = useState(() => createI18n(ports.deviceLanguage))
+  const handleError = (error: unknown) => ports.crashReporter.reportError(error)
 
   return (
     <I18nextProvider i18n={i18n}>
@@ -26,12 +27,12 @@ const AppProviders = ({ ports, children }: AppProvidersProps) => {
           <KeyboardProvider>
             <DirectionRoot>
               <StatusBar barStyle="dark-content" />
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={(error) => ports.crashReporter.reportError(error)}
-              >
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleError}>
                 <ServicesProvider ports={ports} i18n={i18n}>
-                  {children}
+                  {/* Recovering from a screen's crash keeps the services, and so the offline queue. */}
+                  <ErrorBoundary FallbackComponent={CrashScreen} onError={handleError}>
+                    {children}
+                  </ErrorBoundary>
                 </ServicesProvider>
               </ErrorBoundary>
               <ToastHost />
