@@ -497,7 +497,7 @@ CREATE INDEX "jobs_owner_id_posted_at_index" ON "jobs" USING btree ("owner_id","
 CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");--> statement-breakpoint
 CREATE INDEX "jobs_tagging_version_index" ON "jobs" USING btree ("tagging_version");--> statement-breakpoint
 CREATE INDEX "jobs_open_posts_by_expiry" ON "jobs" USING btree ("expires_at") WHERE "jobs"."source" = 'app' and "jobs"."status" = 'open';--> statement-breakpoint
-CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_sequence_index" ON "notifications" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_deduplication_key_index" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import NotificationBell from "#components/NotificationBell/NotificationBell.tsx"
 import type { Area } from "#navigation/Area.ts"
 import DigestHistoryScreen from "#screens/notifications/DigestHistoryScreen/DigestHistoryScreen.tsx"
+import DigestScreen from "#screens/notifications/DigestScreen/DigestScreen.tsx"
 import NotificationSettingsScreen from "#screens/notifications/NotificationSettingsScreen/NotificationSettingsScreen.tsx"
 import NotificationsScreen from "#screens/notifications/NotificationsScreen/NotificationsScreen.tsx"
 import SavedSearchesScreen from "#screens/notifications/SavedSearchesScreen/SavedSearchesScreen.tsx"
@@ -19,6 +20,7 @@ export const notificationsArea: Area = {
   screens: {
     Notifications: { component: NotificationsScreen, path: "notifications" },
     NotificationSettings: { component: NotificationSettingsScreen, path: "notifications/settings" },
+    Digest: { component: DigestScreen, path: "digests/:digestId" },
     DigestHistory: { component: DigestHistoryScreen, path: "digests" },
     SavedSearches: { component: SavedSearchesScreen, path: "saved-searches" },
   },

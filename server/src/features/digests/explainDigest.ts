@@ -31,7 +31,7 @@ export const explainDigestJob = (
       query,
       ...createJobScorer(query, preferences, new Date(digest.sentOn))(job),
     }))
-    .filter(({ score, isDirectMatch }) => (digest.hasProfileMatch ? isDirectMatch : score > 0))
+    .filter(({ isDirectMatch }) => isDirectMatch)
   const query = maxBy(matches, ({ score }) => score)?.query
 
   const reason = explainMatch(job, query ?? createJobQuery(), preferences, language)

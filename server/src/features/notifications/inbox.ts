@@ -1,10 +1,12 @@
 import { PAGE_SIZE, type Language } from "@sekka/contract"
-import { and, desc, eq, isNull, lt, or, sql } from "drizzle-orm"
+import { and, desc, eq, isNull, or, sql } from "drizzle-orm"
 import { z } from "zod"
 import { isUserVisibleTo } from "#features/blocks/visibility.ts"
 import type { DataContext } from "#platform/context.ts"
-import { decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
 import { notifications, type NotificationRow } from "./tables.ts"
+
+const NEWEST_FIRST = [desc(notifications.createdAt), desc(notifications.sequence)]
 
 const isInInboxOf = (userId: string) =>
   and(
@@ -28,19 +30,21 @@ export const listNotifications = async (
   language: Language,
   cursor: string | undefined,
 ) => {
-  const lastSequence = decodeCursor(z.int(), cursor)
+  const position = decodeCursor(z.tuple([cursorInstantSchema, z.int()]), cursor)
   const rows = await db
     .select()
     .from(notifications)
     .where(
       and(
         isInInboxOf(userId),
-        lastSequence === null ? undefined : lt(notifications.sequence, lastSequence),
+        position
+          ? sql`(${notifications.createdAt}, ${notifications.sequence}) < ${position}`
+          : undefined,
       ),
     )
-    .orderBy(desc(notifications.sequence))
+    .orderBy(...NEWEST_FIRST)
     .limit(PAGE_SIZE + 1)
-  const page = toPage(rows, PAGE_SIZE, (row) => row.sequence)
+  const page = toPage(rows, PAGE_SIZE, (row) => [row.createdAt, row.sequence])
   return { ...page, items: page.items.map((row) => presentNotification(row, language)) }
 }
 
@@ -49,7 +53,7 @@ export const summarizeUnread = async ({ db }: DataContext, userId: string, langu
     .select({ newest: notifications, count: sql`count(*) over ()`.mapWith(Number) })
     .from(notifications)
     .where(and(isInInboxOf(userId), isNull(notifications.readAt)))
-    .orderBy(desc(notifications.sequence))
+    .orderBy(...NEWEST_FIRST)
     .limit(1)
   if (!row) return { count: 0, newest: null }
   return { count: row.count, newest: presentNotification(row.newest, language) }
@@ -66,4 +70,4 @@ export const exportNotifications = ({ db }: DataContext, userId: string) =>
     })
     .from(notifications)
     .where(isInInboxOf(userId))
-    .orderBy(notifications.sequence)
+    .orderBy(...NEWEST_FIRST)

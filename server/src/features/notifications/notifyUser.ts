@@ -1,9 +1,11 @@
 import type { LocalizedText, NotificationKind, NotificationTarget } from "@sekka/contract"
 import { and, eq, sql } from "drizzle-orm"
 import { hasBlockBetween } from "#features/blocks/visibility.ts"
-import type { ServerContext } from "#platform/context.ts"
+import type { DataContext, ServerContext } from "#platform/context.ts"
 import { getUserRoom } from "#platform/realtime/realtime.ts"
 import { notifications } from "./tables.ts"
+
+export type NotifierContext = DataContext & Pick<ServerContext, "realtime">
 
 export interface NewNotification {
   userId: string
@@ -19,7 +21,10 @@ export interface NewNotification {
 }
 
 /** The bulk form of `notifyUser`: one statement and one broadcast for the whole list. */
-export const notifyUsers = async (context: ServerContext, newNotifications: NewNotification[]) => {
+export const notifyUsers = async (
+  context: NotifierContext,
+  newNotifications: NewNotification[],
+) => {
   if (newNotifications.length === 0) return
   const { rows } = await context.db.execute<{ user_id: string }>(sql`
     insert into notifications
@@ -47,7 +52,7 @@ export const notifyUsers = async (context: ServerContext, newNotifications: NewN
  * and the user turned chat notifications off.
  */
 export const notifyUser = async (
-  context: ServerContext,
+  context: NotifierContext,
   notification: NewNotification,
   { onDuplicate }: { onDuplicate: "skip" | "replace" } = { onDuplicate: "skip" },
 ) => {

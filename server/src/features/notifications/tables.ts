@@ -8,7 +8,7 @@ export const notifications = pgTable(
   "notifications",
   {
     id: idColumn(),
-    /** Orders the inbox, since notifications of one transaction share `createdAt`. */
+    /** Orders notifications that share `createdAt`. */
     sequence: bigserial({ mode: "number" }),
     userId: userIdColumn(),
     actorId: uuid().references(() => users.id),
@@ -21,7 +21,7 @@ export const notifications = pgTable(
     readAt: instantColumn(),
   },
   (table) => [
-    index().on(table.userId, table.sequence),
+    index().on(table.userId, table.createdAt, table.sequence),
     index().on(table.createdAt),
     index()
       .on(table.actorId)

@@ -1,53 +1,47 @@
 import { createJobQuery, type JobQuery } from "@sekka/contract"
-import { memoize, once, uniq } from "es-toolkit"
+import { memoize, once, union, uniq } from "es-toolkit"
 import { listQueryTargets } from "#features/search/ranking/queryTargets.ts"
-import { createJobScorer } from "#features/search/ranking/scoreJob.ts"
-import { getAffinities, getConcept, listContentStems, stemWord } from "#language/index.ts"
+import { createRelevanceScorer } from "#features/search/ranking/relevance.ts"
+import { getAffinities, listContentStems, stemWord } from "#language/index.ts"
 import { createMultiIndex } from "#language/matching/multiIndex.ts"
 import type { NewJob } from "./newJobs.ts"
+
+/** Above the relevance of an ad that only lists a skill among its requirements. */
+const MIN_FIELD_RELEVANCE = 0.72
 
 /** The concepts of `query` that name the work, as opposed to those that only qualify it. */
 export const listSubjectIds = (query: JobQuery) =>
   listQueryTargets(query).flatMap(({ id, isSufficient }) => (isSufficient ? id : []))
 
-const isSkill = (conceptId: string) => getConcept(conceptId)?.kind === "skill"
-
-/**
- * Indexes new jobs by the work that they are. Its lookups return direct matches only: the coach also
- * shows related work, but that is not worth a notification.
- */
-export const createJobIndex = (newJobs: NewJob[], now: Date) => {
+/** Indexes new jobs by concept, so that a query is scored only against jobs that can match it. */
+export const createJobIndex = (newJobs: NewJob[]) => {
   const getJobsByTag = createMultiIndex(newJobs, (job) => Object.keys(job.tags))
   const getHeadingIndex = once(() =>
     createMultiIndex(newJobs, (job) => listContentStems(`${job.title}\n${job.company ?? ""}`)),
   )
 
-  const keepDirectMatches = (fields: Partial<JobQuery>, candidates: NewJob[]) => {
-    const scoreJob = createJobScorer(createJobQuery(fields), { homeCity: null, skillIds: [] }, now)
-    return uniq(candidates).filter((job) => scoreJob(job).isDirectMatch)
-  }
-
-  const listConceptJobs = memoize((conceptId: string) =>
-    keepDirectMatches(
-      { concepts: [conceptId] },
-      [...getAffinities(conceptId).keys()].flatMap(getJobsByTag),
-    ),
-  )
-
-  const listQueryJobs = (query: JobQuery) => {
-    const subjectIds = listSubjectIds(query)
-    if (subjectIds.length > 0) {
-      // Someone who follows only a skill wants every job that asks for it.
-      const askingJobs = subjectIds.every(isSkill) ? subjectIds.flatMap(getJobsByTag) : []
-      return uniq([...subjectIds.flatMap((id) => listConceptJobs(id)), ...askingJobs])
+  const indexConcept = memoize((conceptId: string) => {
+    const scoreRelevance = createRelevanceScorer(createJobQuery({ concepts: [conceptId] }))
+    const directJobs: NewJob[] = []
+    const fieldJobs: NewJob[] = []
+    for (const job of uniq([...getAffinities(conceptId).keys()].flatMap(getJobsByTag))) {
+      const { score, isDirectMatch } = scoreRelevance(job)
+      if (isDirectMatch) directJobs.push(job)
+      if (isDirectMatch && score >= MIN_FIELD_RELEVANCE) fieldJobs.push(job)
     }
-    const { keywords } = query
-    if (keywords.length === 0) return newJobs
-    return keepDirectMatches(
-      { keywords },
-      keywords.map((word) => stemWord(word)).flatMap(getHeadingIndex()),
-    )
-  }
+    return { directJobs, fieldJobs }
+  })
 
-  return { listConceptJobs, listQueryJobs }
+  return {
+    /** Lists the jobs for which the concept is the work itself. */
+    listJobsInField: (conceptId: string) => indexConcept(conceptId).fieldJobs,
+
+    /** Lists a superset of the query's direct matches. */
+    listCandidates(query: JobQuery) {
+      const jobLists = listSubjectIds(query).map((id) => indexConcept(id).directJobs)
+      if (jobLists.length > 0) return jobLists.reduce((merged, jobs) => union(merged, jobs))
+      if (query.keywords.length === 0) return newJobs
+      return uniq(query.keywords.map((word) => stemWord(word)).flatMap(getHeadingIndex()))
+    },
+  }
 }

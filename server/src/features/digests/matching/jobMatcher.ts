@@ -1,7 +1,8 @@
 import { createJobQuery, type GovernorateId, type JobQuery } from "@sekka/contract"
 import { memoize, uniq } from "es-toolkit"
 import { createJobScorer } from "#features/search/ranking/scoreJob.ts"
-import { createJobIndex, listSubjectIds } from "./jobIndex.ts"
+import { getTradeId } from "#language/index.ts"
+import { createJobIndex } from "./jobIndex.ts"
 import type { NewJob } from "./newJobs.ts"
 import type { Recipient } from "./recipients.ts"
 
@@ -18,47 +19,50 @@ interface MatchScope {
   newSinceMs: number
 }
 
-/** A profile asks for its skills, in the person's governorate or remote. */
-export const createProfileQuery = (skillIds: string[], homeCity: GovernorateId | null) =>
-  createJobQuery({ concepts: skillIds, ...(homeCity && { cities: [homeCity], remote: true }) })
+/** A profile asks for each of its skills, in the person's governorate or remote. */
+export const createSkillQuery = (skillId: string, homeCity: GovernorateId | null) =>
+  createJobQuery({ concepts: [skillId], ...(homeCity && { cities: [homeCity], remote: true }) })
+
+/** A designer who lists English is not asking for call centre jobs. */
+export const listWorkSkillIds = (skillIds: string[]) => {
+  const specificIds = skillIds.filter((id) => getTradeId(id) !== "general")
+  return specificIds.length > 0 ? specificIds : skillIds
+}
 
 /**
- * Returns a function that lists a recipient's matches, once for each search or skill that finds them.
- * Many people share a search or a skill, so each distinct one is scored once per run.
+ * Returns a function that gives one list of matches for each search and skill of a recipient. Many
+ * people share a search or a skill, so each distinct one is scored once per run.
  */
 export const createJobMatcher = (newJobs: NewJob[], now: Date) => {
-  const { listConceptJobs, listQueryJobs } = createJobIndex(newJobs, now)
+  const jobIndex = createJobIndex(newJobs)
   const registrationTimes = uniq(newJobs.map((job) => job.registeredAtMs)).sort(
     (first, second) => first - second,
   )
 
-  const scoreJobs = (
-    candidates: NewJob[],
-    query: JobQuery,
-    { homeCity, newSinceMs }: MatchScope,
-  ) => {
-    const scoreJob = createJobScorer(query, { homeCity, skillIds: [] }, now)
-    return candidates
-      .filter((job) => job.registeredAtMs >= newSinceMs)
-      .map((job) => ({ job, score: scoreJob(job).score }))
-      .filter(({ score }) => score > 0)
+  // The coach also shows related work, but only a direct match is worth a notification.
+  const listDirectMatches = (candidates: NewJob[], query: JobQuery, scope: MatchScope) => {
+    const scoreJob = createJobScorer(query, { homeCity: scope.homeCity, skillIds: [] }, now)
+    const matches: JobMatch[] = []
+    for (const job of candidates) {
+      if (job.registeredAtMs < scope.newSinceMs) continue
+      const { score, isDirectMatch } = scoreJob(job)
+      if (isDirectMatch) matches.push({ job, score, query })
+    }
+    return matches
   }
 
   const matchSearch = memoize(
-    ([query, scope]: [JobQuery, MatchScope]): JobMatch[] =>
-      scoreJobs(listQueryJobs(query), query, scope).map(({ job, score }) => ({
-        job,
-        score,
-        query,
-      })),
+    ([query, scope]: [JobQuery, MatchScope]) =>
+      listDirectMatches(jobIndex.listCandidates(query), query, scope),
     { getCacheKey: (request) => JSON.stringify(request) },
   )
 
   const matchSkill = memoize(
-    ([skillId, scope]: [string, MatchScope]): JobMatch[] =>
-      scoreJobs(listConceptJobs(skillId), createProfileQuery([skillId], scope.homeCity), scope).map(
-        ({ job, score }) => ({ job, score, query: null }),
-      ),
+    ([skillId, scope]: [string, MatchScope]) => {
+      const query = createSkillQuery(skillId, scope.homeCity)
+      const matches = listDirectMatches(jobIndex.listJobsInField(skillId), query, scope)
+      return matches.map(({ job, score }): JobMatch => ({ job, score, query: null }))
+    },
     { getCacheKey: (request) => JSON.stringify(request) },
   )
 
@@ -67,10 +71,9 @@ export const createJobMatcher = (newJobs: NewJob[], now: Date) => {
     const newSinceMs = registrationTimes.find((time) => time >= newSince.getTime())
     if (newSinceMs === undefined) return []
     const scope = { homeCity, newSinceMs }
-    const workSkillIds = listSubjectIds(createProfileQuery(skillIds, homeCity))
     return [
       ...queries.map((query) => matchSearch([query, scope])),
-      ...workSkillIds.map((skillId) => matchSkill([skillId, scope])),
+      ...listWorkSkillIds(skillIds).map((skillId) => matchSkill([skillId, scope])),
     ]
   }
 }

@@ -2,8 +2,12 @@ import { randomUUID } from "node:crypto"
 import { isEmailIdentifier } from "@sekka/contract"
 import { sql } from "drizzle-orm"
 import { compact, uniq } from "es-toolkit"
-import { notifyUsers, type NewNotification } from "#features/notifications/notifyUser.ts"
-import type { DataContext, ServerContext } from "#platform/context.ts"
+import {
+  notifyUsers,
+  type NewNotification,
+  type NotifierContext,
+} from "#features/notifications/notifyUser.ts"
+import type { DataContext } from "#platform/context.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
 import { enqueueBulkTasks } from "#platform/queue/tasks.ts"
 import type { JobMatch } from "../matching/jobMatcher.ts"
@@ -79,7 +83,7 @@ const toNotification = ({ digestId, recipient, matches }: Draft): NewNotificatio
  * its mail task commit together, so a crash leaves all of them or none.
  */
 export const deliverDigests = async (
-  context: ServerContext,
+  context: NotifierContext,
   run: DigestRun,
   selections: Selection[],
 ) => {

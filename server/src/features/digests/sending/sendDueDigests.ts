@@ -1,8 +1,8 @@
 import { toCairoDate } from "@sekka/contract"
 import { min } from "date-fns"
 import { chunk, limitAsync, maxBy } from "es-toolkit"
+import type { NotifierContext } from "#features/notifications/notifyUser.ts"
 import { isQuietHour } from "#features/notifications/quietHours.ts"
-import type { ServerContext } from "#platform/context.ts"
 import { registerJobArrivals } from "../jobArrivals.ts"
 import { createJobMatcher } from "../matching/jobMatcher.ts"
 import { loadNewJobs } from "../matching/newJobs.ts"
@@ -16,7 +16,7 @@ const BATCH_SIZE = 500
 const CONCURRENT_BATCHES = 3
 
 /** Sends today's digest to everyone who is owed one. It is safe to repeat, to race and to interrupt. */
-export const sendDueDigests = async (context: ServerContext) => {
+export const sendDueDigests = async (context: NotifierContext) => {
   await registerJobArrivals(context)
   const now = context.clock.now()
   if (isQuietHour(now)) return

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Chip from "#components/Chip/Chip.tsx"
 import ChipRow from "#components/ChipRow/ChipRow.tsx"
+import FollowSearchButton from "#components/FollowSearchButton/FollowSearchButton.tsx"
 import JobCard from "#components/JobCard/JobCard.tsx"
 import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
 import { useLanguage } from "#hooks/useLanguage.ts"
@@ -47,6 +48,7 @@ const CoachReply = ({ message, isLatest, onSend }: CoachReplyProps) => {
       {cards.slice(0, LEADING_CARD_COUNT)}
       {message.about_me && <AboutMeProposal additions={message.about_me} />}
       {cards.slice(LEADING_CARD_COUNT)}
+      {query && message.chips.length > 0 && <FollowSearchButton query={query} />}
     </View>
   )
 }
