@@ -1,3 +1,4 @@
+import { signUpFreelancer } from "../server/freelancers.ts"
 import { expect, test } from "./harness/fixtures.ts"
 
 test("jobs tab", async ({ openApp, server, t, language, capture }) => {
@@ -35,7 +36,7 @@ test("jobs tab", async ({ openApp, server, t, language, capture }) => {
 })
 
 test("jobs that fit a rate", async ({ openApp, server, t, capture }) => {
-  const page = await openApp(await server.signInAs("freelancer"), "/jobs")
+  const page = await openApp(await signUpFreelancer(server), "/jobs")
   await page.getByRole("button", { name: t("search:fits_rate"), exact: true }).click()
   await expect(page.getByRole("heading", { name: t("search:searching") })).toBeHidden()
   await expect(page.getByTestId("job-card").first()).toContainText(t("jobs:fits_rate"))

@@ -28,9 +28,8 @@ export const jobFiltersSchema = z.object({
 export type JobFilters = z.infer<typeof jobFiltersSchema>
 
 export const jobResultsSchema = createPageSchema(matchedJobSchema).extend({
-  /** Jobs that are the very work asked for. The counts are meaningful on the first page. */
+  /** On the first page, how many jobs are the work asked for. Related work follows them. */
   count: z.number(),
-  related_count: z.number(),
   /** Whether there may be more than were counted. */
   is_count_capped: z.boolean(),
   /** What was understood from `q`. */

@@ -48,6 +48,5 @@ export const reasons = {
     en: `a short commute from ${town.en}`,
     ar: `مشوارها قريب من ${town.ar}`,
   }),
-  isRemote: { en: "can be done from home", ar: "الشغل من البيت" },
   isInHomeCity: { en: "based in your governorate", ar: "في محافظتك" },
 }

@@ -22,6 +22,9 @@ export interface RankedJob extends JobScore {
   key: RankKey
 }
 
+/** If none of a window's last candidates is a direct match, later windows will have none either. */
+const TAIL_SIZE = 40
+
 export const compareRankKeys = (first: RankKey, second: RankKey) =>
   second[0] - first[0] ||
   second[1] - first[1] ||
@@ -67,5 +70,15 @@ export const rankWindow = async (
     })
     .filter(({ score }) => score > 0)
     .sort((first, second) => compareRankKeys(first.key, second.key))
-  return { rankedJobs, hasMoreWindows: isFull && rankedJobs.length > 0 }
+  const lightestCandidates = candidates.slice(-TAIL_SIZE)
+  return {
+    rankedJobs,
+    hasMoreWindows: isFull && rankedJobs.length > 0,
+    hasMoreDirectMatches:
+      isFull &&
+      rankedJobs.some(
+        ({ job, isDirectMatch }) =>
+          isDirectMatch && lightestCandidates.some(({ id }) => id === job.id),
+      ),
+  }
 }

@@ -55,7 +55,6 @@ export const searchByFilters = async (
     items: results.jobs,
     next_cursor: results.nextCursor,
     count: results.directCount,
-    related_count: results.count - results.directCount,
     is_count_capped: results.isCountCapped,
     chips: listQueryChips(query).filter((chip) => effectiveChipIds.includes(chip.id)),
     query: effectiveQuery,

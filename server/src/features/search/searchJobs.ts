@@ -27,13 +27,13 @@ type Position = z.infer<typeof positionSchema>
 
 type RankedWindow = Awaited<ReturnType<typeof rankWindow>>
 
-const summarizeWindow = ({ rankedJobs, hasMoreWindows }: RankedWindow) => ({
+const summarizeWindow = ({ rankedJobs, hasMoreDirectMatches }: RankedWindow) => ({
   /** Matching jobs, related work included. */
   count: rankedJobs.length,
   /** Those of them that are the very work asked for. */
   directCount: rankedJobs.filter((rankedJob) => rankedJob.isDirectMatch).length,
-  /** Whether there may be more than were counted. */
-  isCountCapped: hasMoreWindows,
+  /** Whether there may be more direct matches than were counted. */
+  isCountCapped: hasMoreDirectMatches,
 })
 
 /** Counts the matches of a search without loading or explaining them. */

@@ -19,6 +19,19 @@ const ARABIC_BASE_FORM_PATTERNS: [RegExp, string][] = [
 
 const ENGLISH_DERIVATION = /(?<=.{4})(ment|ing|(?<=at)ion|ist|er|or|al|e|y)$/
 
+/** These only look like forms of a shorter word: «بوابة» is a gate, not a woman «بواب». */
+const UNINFLECTED_WORDS = new Set(
+  "بوابه بوابات محصله محاضره محاضرات مقاولات فيشه باطنه حرفيه تركيا المانيا ايطاليا اسبانيا روسيا".split(
+    " ",
+  ),
+)
+
+const stemArabicWord = (word: string) => {
+  const noun = word.replace(ARABIC_ARTICLE, "")
+  const isUninflected = UNINFLECTED_WORDS.has(word) || UNINFLECTED_WORDS.has(noun)
+  return isUninflected ? noun : noun.replace(ARABIC_INFLECTION, "")
+}
+
 const stemEnglishWord = (word: string) =>
   word
     .replace(/(?<=.{3})ies$/, "y")
@@ -28,9 +41,7 @@ const stemEnglishWord = (word: string) =>
 
 /** Removes the article and the endings of number and gender from a folded word. */
 export const stemWord = (word: string) =>
-  isArabicWord(word)
-    ? word.replace(ARABIC_ARTICLE, "").replace(ARABIC_INFLECTION, "")
-    : stemEnglishWord(word)
+  isArabicWord(word) ? stemArabicWord(word) : stemEnglishWord(word)
 
 /** Returns what is left of a folded Arabic word without each prefix (و، ب، ل…) that it may have. */
 export const removeArabicPrefixes = (word: string) =>

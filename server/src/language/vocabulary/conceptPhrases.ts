@@ -12,6 +12,8 @@ export const CONCEPT_PHRASES: PhraseEntry<ConceptSense>[] = VOCABULARY.flatMap((
   const ambiguousPhrases = entry.ambiguousPhrases.map(foldText)
   return entry.phrases.map((phrase) => ({
     phrase,
+    // "Canvas" is not the plural of Canva.
+    isName: entry.skillType === "tool" && /^[A-Z][a-z]+$/.test(phrase) && !phrase.endsWith("s"),
     value: { entry, isAmbiguous: ambiguousPhrases.includes(foldText(phrase)) },
   }))
 })

@@ -1,10 +1,10 @@
-import { hashKey } from "@tanstack/react-query"
 import { useState } from "react"
 import { View } from "react-native"
 import JobCard from "#components/JobCard/JobCard.tsx"
 import PagedList from "#components/PagedList/PagedList.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ListSkeleton from "#components/Skeleton/ListSkeleton.tsx"
+import { useResultsKey } from "#hooks/useResultsKey.ts"
 import { useJobResults, type JobSearch } from "#services/search/useJobResults.ts"
 import JobFilterChips from "./components/JobFilterChips.tsx"
 import JobResultsHeader from "./components/JobResultsHeader.tsx"
@@ -16,6 +16,7 @@ const JobsScreen = () => {
   // Changing the key resets the field, which keeps its own text.
   const [fieldKey, setFieldKey] = useState(0)
   const results = useJobResults(search)
+  const listKey = useResultsKey(search, results.isPlaceholderData)
   const firstPage = results.data?.pages[0]
   const isFiltered = Object.values(search).some(Boolean)
   const canFollow = Boolean(
@@ -44,8 +45,7 @@ const JobsScreen = () => {
         />
       </View>
       <PagedList
-        // Each search starts at the top of its own list.
-        key={hashKey([search])}
+        key={listKey}
         query={results}
         keyExtractor={(job) => job.id}
         renderItem={(job) => <JobCard job={job} reason={job.reason} variant="compact" />}

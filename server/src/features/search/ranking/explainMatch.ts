@@ -55,7 +55,7 @@ const describeCommute = (job: RankableJob, { towns }: JobQuery) => {
 /** Facts about the job that help anyone choose, for when little is known of the person. */
 const listGeneralClauses = (job: RankableJob, hasSkillClause: boolean) => {
   const toolIds = listMentionedIds(job.tags)
-    .filter((id) => isSkill(id) && getConcept(id)?.skillType !== "soft")
+    .filter((id) => isSkill(id) && getConcept(id)?.skillType !== "soft" && id !== "arabic")
     .slice(0, MAX_NAMED_SKILLS)
   return [
     job.requiredYears === 0 && reasons.takesBeginners,
@@ -70,6 +70,7 @@ export const explainMatch = (
   { homeCity, skillIds }: SeekerPreferences,
   language: Language,
 ) => {
+  const namesPlace = query.cities.length > 0 || query.towns.length > 0
   const skillClause = describeSkills(job, query, skillIds)
   const clauses: LocalizedText[] = compact([
     describeRelation(job, query),
@@ -78,8 +79,7 @@ export const explainMatch = (
     describePay(job, query),
     describeCommute(job, query),
     ...listGeneralClauses(job, skillClause !== null),
-    job.remote && reasons.isRemote,
-    !job.remote && homeCity && isInCity(job, homeCity) && reasons.isInHomeCity,
+    !job.remote && homeCity && isInCity(job, homeCity) && !namesPlace && reasons.isInHomeCity,
   ])
   const [first, second] = uniq(clauses).slice(0, MAX_CLAUSES)
   if (!first) return null

@@ -61,10 +61,12 @@ const getCandidatesQuery = definePreparedQuery((db) =>
     })
     .from(candidates)
     .innerJoin(jobs, eq(jobs.id, sql`candidate.job_id`))
+    .orderBy(sql`candidate.weight desc, candidate.posted_at desc`)
+    // Unnamed, so that PostgreSQL plans each text search for how common its words are.
     .prepare(""),
 )
 
-/** Reads one window of candidates: the jobs that the most and heaviest reads agree on. */
+/** Reads one window of candidates: the jobs that the most and heaviest reads agree on, heaviest first. */
 export const fetchCandidates = async ({ db }: DataContext, request: CandidateRequest) => {
   const rows = await getCandidatesQuery(db).execute({
     ...request,

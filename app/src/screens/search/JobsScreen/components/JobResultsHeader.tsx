@@ -23,21 +23,19 @@ const JobResultsHeader = ({
 }: JobResultsHeaderProps) => {
   const { t } = useTranslation("search")
   const isOnline = useIsOnline()
-  const { count, related_count: relatedCount, is_count_capped: isCapped } = results
+  const { count, is_count_capped: isCapped } = results
 
   const getTitle = () => {
     if (!isFiltered) return t("newest")
     if (isUpdating) return t("searching")
     if (count === 0) return t("only_related")
-    return isCapped && count > relatedCount
-      ? t("job_count_capped", { limit: count })
-      : t("job_count", { count })
+    return isCapped ? t("job_count_capped", { limit: count }) : t("job_count", { count })
   }
 
   return (
     <>
       {!isOnline && <Banner icon={WifiOff} message={t("offline_results")} className="mb-1" />}
-      <View className="-mt-1 mb-1 min-h-11 flex-row flex-wrap items-center justify-between">
+      <View className="-mt-1 mb-1 min-h-11 flex-row flex-wrap content-center items-center justify-between">
         <View className="flex-row items-center gap-2">
           <Text role="heading" aria-live="polite" variant="cardTitle">
             {getTitle()}
