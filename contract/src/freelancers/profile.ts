@@ -40,7 +40,7 @@ export const freelancerCardSchema = freelancerSummarySchema
     /** Up to CARD_SAMPLE_COUNT samples, those that show the work searched for first. */
     portfolio: z.array(portfolioItemSchema),
     matching_sample_count: z.int(),
-    /** The cheapest service that is the work searched for. */
+    /** The service that is the skill searched for. */
     matching_service: serviceSchema.nullable(),
   })
   .meta({ id: "FreelancerCard" })

@@ -60,6 +60,18 @@ describe("text", () => {
     expect(await findNames({ q })).toEqual([name])
   })
 
+  test("a given name wins over the work that it resembles", async () => {
+    await addFreelancer("طارق حجازي")
+    await addFreelancer("Dina", { skills: ["translator", "turkish"] })
+    expect(await findNames({ q: "Tarek" })).toEqual(["طارق حجازي"])
+  })
+
+  test("work in Franco wins over a family name", async () => {
+    await addFreelancer("Karim El Naggar")
+    await addFreelancer("Hassan", { headline: "نجار", skills: ["carpenter"] })
+    expect(await findNames({ q: "naggar" })).toEqual(["Hassan"])
+  })
+
   test("a word outside the vocabulary matches services", async () => {
     await addFreelancer("Rawya", { services: [{ name: "Khayamiya cushions", price_egp: 400 }] })
     await addFreelancer("Mona")
@@ -107,6 +119,15 @@ describe("cards and filters", () => {
     expect((await browse({ skill: "menu-design", max_price: 1000 })).items).toMatchObject([
       { name: "Mona", matching_service: { price_egp: 800 } },
     ])
+  })
+
+  test("a card prices the very service asked for, not a cheaper kind of it", async () => {
+    const services = [
+      { name: "Landing page", price_egp: 1800 },
+      { name: "Website", price_egp: 5000 },
+    ]
+    await addFreelancer("Mahmoud", { skills: ["website"], services })
+    expect((await browse({ skill: "website" })).items[0].matching_service.price_egp).toBe(5000)
   })
 
   test("the rating filter compares the rating as shown", async () => {

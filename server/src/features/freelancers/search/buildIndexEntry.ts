@@ -5,7 +5,14 @@ import { FIT } from "./computeFits.ts"
 import { findMatchingService } from "./matchWork.ts"
 import { computeScore } from "./ranking.ts"
 import { tagProfile } from "./tagProfile.ts"
-import { EVERYONE_TERM, listNameTerms, listWordTerms, REMOTE_TERM, toConceptTerm } from "./terms.ts"
+import {
+  EVERYONE_TERM,
+  listFullNameTerms,
+  listNameTerms,
+  listWordTerms,
+  REMOTE_TERM,
+  toConceptTerm,
+} from "./terms.ts"
 
 /** The columns of freelancer_terms that depend on a profile's reviews. */
 export const getRatingColumns = (profile: ProfileRow) => ({
@@ -35,6 +42,7 @@ export const buildIndexEntry = (
     EVERYONE_TERM,
     ...(worksRemotely ? [REMOTE_TERM] : []),
     ...listNameTerms(name ?? ""),
+    ...listFullNameTerms(name ?? ""),
     ...[headline, ...services.map((service) => service.name)].flatMap(listWordTerms),
   ].map((term): TermRow => ({ ...sharedColumns, term, fit: FIT.stated, priceEgp: rateEgp }))
 

@@ -1,7 +1,8 @@
 import type { GovernorateId, RecognizedFilter } from "@sekka/contract"
 import { isEqual, uniqWith } from "es-toolkit"
+import { findConcepts } from "#language/index.ts"
 import { completeText, recognizeText } from "./recognizeText.ts"
-import { listNameTerms, listWordTerms } from "./terms.ts"
+import { listFullNameTerms, listNameTerms, listWordTerms } from "./terms.ts"
 
 const MAX_WORD_COUNT = 4
 
@@ -14,8 +15,7 @@ export interface Interpretation {
   recognized: RecognizedFilter[]
 }
 
-const interpretAsName = (text: string): Interpretation[] => {
-  const textTerms = listNameTerms(text)
+const interpretAsName = (textTerms: string[]): Interpretation[] => {
   const couldBeName = textTerms.length > 0 && textTerms.length <= MAX_WORD_COUNT
   return couldBeName ? [{ conceptIds: [], textTerms, city: undefined, recognized: [] }] : []
 }
@@ -36,14 +36,19 @@ export const interpretText = (text: string): Interpretation[] => {
   const withUnknownWords = [listNameTerms(unknownText), listWordTerms(unknownText)]
     .filter((textTerms) => textTerms.length > 0)
     .map((textTerms) => interpretAs(skillFilters, textTerms))
-  const asName = interpretAsName(text)
+  const asName = interpretAsName(listNameTerms(text))
   const asAllWork = interpretAs(skillFilters)
   const asFirstWork = interpretAs(skillFilters.slice(0, 1))
 
   const listCandidates = () => {
     const hasWork = skillFilters.length > 0
-    if (unknownText === "")
-      return hasWork ? [asAllWork, asFirstWork, ...asName] : [...asName, asAllWork]
+    if (unknownText === "" && !hasWork) return [...asName, asAllWork]
+    if (unknownText === "") {
+      // As Franco, "Sayed" could be a fisherman and "Naggar" a carpenter. Only given names win.
+      const isWorkGuessed = findConcepts(text, "title").length === 0
+      const asGivenName = isWorkGuessed ? interpretAsName(listFullNameTerms(text)) : []
+      return [...asGivenName, asAllWork, asFirstWork, ...asName]
+    }
     const looseReadings = hasWork
       ? [asAllWork, asFirstWork]
       : completeText(text).map((filter) => interpretAs([filter]))

@@ -33,8 +33,3 @@ export const isInPersonWork = (conceptId: string) => {
   const occupationIds = isOccupation(conceptId) ? [conceptId] : listProviderIds(conceptId)
   return occupationIds.length > 0 && occupationIds.every((id) => getConcept(id)?.isInPerson)
 }
-
-/** Whether a service or sample tagged with `tagIds` is the work that `conceptId` asks for. */
-export const isMatchingWork = (tagIds: string[] | undefined, conceptId: string) =>
-  tagIds?.some((tagId) => isKindOf(tagId, conceptId) || isDefiningService(tagId, conceptId)) ??
-  false
