@@ -21,6 +21,6 @@ export const usePasteJobs = () => {
 
 export const useCorrectPastedJob = () =>
   useApiMutation("correctPastedJob", {
-    invalidates: ["listTrackers", "getCoachThread"],
+    invalidates: ["listTrackers", "getJobFit", "getCoachThread"],
     onSuccess: useCacheJob(),
   })

@@ -106,7 +106,7 @@ export async function* readPostings(
     if (record.kind === "malformed") {
       yield { position, reason: record.reason, isUnreadable: true }
     } else if (record.kind === "posting") {
-      const posting = toPosting(record.fields, { feed: record.feed, baseUrl: options.baseUrl })
+      const posting = toPosting(record.fields, { ...record, baseUrl: options.baseUrl })
       yield record.feed
         ? await readFeedItem(position, posting, options)
         : toResult(position, posting)

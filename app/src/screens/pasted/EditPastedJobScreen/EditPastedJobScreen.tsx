@@ -6,7 +6,7 @@ import Skeleton from "#components/Skeleton/Skeleton.tsx"
 import SkeletonGroup from "#components/Skeleton/SkeletonGroup.tsx"
 import { showToast } from "#components/Toast/toastStore.ts"
 import type { StackScreenProps } from "#navigation/routes.ts"
-import { useApiQuery } from "#services/api/useApiQuery.ts"
+import { useJob } from "#services/jobs/useJob.ts"
 import PastedJobForm from "./components/PastedJobForm.tsx"
 
 const SKELETON = (
@@ -20,7 +20,7 @@ const SKELETON = (
 
 const EditPastedJobScreen = ({ navigation, route }: StackScreenProps<"EditPastedJob">) => {
   const { t } = useTranslation("pasted")
-  const query = useApiQuery("getJob", { params: { id: route.params.jobId } })
+  const query = useJob(route.params.jobId)
   const header = <ScreenHeader title={t("edit_title")} />
 
   const handleSaved = () => {

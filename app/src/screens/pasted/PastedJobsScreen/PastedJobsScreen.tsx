@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
+import JobFitSection from "#components/JobFitSection/JobFitSection.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import Text from "#components/Text/Text.tsx"
 import type { StackScreenProps } from "#navigation/routes.ts"
 import PastedJobCard from "./components/PastedJobCard.tsx"
-import PlanButton from "./components/PlanButton.tsx"
+import PlanFooter from "./components/PlanFooter.tsx"
 
 const PastedJobsScreen = ({ navigation, route }: StackScreenProps<"PastedJobs">) => {
   const { t } = useTranslation("pasted")
@@ -20,7 +21,7 @@ const PastedJobsScreen = ({ navigation, route }: StackScreenProps<"PastedJobs">)
       contentClassName="gap-3"
       footer={
         onlyJobId ? (
-          <PlanButton jobId={onlyJobId} />
+          <PlanFooter jobId={onlyJobId} />
         ) : (
           <Button
             variant="outline"
@@ -39,6 +40,7 @@ const PastedJobsScreen = ({ navigation, route }: StackScreenProps<"PastedJobs">)
       {jobIds.map((jobId) => (
         <PastedJobCard key={jobId} jobId={jobId} hasPlanButton={!onlyJobId} />
       ))}
+      {onlyJobId && <JobFitSection jobId={onlyJobId} />}
     </Screen>
   )
 }

@@ -20,7 +20,7 @@ const REQUEST_CUE = compileWords(REQUEST_CUES, "g")
 const TRAILING_CUE = new RegExp(String.raw`^(?: \(.*\))? (?:${TRAILING_CUES})\b`, "i")
 const GENERIC_ROLE = new RegExp(`^(?:${GENERIC_ROLES})$`, "u")
 const EMPLOYER_NAME = new RegExp(
-  String.raw`^(?:${EMPLOYER_NOUNS}|تعلن|يعلن|اعلان|جروب) |\b(?:jobs|careers|group|company|inc|ltd|llc|solutions|agency|academy|studios?|clinics?|school|hotel)$`,
+  String.raw`^(?:${EMPLOYER_NOUNS}|تعلن|يعلن|اعلان|جروب)(?: |$)|\b(?:jobs|careers|group|company|inc|ltd|llc|solutions|agency|academy|studios?|clinics?|school|hotel)$`,
   "u",
 )
 const EMPLOYER_BEFORE = new RegExp(String.raw`(?:${EMPLOYER_NOUNS}) $`, "u")

@@ -21,10 +21,11 @@ const findHeader = (head: string) => {
     )
     .filter(({ names }) => isPostingLike(names))
   const header = maxBy(candidates, ({ names }) => names.filter(resolveFieldName).length)
-  if (header) return header
+  const isUtf16 = head.slice(0, 8).includes("\0")
+  if (header && !isUtf16) return header
 
   throw new SourceError(
-    head.includes("\uFFFD") || head.includes("\0")
+    isUtf16 || head.includes("\uFFFD")
       ? 'not UTF-8 text; in a spreadsheet program, save the file as "CSV UTF-8"'
       : "not XML, JSON or HTML, and no CSV header row names a title column (such as title or المسمى الوظيفي) and one more known column",
   )

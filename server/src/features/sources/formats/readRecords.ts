@@ -11,6 +11,8 @@ type RecordReader = (chunks: TextChunks, head: string) => AsyncIterable<SourceRe
 const HEAD_LENGTH = 256 * 1024
 const JSON_LINES = /^\{[^\r\n]+[\r\n]\s*\{|^\{[^\r\n]*\}[ \t]*[\r\n]/
 const JSON_DOCUMENT = /^(?:\{|\[\s*[{[\]])/
+const MONTH_FIRST_DATE = /(?<![\d/.-])(?:0?[1-9]|1[0-2])([/-])(?:1[3-9]|2\d|3[01])\1(?:20)?\d\d\b/
+const DAY_FIRST_DATE = /(?<![\d/.-])(?:1[3-9]|2\d|3[01])([/-])(?:0?[1-9]|1[0-2])\1(?:20)?\d\d\b/
 const COMMENT = /<!--[^]*?(?:-->|$)/g
 const ELEMENT_NAME = /(?<=<|<!doctype )[a-z][\w:-]*/i
 const HTML_ELEMENT_NAME = /^(?:html|head|body|meta|title|link|script|div|main|article|section)$/i
@@ -30,7 +32,11 @@ export async function* readRecords(bytes: ByteChunks): AsyncGenerator<SourceReco
   const decodedChunks = decodeChunks(bytes, SOURCE_LIMITS.streamBytes)
   try {
     const { head, chunks } = await peekChunks(decodedChunks, HEAD_LENGTH)
-    if (head.trim() !== "") yield* selectReader(head.trimStart())(chunks, head)
+    if (head.trim() === "") return
+    const isMonthFirst = MONTH_FIRST_DATE.test(head) && !DAY_FIRST_DATE.test(head)
+    for await (const record of selectReader(head.trimStart())(chunks, head)) {
+      yield record.kind === "posting" ? { ...record, isMonthFirst } : record
+    }
   } finally {
     await decodedChunks.return()
   }

@@ -8,6 +8,8 @@ export type SourceRecord = { position: string } & (
       fields: SourceFields
       /** Set for an item of RSS, Atom or JSON Feed, which may hold only an excerpt. */
       feed?: { title: string }
+      /** Whether the document writes 25 December as 12/25, so that 12/05 is in December too. */
+      isMonthFirst?: boolean
     }
   | { kind: "page" | "sitemap"; url: string; modifiedAt: string }
   | { kind: "malformed"; reason: string }

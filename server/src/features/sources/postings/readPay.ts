@@ -15,10 +15,17 @@ const CURRENCY_NAMES: [string, RegExp][] = [
   ["USD", /usd|\$|دولار/i],
 ]
 const CURRENCY_CODE = /^[a-z]{3}$/i
+const EXPONENT = /^[\d.]+e\+?\d+$/i
 const SALARY_LINE = /(?:salary|راتب|مرتب|يومي[ةه]|ميزاني[ةه]).{0,100}/giu
 
 const findName = <Name>(table: [Name, RegExp][], hints: string[]) =>
   table.find(([, pattern]) => hints.some((hint) => pattern.test(hint)))?.[0] ?? null
+
+// A spreadsheet saves a number in a narrow column as 8.5E+03.
+const parseFigures = (texts: string[]) =>
+  parsePayField(
+    texts.map((text) => (EXPONENT.test(text) ? Number(text) : text.normalize("NFKC"))).join(" - "),
+  )
 
 /** Flattens a schema.org MonetaryAmount, whose figures may be in a nested QuantitativeValue. */
 const readMonetaryAmount = (amount: SourceFields = {}) => {
@@ -35,7 +42,7 @@ const readMonetaryAmount = (amount: SourceFields = {}) => {
 const readPayFields = ({ getValues, getTexts, getNames }: FieldReader): Pay | null => {
   const amount = readMonetaryAmount(getValues("salary").find(isPlainObject))
   const range = [...amount.range, ...getTexts("salaryMin"), ...getTexts("salaryMax")]
-  const pay = parsePayField(range.join(" - ")) ?? parsePayField(getTexts("salary")[0] ?? "")
+  const pay = parseFigures(range) ?? parseFigures(getTexts("salary").slice(0, 1))
   if (!pay) return null
 
   // A column called "Monthly salary (EGP)" states both for every row.

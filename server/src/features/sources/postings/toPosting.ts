@@ -22,6 +22,7 @@ const CLOSED_STATUS = /^(?:closed|expired|filled|inactive|cancel|مغلق|منت
 const COMPANY_AND_TITLE = /^(?<company>[^:]{2,60}): (?<title>.+)$/
 const ANNOUNCEMENT = /urgent|hiring|wanted|vacanc|\bjobs?\b|remote$|مطلوب|عاجل|وظيف|وظائف|فرص/i
 const TRAILING_SEPARATOR = / ?[-–|·,]$/
+const MONTH_AND_DAY = /^(\d\d?)[/-](\d\d?)\b/
 const MAX_SKILL_COUNT = 50
 
 const readArrangement = ({ getTexts }: FieldReader) => {
@@ -59,14 +60,22 @@ const findFeedOwner = (feedTitle: string, url: URL | null) => {
 
 interface RecordOrigin {
   feed?: { title: string }
+  isMonthFirst?: boolean
   /** Relative links are resolved against it. */
   baseUrl?: string
 }
 
-export const toPosting = (fields: SourceFields, { feed, baseUrl }: RecordOrigin): Posting => {
+export const toPosting = (
+  fields: SourceFields,
+  { feed, isMonthFirst, baseUrl }: RecordOrigin,
+): Posting => {
   const reader = createFieldReader(fields)
   const url = readUrl(reader, baseUrl)
   const ref = reader.getLine("ref")
+  const readDate = (field: "postedAt" | "expiresAt") => {
+    const text = reader.getLine(field)
+    return text && isMonthFirst ? text.replace(MONTH_AND_DAY, "$2/$1") : text
+  }
   const posting = {
     ref: ref && toLatinDigits(ref),
     title: reader.getLine(reader.hasField("title") ? "title" : "titleOrAddress") ?? "",
@@ -77,8 +86,8 @@ export const toPosting = (fields: SourceFields, { feed, baseUrl }: RecordOrigin)
     employmentType: toSingleLine(reader.getTexts("employmentType").join(", ")) || null,
     arrangement: readArrangement(reader),
     skills: readSkills(reader),
-    postedText: reader.getLine("postedAt"),
-    expiresText: reader.getLine("expiresAt"),
+    postedText: readDate("postedAt"),
+    expiresText: readDate("expiresAt"),
     isClosed: CLOSED_STATUS.test(reader.getLine("status") ?? ""),
   }
   const feedNames =
