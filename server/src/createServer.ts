@@ -42,10 +42,15 @@ export const createServer = async (ports: ServerPorts, settings: ServerSettings)
   const start = async ({ host, port, hasScheduledSweeps, requestListener = app }: StartOptions) => {
     const httpServer = createHttpServer(requestListener)
     context.realtime.io.attach(httpServer)
-    await once(httpServer.listen(port, host), "listening")
     const stopWorker = await startWorker(context, hasScheduledSweeps)
+    await once(httpServer.listen(port, host), "listening")
 
     return async () => {
+      // A busy keep-alive connection never turns idle, so its next response has to end it.
+      httpServer.prependListener(
+        "request",
+        (_request, response) => void response.setHeader("Connection", "close"),
+      )
       await stopWorker()
       await context.realtime.close()
       await Promise.all([context.rateLimiter.close(), pool.end()])

@@ -1,5 +1,8 @@
+import { LIMITS } from "@sekka/contract"
 import { useEffect } from "react"
+import { useTranslation } from "react-i18next"
 import { Keyboard, View } from "react-native"
+import AssistantComposer from "#components/AssistantChat/AssistantComposer.tsx"
 import SuggestionChips from "#components/AssistantChat/SuggestionChips.tsx"
 import ThreadToolbar from "#components/AssistantChat/ThreadToolbar.tsx"
 import Transcript from "#components/AssistantChat/Transcript.tsx"
@@ -7,14 +10,14 @@ import QueryView from "#components/QueryView/QueryView.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ListSkeleton from "#components/Skeleton/ListSkeleton.tsx"
 import type { TabScreenProps } from "#navigation/routes.ts"
-import { useCoachConversation } from "#services/coach/useCoachConversation.ts"
+import { COACH_DRAFT_KEY, useCoachConversation } from "#services/coach/useCoachConversation.ts"
 import { useActiveCoachThread } from "#services/coach/useCoachThreads.ts"
-import CoachComposer from "./components/CoachComposer.tsx"
 import CoachHome from "./components/CoachHome.tsx"
 import CoachReply from "./components/CoachReply.tsx"
 import { useRunSuggestion, type SendMessage } from "./useRunSuggestion.ts"
 
 const CoachScreen = ({ navigation, route }: TabScreenProps<"Coach">) => {
+  const { t } = useTranslation("coach")
   const { threadId, openThread, closeThread } = useActiveCoachThread()
   const { thread, sendMessage, pendingText, error, dismissError, startCheckin, isStartingCheckin } =
     useCoachConversation()
@@ -65,8 +68,11 @@ const CoachScreen = ({ navigation, route }: TabScreenProps<"Coach">) => {
     <Screen>
       <View className="flex-1">{renderBody()}</View>
       <SuggestionChips suggestions={suggestions} onSelect={runSuggestion} />
-      <CoachComposer
-        isFollowUp={hasThread}
+      <AssistantComposer
+        draftKey={COACH_DRAFT_KEY}
+        placeholder={t(hasThread ? "composer_follow_up" : "composer_start")}
+        offlineNotice={t("needs_connection")}
+        lengthLimit={LIMITS.pastedTextLength}
         isSending={pendingText !== undefined}
         error={error}
         onDismissError={dismissError}
