@@ -1,6 +1,7 @@
 import ApplicationsScreen from "#screens/hiring/ApplicationsScreen/ApplicationsScreen.tsx"
 import ApplyScreen from "#screens/hiring/ApplyScreen/ApplyScreen.tsx"
 import AssistantHistoryScreen from "#screens/hiring/AssistantHistoryScreen/AssistantHistoryScreen.tsx"
+import AssistantScreen from "#screens/hiring/AssistantScreen/AssistantScreen.tsx"
 import MyPostsScreen from "#screens/hiring/MyPostsScreen/MyPostsScreen.tsx"
 import PostJobScreen from "#screens/hiring/PostJobScreen/PostJobScreen.tsx"
 import HiringWatcher from "#services/hiring/HiringWatcher.tsx"
@@ -27,6 +28,7 @@ export const hiringArea: Area = {
     AssistantHistory: { component: AssistantHistoryScreen, path: "assistant-history" },
   },
   tabs: {
+    Assistant: { component: AssistantScreen },
     MyPosts: { component: MyPostsScreen, useBadgeCount: useNewApplicationCount },
   },
   effects: [HiringWatcher],

@@ -23,6 +23,7 @@ export type Budget = z.infer<typeof budgetSchema>
 const needSchema = z.object({
   /** Null for work that the vocabulary does not know. */
   conceptId: z.string().nullable(),
+  isGuess: z.boolean(),
   /** Tools and languages that the freelancer should have. */
   detailIds: z.array(z.string()),
   /** Unknown work as the hirer worded it, and the words of it to search profiles for. */
@@ -66,6 +67,7 @@ export const EMPTY_REQUEST: HireRequest = {
 export const createNeed = (
   fields: Pick<Need, "conceptId" | "sourceText"> & Partial<Need>,
 ): Need => ({
+  isGuess: false,
   detailIds: [],
   wording: "",
   keywords: [],

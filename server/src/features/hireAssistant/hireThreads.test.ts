@@ -93,6 +93,14 @@ describe("suggestions", () => {
     expect(reply.groups[0].note).toContain("Nobody lists this for EGP 100 or less")
   })
 
+  it("says so when it guesses the work from one word", async () => {
+    const { reply } = await ask("عايز هوية كاملة لشركة مقاولات")
+
+    expect(reply.groups).toMatchObject([
+      { title: "هوية بصرية", note: expect.stringContaining("اللي فهمته") },
+    ])
+  })
+
   it("offers a post when nobody is near enough", async () => {
     const { reply } = await ask("Food photos in Luxor")
 

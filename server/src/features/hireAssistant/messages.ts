@@ -59,6 +59,10 @@ export const replies = {
 }
 
 export const notes = {
+  guess: {
+    en: "This is my best guess at what you mean. If it's wrong, say it another way.",
+    ar: "ده اللي فهمته من طلبك. لو غلط، محتاجه بكلام تاني.",
+  },
   remote: {
     en: "This can be done remotely, so I looked across Egypt.",
     ar: "الشغل ده ينفع من أي مكان، فدوّرت في مصر كلها.",

@@ -25,6 +25,7 @@ export const listNotes = (answer: NeedAnswer): LocalizedText[] => {
   const { need, isApproximate, isOverBudget } = answer
   if (need.excludedUserIds.length > 0) return []
   return [
+    need.isGuess ? notes.guess : null,
     describeArea(answer),
     isApproximate ? notes.approximate : null,
     isOverBudget && need.budget ? notes.overBudget(need.budget.maxEgp) : null,

@@ -1,6 +1,7 @@
 import type { PriceRange } from "@sekka/contract"
 import { searchFreelancers } from "#features/freelancers/search/searchFreelancers.ts"
 import type { ServerContext } from "#platform/context.ts"
+import { getJobPrice, statesWork } from "./cardFacts.ts"
 
 const MIN_PRICE_COUNT = 5
 const SAMPLE_SIZE = 50
@@ -29,5 +30,6 @@ export const findUsualPrice = async (
     conceptIds: [conceptId],
     limit: SAMPLE_SIZE,
   })
-  return computePriceRange(cards.flatMap((card) => card.matching_service?.price_egp ?? []))
+  const providers = cards.filter((card) => statesWork(card, conceptId))
+  return computePriceRange(providers.flatMap((card) => getJobPrice(card) ?? []))
 }

@@ -7,11 +7,10 @@ import {
   type PostDraft,
   type PriceRange,
 } from "@sekka/contract"
-import { uniq } from "es-toolkit"
+import { compact } from "es-toolkit"
 import { z } from "zod"
-import { listProviderIds } from "#features/freelancers/search/workConcepts.ts"
 import { getOwnReply } from "#features/threads/threadMessages.ts"
-import { getConcept, toConcepts } from "#language/index.ts"
+import { toConcepts } from "#language/index.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
 import { askModel } from "#platform/model/askModel.ts"
@@ -50,28 +49,18 @@ const rewordText = async (
   return isUsable ? reworded : data.draft
 }
 
-/** The hirer's own budget; without one, the usual price, or else the prices that they were shown. */
+/** The hirer's own budget; without one, the usual price, or else the range that they were shown. */
 const suggestBudget = ({ budget, lastResults }: Need, usualPrice: PriceRange | null) => {
   if (budget && !budget.isShared) return { budget_min: budget.minEgp, budget_max: budget.maxEgp }
   const prices = usualPrice
     ? [usualPrice.min_egp, usualPrice.max_egp]
     : lastResults.flatMap(({ priceEgp }) => priceEgp ?? [])
-  if (prices.length === 0) return { budget_min: null, budget_max: null }
+  if (prices.length < 2) return { budget_min: null, budget_max: null }
   const ceilingEgp = budget?.maxEgp ?? Infinity
   return {
     budget_min: Math.min(...prices, ceilingEgp),
     budget_max: Math.min(Math.max(...prices), ceilingEgp),
   }
-}
-
-const listSkillIds = ({ conceptId, detailIds }: Need) => {
-  if (conceptId === null) return []
-  const isService = getConcept(conceptId)?.skillType === "service"
-  return uniq([
-    conceptId,
-    ...(isService ? listProviderIds(conceptId).slice(0, 1) : []),
-    ...detailIds,
-  ])
 }
 
 /** Drafts a post for one need of one of the hirer's own replies. It stores nothing. */
@@ -98,7 +87,7 @@ export const draftPost = async (
   return {
     ...(await rewordText(context, hirerId, { message: need.sourceText, draft }, language)),
     ...suggestBudget(need, usualPrice),
-    concepts: toConcepts(listSkillIds(need)),
+    concepts: toConcepts(compact([need.conceptId, ...need.detailIds])),
     city: isOnSite ? city : null,
     remote: !isOnSite,
     needed_by: neededBy !== null && neededBy >= toCairoDate(now) ? neededBy : null,

@@ -67,13 +67,17 @@ export const writePostText = (need: Need, request: HireRequest, now: Date, langu
   const detailNames = toConcepts(need.detailIds).map(({ name }) => name)
   const details = detailNames.length > 0 ? ` (${joinNames(detailNames, "and")[language]})` : ""
   const titleLocation = isLocalNeed(need, request) ? location : null
-  const title = joinParts([opening.title, request.purpose, titleLocation]) + details
+  // The hirer's wording of unknown work may already hold the purpose and the place.
+  const titleSuffix = need.conceptId === null ? [] : [request.purpose, titleLocation]
+  const title = joinParts([opening.title, ...titleSuffix]) + details
   const sentence = `${joinParts([opening.sentence, request.purpose, location])}${details}.`
 
   const ownWords = findOwnWords(need, now, language)
   // Franco, or a message about several needs, follows the generated sentence instead.
   const opensWithOwnWords =
-    ownWords !== null && request.needs.length === 1 && detectMainScript(ownWords) === language
+    ownWords !== null &&
+    (need.conceptId === null ||
+      (request.needs.length === 1 && detectMainScript(ownWords) === language))
   const expectations = [
     EXPECTATIONS_HEADING[language],
     ...findBrief(need.conceptId).expectations.map((line) => `• ${line[language]}`),

@@ -4,9 +4,9 @@ import { splitPhrases } from "#language/index.ts"
 /** Words that give a hirer's message its structure. Franco spellings follow by transliteration. */
 const MARKER_PHRASES = {
   request: `want, need, needs, looking for, look for, searching for, find, show me, would like,
-    id like, hire, hiring, recommend, someone, somebody, anyone, freelancer,
-    عايز, عاوز, محتاج, بدور على, مطلوب, اريد, ابحث عن, هات, هاتلي, شوفلي, رشحلي, وريني, حد, واحد,
-    شخص, فريلانسر`,
+    id like, hire, hiring, recommend,
+    عايز, عاوز, محتاج, بدور على, مطلوب, اريد, ابحث عن, هات, هاتلي, شوفلي, رشحلي, وريني`,
+  someone: `someone, somebody, anyone, freelancer, حد, واحد, شخص, فريلانسر`,
   self: `i am, im, we are, i have, we have, i own, we own, i run, we run, i work as, i sell, we sell,
     i make, opening, opened, starting, launching,
     انا, احنا, عندي, عندنا, صاحب, فاتح, فتحت, هفتح, بفتح, ببيع, بنبيع, بشتغل, بعمل, ana`,
@@ -42,11 +42,13 @@ const MARKER_PHRASES = {
   thanks: `thanks, thank you, thx, شكرا, متشكر, تسلم, ميرسي`,
   // Listing a common word stops it from being corrected into a similar skill or town.
   filler: `come, make, create, people, person, job, work, price, cost, budget, ready, professional,
-    quickly, only, just, but, or, max, يجي, ييجي, يشوف, يشوفه, يعمل, يعملي, يخلص, يكون, شاطر, محترف,
+    june, july, march, quickly, only, just, but, or, max, يجي, ييجي, يشوف, يشوفه, يعمل, يعملي, يخلص, يكون, شاطر, محترف,
     ناس, شغل, شغلانه, سعر, بكام, ميزانيه, ميزانيتي, حدود, معايا, بس, فقط, لازم`,
 }
 
 type Marker = keyof typeof MARKER_PHRASES
+
+export const isRequestCue = (termType: string) => termType === "request" || termType === "someone"
 
 /** Businesses and occasions that work is ordered for: both nouns, then other words for it. */
 const CLIENT_PHRASES = [
@@ -75,6 +77,7 @@ const CLIENT_PHRASES = [
   "villa, فيلا",
   "wedding, فرح, فرحي, زفاف",
   "engagement, خطوبة, خطوبتي",
+  "marriage ceremony, كتب كتاب, كتب كتابي",
   "birthday, عيد ميلاد",
 ]
 

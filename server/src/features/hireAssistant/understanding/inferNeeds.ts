@@ -4,6 +4,7 @@ import { z } from "zod"
 import type { ServerContext } from "#platform/context.ts"
 import { askModel } from "#platform/model/askModel.ts"
 import { createNeed, MAX_NEED_COUNT } from "../hireRequest.ts"
+import { guessServiceId } from "./guessService.ts"
 import { readHireMessage, type HireReading } from "./readHireMessage.ts"
 
 const MAX_KEYWORD_COUNT = 3
@@ -18,7 +19,8 @@ const outputSchema = z.object({ services: z.array(z.string().max(60)).max(MAX_NE
 
 /**
  * Finds needs in a message that names none from the vocabulary. A model, if there is one, only
- * rewords the message for the same reader; failing that, profiles are searched for its words.
+ * rewords the message for the same reader. Failing that, a service is guessed from a single word,
+ * and as a last resort profiles are searched for the message's words.
  */
 export const inferNeeds = async (context: ServerContext, userId: string, reading: HireReading) => {
   const { sourceText, unknownWords, unknownWording } = reading
@@ -31,6 +33,9 @@ export const inferNeeds = async (context: ServerContext, userId: string, reading
     .flatMap((service) => readHireMessage(service, context.clock.now(), "en").needs.slice(0, 1))
     .map((need) => ({ ...need, sourceText }))
   if (needs.length > 0) return uniqBy(needs, (need) => need.conceptId)
+
+  const guessedId = guessServiceId(unknownWords)
+  if (guessedId) return [createNeed({ conceptId: guessedId, isGuess: true, sourceText })]
 
   const wording = upperFirst(
     truncate(unknownWording, { length: MAX_WORDING_LENGTH, omission: "…" }),

@@ -1,4 +1,5 @@
 import { findConcepts, getTradeId, type VocabularyEntry } from "#language/index.ts"
+import { isRequestCue } from "./cues.ts"
 import type { HireTerm } from "./readHireTerms.ts"
 
 /**
@@ -19,7 +20,12 @@ export interface Mention {
   isModifier: boolean
 }
 
-const FUNCTION_WORD_TYPES = new Set<HireTerm["type"]>(["stopWord", "request", "negation"])
+const FUNCTION_WORD_TYPES = new Set<HireTerm["type"]>([
+  "stopWord",
+  "request",
+  "someone",
+  "negation",
+])
 
 /** Whether the Arabic letter `prefix` is attached to the term rather than part of its word. */
 export const hasPrefix = (term: HireTerm, text: string, prefix: "و" | "ل") => {
@@ -34,10 +40,12 @@ const startsSegment = (term: HireTerm, text: string) =>
 
 const getRoleAt = (term: HireTerm, text: string, role: MentionRole): MentionRole => {
   if (term.type === "negation") return "excluded"
-  if (term.type === "request") return role === "excluded" ? role : "requested"
+  if (isRequestCue(term.type)) return role === "excluded" ? role : "requested"
   if (term.type === "self") return "self"
-  const isNoun = term.type === "concept" || term.type === "client"
-  return term.type === "purpose" || (isNoun && hasPrefix(term, text, "ل")) ? "purpose" : role
+  // What follows a business describes the business: «لشركة مقاولات».
+  if (term.type === "client" && (role === "purpose" || hasPrefix(term, text, "ل"))) return "self"
+  const isIntroduced = term.type === "concept" && hasPrefix(term, text, "ل")
+  return term.type === "purpose" || isIntroduced ? "purpose" : role
 }
 
 const findTradeId = (term: HireTerm | undefined) => {
@@ -46,11 +54,14 @@ const findTradeId = (term: HireTerm | undefined) => {
   return getTradeId(findConcepts(term.noun.ar, "title")[0]?.id ?? "")
 }
 
-/** «لمحل حلويات ومخبوزات»: a list within one trade keeps the role of its first item. */
-const continuesList = (term: HireTerm, earlierTerms: HireTerm[]) =>
-  term.type === "concept" &&
-  !term.startsClause &&
-  term.entry.tradeId === findTradeId(earlierTerms.findLast(({ type }) => type !== "conjunction"))
+/** «لمحل حلويات ومخبوزات», «للمخازن والمبيعات»: the items of a list share a role. */
+const continuesList = (term: HireTerm, earlierTerms: HireTerm[], text: string) => {
+  if (term.type !== "concept" || term.startsClause) return false
+  if (!hasPrefix(term, text, "و") && earlierTerms.at(-1)?.type !== "conjunction") return false
+  if (term.entry.skillType !== "service" && text.startsWith("وال", term.start)) return true
+  const previousItem = earlierTerms.findLast(({ type }) => type !== "conjunction")
+  return term.entry.tradeId === findTradeId(previousItem)
+}
 
 const isModifierAt = (terms: HireTerm[], index: number) => {
   const nextTerm = terms.slice(index + 1).find(({ type }) => type !== "client")
@@ -60,7 +71,11 @@ const isModifierAt = (terms: HireTerm[], index: number) => {
 
 export const listMentions = (terms: HireTerm[], text: string) => {
   const mentions: Mention[] = []
-  let role: MentionRole = "requested"
+  // What comes before "I need" sets the scene.
+  const requestIndex = terms.findIndex(({ type }) => type === "request")
+  const getDefaultRole = (index: number): MentionRole =>
+    index < requestIndex ? "purpose" : "requested"
+  let role = getDefaultRole(0)
   let previousSegmentRole: MentionRole = role
   let segmentIndex = 0
 
@@ -68,14 +83,11 @@ export const listMentions = (terms: HireTerm[], text: string) => {
     if (startsSegment(term, text)) {
       segmentIndex += 1
       previousSegmentRole = role
-      role = "requested"
+      role = getDefaultRole(index)
     }
-    const followsConjunction =
-      hasPrefix(term, text, "و") || terms[index - 1]?.type === "conjunction"
-    role =
-      followsConjunction && continuesList(term, terms.slice(0, index))
-        ? previousSegmentRole
-        : getRoleAt(term, text, role)
+    role = continuesList(term, terms.slice(0, index), text)
+      ? previousSegmentRole
+      : getRoleAt(term, text, role)
 
     if (term.type === "concept")
       mentions.push({
@@ -85,7 +97,7 @@ export const listMentions = (terms: HireTerm[], text: string) => {
         isModifier: isModifierAt(terms, index),
       })
     // A negation reaches only the next content word: «التكييف مش بيسقع عايز فني».
-    if (role === "excluded" && !FUNCTION_WORD_TYPES.has(term.type)) role = "requested"
+    if (role === "excluded" && !FUNCTION_WORD_TYPES.has(term.type)) role = getDefaultRole(index)
   }
   return mentions
 }

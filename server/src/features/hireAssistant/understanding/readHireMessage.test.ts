@@ -24,6 +24,8 @@ describe("needs", () => {
     "A logo for my online store",
     "I'm a photographer and I need a logo",
     "dentist logo",
+    "The website is ready, now we need a logo",
+    "عايز لوجو للمخازن والمبيعات",
     "3ayez logo le ma7al 7alawiat",
     "مش عايز موقع، عايز لوجو",
   ])("takes only the logo from %s", (text) => {
@@ -34,10 +36,16 @@ describe("needs", () => {
     ["محتاج سباك يصلح الحنفية", "leak-repair"],
     ["My sink is leaking, I need a plumber", "leak-repair"],
     ["a photographer for my wedding", "wedding-photography"],
+    ["خطوبة اختي وعايزين حد يصورنا", "photographer"],
+    ["7ad yenazamly 3eed milad", "party-planning"],
     ["photos of the menu", "food-photography"],
     ["get my site on the first page of google", "seo"],
-  ])("reads %s as one service", (text, expected) => {
+  ])("reads %s as one need", (text, expected) => {
     expect(readConceptIds(text)).toEqual([expected])
+  })
+
+  it("ignores a tool of another trade", () => {
+    expect(read("el takyeef beynazel maya").needs).toMatchObject([{ detailIds: [] }])
   })
 
   it("keeps a language as a detail of the work", () => {

@@ -3,6 +3,7 @@ import { dropWhile, takeWhile } from "es-toolkit"
 import { findDeadline } from "#language/dates.ts"
 import { detectLanguage, findPlaces } from "#language/index.ts"
 import { createNeed } from "../hireRequest.ts"
+import { isRequestCue } from "./cues.ts"
 import { findBudgetMentions } from "./findBudgets.ts"
 import { joinSplitPhrases } from "./joinSplitPhrases.ts"
 import { hasPrefix, listMentions } from "./listMentions.ts"
@@ -38,9 +39,16 @@ const findPlace = (terms: HireTerm[]) => {
   return places.find((place) => place.townId !== null) ?? places[0] ?? null
 }
 
-/** Returns the first clause with unknown words, from the first of them to the last. */
+/** Returns the span of the unknown words in the clause that asks for something. */
 const findUnknownWording = (terms: HireTerm[], text: string) => {
-  const [firstTerm, ...laterTerms] = dropWhile(terms, (term) => term.type !== "unknown")
+  const lastUnknownIndex = terms.findLastIndex((term) => term.type === "unknown")
+  const requestIndex = terms
+    .slice(0, lastUnknownIndex)
+    .findLastIndex(({ type }) => isRequestCue(type))
+  const [firstTerm, ...laterTerms] = dropWhile(
+    terms.slice(requestIndex + 1),
+    (term) => term.type !== "unknown",
+  )
   if (!firstTerm) return ""
   const clauseTerms = takeWhile(laterTerms, (term) => !term.startsClause)
   const lastTerm = clauseTerms.findLast((term) => term.type === "unknown") ?? firstTerm
@@ -67,6 +75,7 @@ export const readHireMessage = (sourceText: string, now: Date, defaultLanguage: 
     sourceText,
     language,
     cues,
+    isRequest: terms.some(({ type }) => isRequestCue(type)),
     needs: selectNeeds(mentions, language).map((need) => createNeed({ ...need, sourceText })),
     excludedConceptIds: mentions.flatMap(({ role, entry }) =>
       role === "excluded" ? entry.id : [],

@@ -5,9 +5,9 @@ import { WORK_PHRASES } from "./workPhrases.ts"
 export type HireTerm = Term<HireCue>
 type WorkMeaning = (typeof WORK_PHRASES)[number]["value"]
 
-/** The "for me" that Egyptians attach to a verb: «يترجملي», "ysawarly". */
-const DATIVE_SUFFIX =
-  /(?<=(?:^|\s)و?ي\p{L}{3,8})(?:لي|لى|لنا)(?!\p{L})|(?<=\by\w{4,10})l(?:y|i|e?na)\b/giu
+/** The pronoun that Egyptians attach to a verb: «يترجملي», «يصورنا», "ysawarly". */
+const PRONOUN_SUFFIX =
+  /(?<=(?:^|\s)و?ي\p{L}{3,8})(?:ل?(?:نا|ها|هم)|ل[يىه]|ن[يى])(?!\p{L})|(?<=\by\w{4,10})(?:l[yio]|l?e?[nh]a|n[yi])\b/giu
 
 const readTerms = createTermReader<HireCue | WorkMeaning>([...HIRE_CUE_PHRASES, ...WORK_PHRASES])
 
@@ -20,4 +20,4 @@ export const blankSpans = (text: string, spans: Span[]) =>
   )
 
 export const readHireTerms = (text: string): HireTerm[] =>
-  readTerms(text.replace(DATIVE_SUFFIX, (suffix) => " ".repeat(suffix.length)))
+  readTerms(text.replace(PRONOUN_SUFFIX, (suffix) => " ".repeat(suffix.length)))

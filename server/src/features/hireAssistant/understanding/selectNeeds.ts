@@ -1,16 +1,21 @@
 import type { Language } from "@sekka/contract"
 import { groupBy, uniq, uniqBy } from "es-toolkit"
-import { getOccupationIdsUsingSkill, isKindOf, type SkillType } from "#language/index.ts"
+import { isInPersonWork } from "#features/freelancers/search/workConcepts.ts"
+import { getOccupationIdsUsingSkill, getTradeId, isKindOf } from "#language/index.ts"
 import { MAX_NEED_COUNT } from "../hireRequest.ts"
 import type { Mention } from "./listMentions.ts"
 
 const MAX_DETAIL_COUNT = 2
-const DETAIL_SKILL_TYPES: (SkillType | null)[] = ["tool", "language", "certificate"]
 
 const isService = ({ entry }: Mention) => entry.skillType === "service"
 const isWork = (mention: Mention) => isService(mention) || mention.entry.kind === "occupation"
-const isDetail = ({ entry }: Mention) =>
-  DETAIL_SKILL_TYPES.includes(entry.skillType) && entry.id !== "arabic"
+
+/** A detail foreign to the work is a misreading, as the program Maya is of "maya" (water). */
+const isDetailOf = ({ entry }: Mention, work: Mention) => {
+  if (entry.skillType === "language") return entry.id !== "arabic" && !isInPersonWork(work.entry.id)
+  const tradeIds = [entry.id, ...getOccupationIdsUsingSkill(entry.id)].map(getTradeId)
+  return entry.skillType === "tool" && tradeIds.includes(work.entry.tradeId)
+}
 
 /** The needs come from the mentions that meet the first of these tests that any mention meets. */
 const CANDIDATE_TESTS: ((mention: Mention) => boolean)[] = [
@@ -57,7 +62,7 @@ export const selectNeeds = (allMentions: Mention[], language: Language) => {
       : mentions.find((mention) => isService(mention) && isProvidedBy(mention, head))
     const details = mentions.filter(
       (mention) =>
-        isDetail(mention) &&
+        isDetailOf(mention, head) &&
         mention.role !== "self" &&
         mention.entry !== head.entry &&
         (length === 1 || mention.segmentIndex === head.segmentIndex),

@@ -23,8 +23,8 @@ const namesUnknownWork = (reading: HireReading, previous: HireRequest) => {
   if (reading.needs.length > 0 || reading.unknownWords.length === 0) return false
   if (previous.needs.length > 0 && isRefinement(reading)) return false
   const intent = findConversationalIntent(reading)
-  if (intent === undefined) return reading.cues.has("request") || previous.needs.length === 0
-  return intent === "greeting" && reading.cues.has("request")
+  if (intent === undefined) return reading.isRequest || previous.needs.length === 0
+  return intent === "greeting" && reading.isRequest
 }
 
 export const understandMessage = async (
