@@ -8,7 +8,7 @@ export interface DigitGroup extends TextRange {
   isSpelled: boolean
   /** What lies between the previous group and this one. */
   gap: "separator" | "words" | "distant"
-  /** Part of a date, time, colour, decimal or amount with a unit. */
+  /** Part of a date, time, colour, size, decimal or amount with a unit. */
   isQuantity: boolean
 }
 
@@ -36,13 +36,15 @@ const QUANTITY = new RegExp(
     String.raw`(?<!\d:?)[0-2]?\d(?::[0-5]\d){1,2}(?:[,.]\d{3})?(?!:?\d)`,
     String.raw`(?<!\d[,.]?)[1-9]\d{0,2}(?:(?:,\d{3})+|\.\d{1,8})(?![,.]?\d)`,
     String.raw`#[\da-f]{6}(?:[\da-f]{2})?(?!\d)`,
-    String.raw`(?<!\d)[1-9]\d{0,9}\s?(?:[%٪$]|${UNIT}(?!${LETTER}))`,
+    String.raw`(?<!\d)[1-9]\d{0,9}\s?(?:[%٪$]|${UNIT}(?!${LETTER}|\d))`,
+    String.raw`(?<![\dx×*])[1-9]\d{1,3}(?:\s?[x×*]\s?[1-9]\d{1,3}){1,2}(?!\d)`,
   ].join("|"),
   "g",
 )
 
 const classifyGap = (gapText: string): DigitGroup["gap"] => {
   if (gapText.length > MAX_WORD_GAP_LENGTH) return "distant"
+  if (gapText.length === 1) return "separator"
   const symbols = gapText.replace(SEPARATOR_WORD, "")
   return symbols.length <= MAX_SEPARATOR_LENGTH && !ANY_LETTER.test(symbols) ? "separator" : "words"
 }

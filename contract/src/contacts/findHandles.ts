@@ -20,13 +20,15 @@ const AT_HANDLE = new RegExp(
   "g",
 )
 
-const USERNAME_WORD = toAlternation(String.raw`user\s?name handle يوزر(?:\s?نيم)? يوزري معرف`)
+const USERNAME_WORD = toAlternation(
+  String.raw`user\s?name handle يوزر(?:\s?نيم)? يوزري معرف user\sbe?ta3[iy]`,
+)
 const PLATFORM = toWordPattern(String.raw`
   insta(?:gram)? ig face(?:book)? fb messenger tele(?:gram)? tik\s?tok snap(?:chat)? twitter
   linked\s?in discord skype behance threads ا?نست[اه]?(?:[جغق]رام)? فيس(?:\s?بوك)? ما?سنجر
   تي?لي?[جغق]رام تي?لي تيك\s?توك سناب(?:\s?شات)? تويتر لينكد\s?ان ديسكورد سكايب بيهانس
-  اكونتي حسابي صفحتي ايميلي user\s?name يوزر(?:\s?نيم)? يوزري`)
-const POSSESSIVE = toAlternation("بتاعي بتاعتي باسم اسمي اسمه اسمها be?ta3t?[iy] esm[iy]")
+  اكونتي حسابي صفحتي ايميلي user\s?name يوزر(?:\s?نيم)? يوزري user\sbe?ta3[iy]`)
+const POSSESSIVE = toAlternation("بتاعي بتاعتي باسم اسمي اسمه اسمها")
 
 const ANY_PLATFORM = new RegExp(PLATFORM)
 const LATIN_TOKEN = /(?<![\w./])\w[\w.-]{2,40}\w(?:#\d{4})?/g
@@ -36,6 +38,12 @@ const USERNAME_SHAPE =
   /^(?=.*[a-z]{3})(?:.*(?:_|[a-z]\.\w|\d\.[a-z]|#).*|.*[a-z]{3}(?:\d{2,}|[0169]))$/
 const FILE_OR_SITE = new RegExp(
   String.raw`\.(?:${FILE_EXTENSION}|${TOP_LEVEL_DOMAIN})$|_(?:v?\d|final|id|key|token|url)$|^utm_`,
+)
+/** Two sentences with no space after the full stop: "daily.Let me know". */
+const JOINED_SENTENCES = new RegExp(
+  String.raw`^[a-z]+\.${toAlternation(`
+    i we you it the this that let can could will do does is are if so and but also please thanks
+    what when how ana enta law bas`)}$`,
 )
 /** What people in the trade write after a platform's name. */
 const WORK_TERM = new RegExp(
@@ -58,7 +66,8 @@ const CLAUSE_END = /^(?:$|\n|\s[^\w&+(-])/
 /** An ordinary word counts as a username only where the sentence presents it as one. */
 const isNamedHandle = (text: string, { start, end }: TextRange) => {
   const token = text.slice(start, end)
-  if (FILE_OR_SITE.test(token) || WORK_TERM.test(token)) return false
+  if ([FILE_OR_SITE, JOINED_SENTENCES, WORK_TERM].some((pattern) => pattern.test(token)))
+    return false
   const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start)
   const after = text.slice(end, end + CONTEXT_LENGTH)
   if (USERNAME_SHAPE.test(token)) return NEAR_PLATFORM.test(before) || BEFORE_PLATFORM.test(after)

@@ -41,14 +41,23 @@ const NUMBER_WORDS = [
   ["900", "تسعميه|t[ou]s3[ou]m[ei]y+a"],
 ] as const
 
-const NUMBER_WORD = new RegExp(
-  `^(?:و|we?)?(?:${NUMBER_WORDS.map(([, spellings]) => `(${spellings})`).join("|")})$`,
-)
+// Larger numbers come first, so that "sixteen" is not read as "six".
+const ENTRIES = [...NUMBER_WORDS].reverse()
+const SPELLING = `(?:و|we?)?(?:${ENTRIES.map(([, spellings]) => `(${spellings})`).join("|")})`
+const WHOLE_NUMBER_WORD = new RegExp(`^${SPELLING}$`)
+const NUMBER_WORD_OR_DIGIT = new RegExp(String.raw`${SPELLING}|\d`, "g")
+const MIN_JOINED_LENGTH = 7
 
-/** Returns the digits that a normalized `word` stands for, or null. */
-export const parseNumberWord = (word: string): string | null => {
-  const captures = NUMBER_WORD.exec(word)?.slice(1)
-  return (captures && NUMBER_WORDS[captures.findIndex(Boolean)]?.[0]) ?? null
+const getDigits = (match: RegExpExecArray) =>
+  ENTRIES[match.slice(1).findIndex(Boolean)]?.[0] ?? match[0]
+
+/** Returns the digits that a normalized `word` stands for, also for "zero1zero", or null. */
+export const parseNumberWord = (word: string) => {
+  const match = WHOLE_NUMBER_WORD.exec(word)
+  if (match) return getDigits(match)
+  if (word.length < MIN_JOINED_LENGTH || /^[\do]+$/.test(word)) return null
+  const parts = [...word.matchAll(NUMBER_WORD_OR_DIGIT)]
+  return parts.map(([part]) => part).join("") === word ? parts.map(getDigits).join("") : null
 }
 
 /** Returns how often the digit after `precedingText` counts: 2 for "double", 3 for "triple". */

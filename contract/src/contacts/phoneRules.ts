@@ -16,6 +16,7 @@ const UNPREFIXED_MOBILE_NUMBER = /^(?:20)?1[0125]\d{8}$/
 const MOBILE_GROUP_LENGTHS = /^(?:(?:2,)?(?:10|2,8|3,7|2,4,4|3,3,4|3,4,3)|4,4,4|5,3,4|1(?:,1)+)$/
 const MIN_PARTIAL_DIGIT_COUNT = 7
 const MOBILE_DIGIT_COUNT = 11
+const MAX_SERIES_STEP = 10
 
 const compileCue = (words: string) =>
   new RegExp(String.raw`${toWordPattern(words)}(?:\D|\d[a-z]){0,16}$`)
@@ -26,15 +27,16 @@ const PHONE_CUE = compileCue(String.raw`
 
 const REFERENCE_CUE = compileCue(String.raw`
   فاتوره طلب اوردر شحنه بوليصه تتبع ايصال عمليه تحويل حواله مرجعي? كود باركود سيريال ضريبي تجاري قومي حساب صوره?
-  invoice inv order tracking shipment receipt transaction ref reference code barcode serial sku isbn id
+  invoice inv po quote order tracking shipment receipt transaction ref reference code barcode serial sku isbn id
   account ticket build timestamp img dsc photos? fato+ra`)
 
 const isRound = ({ digits }: DigitGroup) => /^[1-9]\d*0$/.test(digits)
+const isPrice = ({ digits }: DigitGroup) => /^[1-9](?:0|\d{0,4}[05]0)$/.test(digits)
 const hasMobilePrefixGroup = ({ groups }: PhoneCandidate) =>
   MOBILE_PREFIX.test(groups[0]?.digits ?? "")
 const hasQuantity = ({ groups }: PhoneCandidate) => groups.some((group) => group.isQuantity)
-const hasPlusSign = ({ precedingText }: PhoneCandidate) =>
-  /(?:\+|plus|زايد|بلس)[\s(]?$/.test(precedingText)
+const hasExitCode = ({ digits, precedingText }: PhoneCandidate) =>
+  digits.startsWith("00") || /(?:\+|plus|زايد|بلس)[\s(]?$/.test(precedingText)
 
 const hasOnlySeparators = ({ groups }: PhoneCandidate) =>
   groups.slice(1).every(({ gap }) => gap === "separator")
@@ -43,25 +45,36 @@ const hasOnlySeparators = ({ groups }: PhoneCandidate) =>
 const isRoundList = ({ groups }: PhoneCandidate) =>
   groups.length > 1 && groups.slice(1).every(isRound)
 
+/** Years, pages and sizes rise in small steps: "2011 2012 2015". */
+const isSeries = ({ groups }: PhoneCandidate) => {
+  const values = groups.map(({ digits }) => Number(digits))
+  const steps = values.slice(1).map((value, index) => value - (values[index] ?? 0))
+  return steps.length > 1 && steps.every((step) => step > 0 && step <= MAX_SERIES_STEP)
+}
+
 /** The conditions for every form that is less distinctive than a whole mobile number. */
 const hasNoOtherReading = (candidate: PhoneCandidate) =>
   hasOnlySeparators(candidate) &&
+  !isSeries(candidate) &&
   !hasQuantity(candidate) &&
   (PHONE_CUE.test(candidate.precedingText) || !REFERENCE_CUE.test(candidate.precedingText))
 
+/** A whole mobile number is accepted unless it is plainly a date or a label followed by prices. */
 const isMobileNumber = (candidate: PhoneCandidate) => {
-  if (!MOBILE_NUMBER.test(candidate.digits)) return false
+  const { digits, groups } = candidate
+  if (!MOBILE_NUMBER.test(digits)) return false
+  if (hasOnlySeparators(candidate) && hasExitCode(candidate)) return true
   if (hasOnlySeparators(candidate) && hasMobilePrefixGroup(candidate))
-    return !(hasQuantity(candidate) && candidate.groups.slice(-1).every(isRound))
-  return !hasQuantity(candidate) && !isRoundList(candidate)
+    return !(hasQuantity(candidate) && groups.slice(-1).every(isPrice))
+  return !hasQuantity(candidate) && !(groups.length > 1 && groups.slice(1).every(isPrice))
 }
 
 const matchInternationalNumber =
   (isPhoneNumber: (e164: string) => boolean) => (candidate: PhoneCandidate) => {
     const { digits, groups } = candidate
-    const hasExitCode = hasPlusSign(candidate) || digits.startsWith("00")
+
     return (
-      hasExitCode &&
+      hasExitCode(candidate) &&
       /^(?:00)?[1-9]\d{9,13}$/.test(digits) &&
       hasOnlySeparators(candidate) &&
       !groups.every((group) => group.isQuantity || (isRound(group) && group.digits.length <= 6)) &&
@@ -83,8 +96,7 @@ const isSpelledNumber = (candidate: PhoneCandidate) => {
 /** No amount starts with zero, so this covers landlines, Gulf numbers and incomplete mobiles. */
 const isZeroPrefixedNumber = (candidate: PhoneCandidate) => {
   const { digits, groups } = candidate
-  const minDigitCount =
-    hasMobilePrefixGroup(candidate) && !isRoundList(candidate) ? MIN_PARTIAL_DIGIT_COUNT : 9
+  const minDigitCount = hasMobilePrefixGroup(candidate) ? MIN_PARTIAL_DIGIT_COUNT : 9
   const hasAreaCode = groups[0]?.digits !== "0" || groups.length === digits.length
   return (
     /^0[1-9]/.test(digits) &&

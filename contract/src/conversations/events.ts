@@ -22,6 +22,7 @@ export interface ConversationState extends ConversationReference {
 
 /** The answer to `conversation:join`: enough to tell whether the client has missed anything. */
 export interface ConversationSnapshot extends ConversationState {
+  deal_version: number
   peer_read_sequence: number
 }
 
@@ -34,7 +35,7 @@ export interface DealUpdate extends ConversationReference {
 export type Acknowledgement<Result> =
   ({ ok: true } & Result) | ({ ok: false; status: number } & ErrorBody)
 
-type Request<Payload, Result = object> = (
+type Request<Payload, Result> = (
   payload: Payload,
   acknowledge: (acknowledgement: Acknowledgement<Result>) => void,
 ) => void
@@ -44,7 +45,7 @@ export interface ConversationClientEvents {
   "conversation:join": Request<ConversationReference, ConversationSnapshot>
   "conversation:leave": (payload: ConversationReference) => void
   "conversation:typing": (payload: ConversationReference) => void
-  "conversation:read": Request<ReadPosition>
+  "conversation:read": (position: ReadPosition) => void
   /** Acknowledged once the message is stored. */
   "message:send": Request<OutgoingMessage, { message: ChatMessage }>
 }

@@ -68,7 +68,8 @@ export const loadConversations = async (
     role: getRole(conversation, viewerId),
     peer: getPerson(row.peerId),
     job_id: conversation.jobId,
-    job_title: row.jobTitle,
+    // An erased hirer's post has an empty title.
+    job_title: row.jobTitle || null,
     service: conversation.service,
     deal: presentDeal(conversation),
     deal_state: conversation.dealState,

@@ -29,6 +29,7 @@ export const registerConversationHandlers = (context: ServerContext, socket: Use
     const peer = { conversationId, userId: getPeerId(conversation, userId) }
     return {
       ...presentState(conversation),
+      deal_version: conversation.dealVersion,
       peer_read_sequence: await getReadSequence(context, peer),
     }
   }

@@ -3,6 +3,7 @@ import { View } from "react-native"
 import JobFitSection from "#components/JobFitSection/JobFitSection.tsx"
 import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
 import QueryView from "#components/QueryView/QueryView.tsx"
+import ReviewsSection from "#components/ReviewsSection/ReviewsSection.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import SectionHeader from "#components/SectionHeader/SectionHeader.tsx"
@@ -44,6 +45,9 @@ const JobDetailScreen = ({ route }: StackScreenProps<"JobDetail">) => {
               <SectionHeader title={t("description")} />
               <Paragraphs text={job.description} />
             </View>
+            {job.source === "app" && job.hirer_id && (
+              <ReviewsSection userId={job.hirer_id} role="hirer" />
+            )}
           </View>
         )}
       </QueryView>

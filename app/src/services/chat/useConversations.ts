@@ -1,0 +1,24 @@
+import { keepPreviousData, useQueryClient } from "@tanstack/react-query"
+import { useApiInfiniteQuery } from "#services/api/useApiInfiniteQuery.ts"
+import { useApiQuery } from "#services/api/useApiQuery.ts"
+import { findListedConversation } from "./conversationCache.ts"
+
+export const useConversations = (searchText: string) =>
+  useApiInfiniteQuery(
+    "listConversations",
+    { query: { q: searchText || undefined } },
+    { isPersisted: searchText === "", placeholderData: keepPreviousData },
+  )
+
+/** Opens at once, and offline, from the list's copy. */
+export const useConversation = (id: string) => {
+  const queryClient = useQueryClient()
+  return useApiQuery(
+    "getConversation",
+    { params: { id } },
+    { isPersisted: true, staleTime: 0, initialData: () => findListedConversation(queryClient, id) },
+  )
+}
+
+export const useUnreadConversationCount = () =>
+  useApiQuery("countUnreadConversations", {}, { isPersisted: true }).data?.count ?? 0
