@@ -2,11 +2,12 @@ import { TZDate } from "@date-fns/tz"
 import { CAIRO_TIME_ZONE, toCairoDate } from "@sekka/contract"
 import { queueJobArrivals } from "@sekka/server/features/digests/jobArrivals.ts"
 import { createSavedSearch } from "@sekka/server/features/digests/savedSearches.ts"
+import { mailDigestTask } from "@sekka/server/features/digests/sending/mailDigestTask.ts"
 import { sendDueDigests } from "@sekka/server/features/digests/sending/sendDueDigests.ts"
 import { digestLog, jobArrivals } from "@sekka/server/features/digests/tables.ts"
 import { jobs } from "@sekka/server/features/jobs/tables.ts"
 import { set, subDays } from "date-fns"
-import { lte } from "drizzle-orm"
+import { lte, sql } from "drizzle-orm"
 import type { Seeder } from "./seeder.ts"
 
 const EARLIER_DIGEST_DAYS_AGO = [6, 3]
@@ -38,4 +39,8 @@ export const seedDigests: Seeder = async (context, { seeker, freelancer }) => {
     await queueJobArrivals(context, await db.select().from(jobs).where(lte(jobs.postedAt, instant)))
     await sendDueDigests({ ...context, clock: { now: () => instant } })
   }
+  // The history is not mailed.
+  await db.execute(sql`
+    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs
+    where task_identifier = ${mailDigestTask.name}`)
 }
