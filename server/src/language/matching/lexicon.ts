@@ -34,7 +34,11 @@ export type MatchMode = "prose" | "title" | "query"
 const FRANCO_PREFIX = /^(?:[wfbl3]?[aei]l|[wfbl]l|w)(?=.{4})/
 
 /** Many short Arabic words happen to spell an English one: «يجي» and "yoga". */
-const MIN_LOAN_WORD_LENGTH = 5
+const isDoubtfulLoanWord = (arabicWord: string, englishWord: string, cost: number) =>
+  Math.min(arabicWord.length, englishWord.length) < 5 || cost > arabicWord.length * 0.015
+
+/** Letters and endings that Franco does not use. */
+const ENGLISH_SPELLING = /[pvx]|c(?!h)|(ing|[^aeiouy\d]e)$/
 
 export const MAX_WORD_LENGTH = 24
 
@@ -43,6 +47,10 @@ const toCandidates = (words: string[], cost: number): WordCandidate[] =>
 
 const isNeverRespelled = (word: string) =>
   /^\d+$/.test(word) || (isStopWord(word) && word.length <= 3 && !FRANCO_STOP_WORDS.includes(word))
+
+/** Without its ending, a listed word can mean something else: «حسابات», «كتابة», "sales". */
+const lacksEnding = (word: string, knownWord: string) =>
+  isPlural(knownWord) ? !isPlural(word) : knownWord.endsWith("ه") && !/(ه|ا|ات)$/.test(word)
 
 /** A listed phrase may attach a prefix to a word, as «استيراد وتصدير» does. */
 const listIndexStems = (word: string) =>
@@ -72,8 +80,7 @@ export const createLexicon = (words: ReadonlySet<string>) => {
     getByStem(stemWord(word)).map((knownWord) => ({
       word: knownWord,
       cost: knownWord === word ? 0 : COSTS.inflection,
-      // A word listed in the plural can mean something else in the singular: «حسابات», "sales".
-      isLoose: isPlural(knownWord) && !isPlural(word),
+      isLoose: lacksEnding(word, knownWord),
       isInflected: !hasSameEnding(word, knownWord),
     }))
 
@@ -93,10 +100,15 @@ export const createLexicon = (words: ReadonlySet<string>) => {
   const findTransliterations = (word: string) => {
     const isLoanWord = isArabicWord(word)
     const transliterator = isLoanWord ? getLoanWordTransliterator() : getFrancoTransliterator()
-    return [...transliterator.findWords(word)].flatMap(([spelling, cost]) => {
+    const spellings = uniq([word, word.replace(/^ال/, "")]).flatMap((form) => [
+      ...transliterator.findWords(form),
+    ])
+    return spellings.flatMap(([spelling, cost]) => {
       const candidates = addCost(findInflections(spelling), COSTS.transliteration + cost)
-      const isShort = Math.min(word.length, spelling.length) < MIN_LOAN_WORD_LENGTH
-      return isLoanWord && isShort ? markLoose(candidates) : candidates
+      const isDoubtful = isLoanWord
+        ? isDoubtfulLoanWord(word, spelling, cost)
+        : ENGLISH_SPELLING.test(word)
+      return isDoubtful ? markLoose(candidates) : candidates
     })
   }
 

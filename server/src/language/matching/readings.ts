@@ -1,5 +1,5 @@
 import { isArabicWord } from "../text/fold.ts"
-import { isStopWord } from "../text/stopWords.ts"
+import { isStopWord, mayBeFranco } from "../text/stopWords.ts"
 import { splitPhrases, type Token } from "../text/tokenize.ts"
 import { addCost, COSTS, withCost, type Confidence, type WordCandidate } from "./candidates.ts"
 import { MAX_WORD_LENGTH, type Lexicon, type MatchMode } from "./lexicon.ts"
@@ -76,6 +76,9 @@ const listClauseWords = (tokens: Token[], startIndex: number, maxCount: number) 
   return words
 }
 
+const isNotFranco = ({ words, cost }: Reading) =>
+  cost < COSTS.transliteration || !words.some(isArabicWord)
+
 /** Creates a function that returns, for each token, every reading that starts at it. */
 export const createReadingFinder = (lexicon: Lexicon) => {
   const cache = new Map<string, Reading[]>()
@@ -95,14 +98,20 @@ export const createReadingFinder = (lexicon: Lexicon) => {
     return readings
   }
 
-  return (tokens: Token[], requestedMode: MatchMode) =>
-    tokens.map((token, index): Reading[] => {
+  return (tokens: Token[], requestedMode: MatchMode) => {
+    const isFrancoDoubtful =
+      requestedMode === "query" && !mayBeFranco(tokens.map(({ text }) => text))
+    return tokens.map((token, index): Reading[] => {
       const mode = index < MAX_GUESSED_TOKENS ? requestedMode : "prose"
       const words = listClauseWords(tokens, index, MAX_ACRONYM_LENGTH)
+      const wordReadings = readWord(token.text, mode)
       return [
-        ...readWord(token.text, mode),
+        ...(isFrancoDoubtful && !isArabicWord(token.text)
+          ? wordReadings.filter(isNotFranco)
+          : wordReadings),
         ...readAsOneWord(lexicon, words, mode),
         ...(mode === "query" ? readAsAcronym(lexicon, words) : []),
       ]
     })
+  }
 }

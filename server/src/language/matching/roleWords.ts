@@ -5,17 +5,17 @@ import { createMultiIndex } from "./multiIndex.ts"
  * Words that replace each other inside the name of an occupation. They let one listed phrase,
  * "planning engineer", also match «مهندس planning» and "mohandes planning".
  */
-const SYNONYM_GROUPS = [
+const ROLE_SYNONYMS = [
   "manager مدير",
   "supervisor مشرف",
   "engineer eng مهندس",
-  "developer dev programmer مطور مبرمج",
+  "developer dev programmer مطور مبرمج يبرمج",
   "specialist officer executive agent associate clerk coordinator اخصائي مسؤول مسئول موظف منسق",
   "representative rep مندوب",
   "technician tech فني صنايعي",
   "teacher tutor instructor مدرس معلم",
   "trainer coach مدرب",
-  "designer مصمم",
+  "designer مصمم يصمم",
   "accountant محاسب",
   "analyst محلل",
   "assistant مساعد",
@@ -24,15 +24,14 @@ const SYNONYM_GROUPS = [
   "driver سواق سائق",
   "worker عامل",
   "doctor دكتور طبيب",
-  "writer كاتب",
-  "sales سيلز مبيعات",
-  "marketing تسويق",
-  "quality جودة",
+  "writer كاتب يكتب",
 ].map(splitWords)
 
-const getGroups = createMultiIndex(SYNONYM_GROUPS, (group) => group)
+const FIELD_SYNONYMS = ["sales سيلز مبيعات", "marketing تسويق", "quality جودة"].map(splitWords)
 
-export const ROLE_WORDS = SYNONYM_GROUPS.flat()
+const getGroups = createMultiIndex([...ROLE_SYNONYMS, ...FIELD_SYNONYMS], (group) => group)
+
+export const ROLE_WORDS = ROLE_SYNONYMS.flat()
 
 export const listRoleSynonyms = (word: string) =>
   getGroups(word)

@@ -40,7 +40,7 @@ export const createTransliterator = (
         return
       }
       const letterRules = rulesByFirstLetter[source.charAt(position)] ?? []
-      for (const rule of [...letterRules, ...insertionRules]) {
+      for (const rule of position > 1 ? [...letterRules, ...insertionRules] : letterRules) {
         const nextCost = cost + rule.cost
         if (nextCost > MAX_COST || !source.startsWith(rule[sourceScript], position)) continue
         const nextOutput = output + rule[targetScript]

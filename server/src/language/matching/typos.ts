@@ -2,32 +2,41 @@ import { distance } from "fastest-levenshtein"
 import { createMultiIndex } from "./multiIndex.ts"
 
 const MIN_LENGTH = 5
-const MIN_LENGTH_FOR_ANY_WRONG_LETTER = 8
-const MIN_LENGTH_FOR_TWO_EDITS = 10
+const LONG_WORD_LENGTH = 8
+const ENGLISH_ENDING = /(ed|ing|ive|e)$/
 
 /** Letters that Egyptians pronounce alike, and so confuse when they spell. */
 const SOUNDALIKE_GROUPS = "aeiouy bp fv ckq sz gj ثسص ذزظ دض تط قك اويهء".split(" ")
 
 const sortLetters = (word: string) => [...word].sort().join("")
 
+/** Equal for two spellings of the same sounds: "marketting" and "markiting". */
 const toSounds = (word: string) =>
   [...word]
-    .map((letter) => SOUNDALIKE_GROUPS.find((group) => group.includes(letter)) ?? letter)
-    .join()
+    .map((letter) => SOUNDALIKE_GROUPS.find((group) => group.includes(letter))?.charAt(0) ?? letter)
+    .join("")
+    .replace(/(.)\1+/g, "$1")
+
+/** "Developed" is a word of its own, not a misspelling of "developer". */
+const isOtherForm = (word: string, knownWord: string) =>
+  ENGLISH_ENDING.test(word) && knownWord.startsWith(word.replace(ENGLISH_ENDING, ""))
 
 const isTypoOf = (word: string, knownWord: string) => {
-  if (Math.abs(word.length - knownWord.length) > 2) return false
+  if (Math.abs(word.length - knownWord.length) > 2 || isOtherForm(word, knownWord)) return false
   switch (distance(word, knownWord)) {
     case 1:
       // One other letter in a short word usually makes another word: "cooling" and "cooking".
       return (
         word.length !== knownWord.length ||
-        word.length >= MIN_LENGTH_FOR_ANY_WRONG_LETTER ||
+        word.length >= LONG_WORD_LENGTH ||
         toSounds(word) === toSounds(knownWord)
       )
     case 2:
       // Swapping two letters takes two edits but is one slip.
-      return word.length >= MIN_LENGTH_FOR_TWO_EDITS || sortLetters(word) === sortLetters(knownWord)
+      return (
+        (word.length >= LONG_WORD_LENGTH && toSounds(word) === toSounds(knownWord)) ||
+        sortLetters(word) === sortLetters(knownWord)
+      )
     default:
       return false
   }

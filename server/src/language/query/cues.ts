@@ -7,7 +7,8 @@ const MARKER_PHRASES = {
   request: `want, wanna, need, looking for, look for, searching for, search for, seeking, find,
     show me, interested in, would like, id like, switch to, move into, move to, shift to, apply for,
     عايز, عاوز, محتاج, بدور, ادور, دور, ابحث, اريد, نفسي, حابب, حابه, وريني, هات, هاتلي, شوفلي,
-    دورلي, احول, اغير`,
+    دورلي, احول, اغير, مش لاقي, ومش لاقي, مش عارف, مش فارق, معنديش مانع, معنديش مشكله,
+    معنديش شغل, dont mind, not sure, no problem`,
   job: `job, work, vacancy, position, role, opening, opportunity, career, gig, hiring,
     شغل, شغلانه, اشتغل, وظيفه, وظايف, فرصه, فرص, عمل, مطلوب`,
   background: `i know, know, good at, good with, good in, skilled in, experience in, experience with,
@@ -18,7 +19,7 @@ const MARKER_PHRASES = {
   graduate: `graduate, grad, graduated, خريج, متخرج, اتخرجت`,
   negation: `not, no, dont, do not, doesnt, without, except, excluding, other than, away from,
     anything but, nothing in, instead of, hate, tired of, sick of, no more, nor, leave, quit, out of,
-    مش, بلاش, بعيد عن, ماعدا, عدا, الا, غير, من غير, بدون, لا, بدل, بدال, زهقت من, اسيب, مبحبش,
+    مش, ومش, بلاش, بعيد عن, ماعدا, عدا, الا, غير, من غير, بدون, لا, بدل, بدال, زهقت من, اسيب, مبحبش,
     معايزش, مفيهوش, مافيهوش, مفيهاش, ميكونش, مايكونش, بره, برا, خارج, outside, معنديش, مبعرفش`,
   conjunction: `and, or, w, we, wa, و, او, ولا`,
   contrast: `but, however, لكن`,
@@ -49,7 +50,8 @@ const LEVEL_PHRASES: Record<JobLevel, string> = {
 
 const JOB_TYPE_PHRASES: Record<JobType, string> = {
   full_time: `full time, دوام كامل, فول تايم`,
-  part_time: `part time, side job, دوام جزئي, بارت تايم, نص يوم, نص دوام, شغل اضافي, بعد الضهر`,
+  part_time: `part time, side job, دوام جزئي, بارت تايم, نص يوم, نص دوام, شغل اضافي, بعد الضهر,
+    ساعات قليله, few hours`,
   freelance: `freelance, freelancer, freelancing, project based, فري لانس, فريلانس, فريلانسر,
     فري لانسر, شغل حر, عمل حر, بالقطعه`,
   internship: `internship, intern, trainee, summer training, تدريب, تدريب صيفي, متدرب, انترن,

@@ -27,6 +27,13 @@ describe("a request", () => {
     ["خريج تجارة وشاطر في الإكسل", { concepts: [], background: ["accounting-finance", "excel"] }],
     ["law graduate looking for HR", { concepts: ["hr-specialist"], background: ["lawyer"] }],
     ["I was a teacher for 6 years and want to move into HR", { level: null }],
+    ["I have a passion for marketing", { concepts: ["marketer"], towns: [] }],
+    ["I managed and developed a sales team", { concepts: ["salesperson"] }],
+    ["كاشير في الإجازة", { concepts: ["cashier"], towns: [] }],
+    ["محاسب عقارات خبرة ١٢ سنة", { concepts: ["accountant"], level: "senior" }],
+    ["accountant or real estate sales", { concepts: ["accountant", "real-estate-agent"] }],
+    ["مش لاقي شغل محاسبة", { concepts: ["accountant"], exclusions: [] }],
+    ["صيدلي ومش عايز مبيعات", { concepts: ["pharmacist"], exclusions: ["salesperson"] }],
     ["jobs at Zorbix", { concepts: [], keywords: ["zorbix"] }],
   ])("%s", (text, expected) => {
     expect(parseJobQuery(text)).toMatchObject(expected)

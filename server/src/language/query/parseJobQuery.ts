@@ -1,8 +1,8 @@
 import { createJobQuery, toLatinDigits, type JobLevel, type JobQuery } from "@sekka/contract"
 import { difference, intersection, uniq } from "es-toolkit"
 import { parsePayField } from "../pay.ts"
-import { getConcept, getTradeId } from "../vocabulary/vocabulary.ts"
-import { assignRoles, type TermWithRole } from "./assignRoles.ts"
+import { assignRoles, type Role, type TermWithRole } from "./assignRoles.ts"
+import { demoteModifiers } from "./demoteModifiers.ts"
 import { readTerms, type Term } from "./readTerms.ts"
 
 const MAX_LIST_LENGTH = 8
@@ -100,10 +100,14 @@ export const normalizeJobQuery = (query: JobQuery): JobQuery => {
 }
 
 /** Years spent teaching do not make someone senior in HR. */
-const isCareerChange = ({ concepts, background }: JobQuery) => {
-  const listTradeIds = (ids: string[]) =>
-    ids.filter((id) => getConcept(id)?.kind === "occupation").map(getTradeId)
-  const [soughtTradeIds, pastTradeIds] = [listTradeIds(concepts), listTradeIds(background)]
+const isCareerChange = (terms: TermWithRole[]) => {
+  const listTradeIds = (role: Role) =>
+    terms.flatMap((term) =>
+      term.type === "concept" && term.entry.kind === "occupation" && term.role === role
+        ? term.entry.tradeId
+        : [],
+    )
+  const [soughtTradeIds, pastTradeIds] = [listTradeIds("requested"), listTradeIds("background")]
   const namesBoth = soughtTradeIds.length > 0 && pastTradeIds.length > 0
   return namesBoth && intersection(soughtTradeIds, pastTradeIds).length === 0
 }
@@ -117,8 +121,9 @@ export const buildJobQuery = (text: string, allTerms: Term[]) => {
       !isGovernorateOfTown(term, allTerms[index + 1]),
   )
   const query = createJobQuery({ min_pay: pay?.min ?? null })
-  assignRoles(terms).forEach((term, index) => applyTerm(query, term, terms[index + 1]))
-  if (query.experience_years !== null && !isCareerChange(query)) {
+  const termsWithRoles = assignRoles(terms)
+  demoteModifiers(termsWithRoles).forEach((term, index) => applyTerm(query, term, terms[index + 1]))
+  if (query.experience_years !== null && !isCareerChange(termsWithRoles)) {
     query.level ??= getLevelForYears(query.experience_years)
   }
   return normalizeJobQuery(query)

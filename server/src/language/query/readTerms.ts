@@ -6,6 +6,7 @@ import {
 } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
 import { BARE_TOWN_PHRASES, PLACE_PHRASES, type Place } from "../places/placePhrases.ts"
+import { isArabicWord } from "../text/fold.ts"
 import { FRANCO_STOP_WORDS, isPlainlyFranco, isStopWord, STOP_WORDS } from "../text/stopWords.ts"
 import { splitPhrases, tokenize, type Span, type Token } from "../text/tokenize.ts"
 import { CONCEPT_PHRASES, type ConceptSense } from "../vocabulary/conceptPhrases.ts"
@@ -58,6 +59,10 @@ const isStopWordAsConcept = (
   return FRANCO_STOP_WORDS.includes(word) ? isFranco : isStopWord(word)
 }
 
+/** Every place has its Arabic name listed, so «إجازة» is never a way to write "Agoza". */
+const isPlaceAsLoanWord = ({ value, phrase, end }: PhraseMatch<{ type: string }>, text: string) =>
+  value.type === "place" && /[a-z]$/i.test(phrase) && isArabicWord(text.charAt(end - 1))
+
 const readUnmatchedToken = ({ text: phrase, ...position }: Token): Term<never> =>
   /^[\d.,٫٬]+k?$/.test(phrase)
     ? { type: "number", value: parseFloat(phrase), phrase, ...position }
@@ -79,7 +84,9 @@ export const createTermReader = <CueMeaning extends { type: string }>(
     const tokens = tokenize(text)
     const matches = getMatcher()
       .findMatches(tokens, "query")
-      .filter((match) => !isStopWordAsConcept(match, text, tokens))
+      .filter(
+        (match) => !isStopWordAsConcept(match, text, tokens) && !isPlaceAsLoanWord(match, text),
+      )
 
     const terms: Term<CueMeaning>[] = []
     let nextIndex = 0

@@ -1,3 +1,4 @@
+import { isArabicWord } from "./fold.ts"
 import { splitWords } from "./tokenize.ts"
 
 // Everyday words that say nothing about the work asked for. Listing one also stops it from being
@@ -18,7 +19,7 @@ export const ENGLISH_STOP_WORDS = splitWords(`
   there these they thing things think this those time to today try type under up urgent urgently us
   use using very way well were what whatever whats when where whether which while who why will with
   within working would yes yet you your
-  account agent executive officer specialist speaker speaking staff
+  account agent executive officer specialist speaker speaking spoken staff expect
 `)
 
 export const ARABIC_STOP_WORDS = splitWords(`
@@ -32,13 +33,15 @@ export const ARABIC_STOP_WORDS = splitWords(`
   ساكن عايش مقيم قاعد منطقه محافظه مدينه مصر مكان حته مجال تخصص قسم كليه جامعه معهد شركه شركات
   خبره مرتب راتب جنيه شهر شهري يقل اعمل بعمل اقدم اقدر بحب احب افضل الاقي لاقي ابدا ساعدني
   اخصائي موظف مسؤول مسئول اكونت
+  وفي ومن ام بقالي قليل مسائي صباحي شيفت ورديه
+  واحد ساعه ساعات عربيه كفايه اجازه فلوس
   بنت شاب راجل عمري سني اسمي
 `)
 
 /** Franco spellings too short or too irregular to reach by transliteration. */
 export const FRANCO_STOP_WORDS = splitWords(`
   ana el al il f fe fi fy fel fl fil mn men 3ala 3la 3al 3an ay ayy eh eih ya law lw da de di
-  b bel l le lel lil ma elly ely
+  b bel l le lel lil ma elly ely lessa
 `)
 
 export const STOP_WORDS = new Set([
@@ -52,5 +55,16 @@ const FRANCO_DIGIT = /[a-z][235678][a-z]{2}|^[2357][aeiou][a-z]|[aeiou][2378][a-
 /** Whether a word gives away that its text is Franco. Many Franco words do not. */
 export const isPlainlyFranco = (word: string) =>
   FRANCO_DIGIT.test(word) || FRANCO_STOP_WORDS.includes(word)
+
+const PLAINLY_ENGLISH_WORDS = new Set(
+  splitWords(
+    "i im my you the and for with about that this have want need looking is are was to of what how can",
+  ),
+)
+
+/** Latin words are English, not Franco, in a sentence with English grammar or in Arabic letters. */
+export const mayBeFranco = (words: string[]) =>
+  words.some(isPlainlyFranco) ||
+  !words.some((word) => PLAINLY_ENGLISH_WORDS.has(word) || isArabicWord(word))
 
 export const isStopWord = (word: string) => STOP_WORDS.has(word)
