@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import type { FreelancerCard as Freelancer } from "@sekka/contract"
+import MessageCircle from "lucide-react-native/icons/message-circle"
 import { memo } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
@@ -8,7 +9,9 @@ import Card from "#components/Card/Card.tsx"
 import MatchReason from "#components/MatchReason/MatchReason.tsx"
 import { useImageViewer } from "#components/ImageViewer/useImageViewer.tsx"
 import SampleGrid from "#components/SampleGrid/SampleGrid.tsx"
+import { useStartConversation } from "#services/chat/useStartConversation.ts"
 import { useFreelancerPrefetch } from "#services/freelancers/useFreelancer.ts"
+import { useCurrentUser } from "#services/session/useCurrentUser.ts"
 import FreelancerSummary from "./FreelancerSummary.tsx"
 import MatchingService from "./MatchingService.tsx"
 
@@ -22,6 +25,8 @@ const FreelancerCard = ({ freelancer, reason }: FreelancerCardProps) => {
   const { user_id: userId, name, portfolio, matching_service: matchingService } = freelancer
   const { t } = useTranslation("freelancers")
   const navigation = useNavigation()
+  const isOwnCard = useCurrentUser().id === userId
+  const { startConversation, isStarting } = useStartConversation()
   const { viewer, openViewer } = useImageViewer(portfolio)
   useFreelancerPrefetch(userId)
 
@@ -36,6 +41,18 @@ const FreelancerCard = ({ freelancer, reason }: FreelancerCardProps) => {
       {portfolio.length > 0 && <SampleGrid items={portfolio} onItemPress={openViewer} />}
       {matchingService && <MatchingService service={matchingService} />}
       <View className="flex-row gap-2">
+        {!isOwnCard && (
+          <Button
+            variant="outline"
+            size="medium"
+            icon={MessageCircle}
+            label={t("message_short")}
+            accessibilityLabel={t("message_person", { name })}
+            isLoading={isStarting}
+            onPress={() => startConversation({ userId })}
+            className="grow"
+          />
+        )}
         <Button
           variant="tinted"
           size="medium"

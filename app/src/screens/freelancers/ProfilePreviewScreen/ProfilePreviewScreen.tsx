@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { OwnProfile } from "@sekka/contract"
 import Eye from "lucide-react-native/icons/eye"
 import { useTranslation } from "react-i18next"
+import ContactsSection from "#components/ContactsSection/ContactsSection.tsx"
 import Tag from "#components/Tag/Tag.tsx"
 import { useProfileDraft } from "#services/freelancers/useProfileDraft.ts"
 import OwnProfileLoader from "../components/OwnProfileLoader.tsx"
@@ -26,7 +27,9 @@ const DraftPreview = ({ profile }: { profile: OwnProfile }) => {
           }}
         />
       }
-    ></ProfileView>
+    >
+      <ContactsSection contacts={null} />
+    </ProfileView>
   )
 }
 
