@@ -42,6 +42,14 @@ test("my jobs and plans", async ({ openApp, server, t, capture }) => {
   await capture(page, "add-step")
   await closeSheet(page, t)
 
+  await press(page, /^Junior Accountant/)
+  await page
+    .getByRole("button", { name: t("trackers:fit_add_skill") })
+    .last()
+    .scrollIntoViewIfNeeded()
+  await capture(page, "job-fit")
+  await press(page, t("back"))
+
   await press(page, t("back"))
   await press(page, /^Accounts Payable Clerk/)
   await capture(page, "plan-interview")

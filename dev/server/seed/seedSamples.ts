@@ -14,9 +14,9 @@ import { seedTrackers } from "./seedTrackers.ts"
 const SEEDERS = [
   seedPostings,
   seedFreelancers,
-  seedTrackers,
   seedHiring,
   seedConversations,
+  seedTrackers,
   seedDigests,
   seedReports,
 ]

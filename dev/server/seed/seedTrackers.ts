@@ -6,8 +6,8 @@ import { updateStep } from "@sekka/server/features/plans/editSteps.ts"
 import { loadStepRows } from "@sekka/server/features/plans/loadPlans.ts"
 import { addWorkingDays } from "@sekka/server/features/plans/workingDays.ts"
 import { saveJob, updateTracker } from "@sekka/server/features/trackers/editTrackers.ts"
-import { claimCelebration } from "@sekka/server/features/trackers/milestones.ts"
 import type { TrackerKey } from "@sekka/server/features/trackers/ownTracker.ts"
+import { milestones } from "@sekka/server/features/trackers/tables.ts"
 import { toConcepts } from "@sekka/server/language/index.ts"
 import type { ServerContext } from "@sekka/server/platform/context.ts"
 import { getOnlyRow } from "@sekka/server/platform/database/rows.ts"
@@ -56,8 +56,8 @@ export const seedTrackers: Seeder = async (context, { seeker }) => {
     interview_date: addWorkingDays(addCalendarDays(toCairoDate(context.clock.now()), 1), 1),
     note: "Ask for Ms Dina at the main gate, 11:00",
   })
-  await claimCelebration(context, seeker.id, "applied")
-  await claimCelebration(context, seeker.id, "interview")
+  // Sample history, including that of earlier seeders, must not open a celebration at sign-in.
+  await context.db.update(milestones).set({ celebratedAt: context.clock.now() })
 
   await saveSampleJob(rewindContext(context, { days: 1 }), seeker.id, "remote-accountant-khazna")
   await prepareApplication(

@@ -15,6 +15,8 @@ describe("a chat message", () => {
     ["accountant job in Mansoura, I just graduated", { experience_years: 0 }],
     ["I know Photoshop but not Figma", { skills: ["photoshop"] }],
     ["بعرف إكسل ومش شاطر في الفوتوشوب", { skills: ["excel"] }],
+    ["عندي 25 سنة وخبرة 3 سنين", { experience_years: 3 }],
+    ["I studied law. Any ideas", { education: "I studied law" }],
     ["ba3raf excel", { skills: ["excel"] }],
   ])("reads %j", (text, expected) => {
     expect(extractFacts(text)).toEqual({ ...EMPTY_ABOUT_ME, ...expected })
@@ -22,6 +24,7 @@ describe("a chat message", () => {
 
   it.each([
     "عايز شغل إكسل",
+    "شغل لخريج حقوق",
     "jobs that need 3 years of experience",
     "I don't know SQL",
     "I have a question about Excel",

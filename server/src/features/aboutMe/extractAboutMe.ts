@@ -70,7 +70,13 @@ const summarizeStatements = (
     experience_years: yearCounts.find((count) => count <= ABOUT_ME_LIMITS.experienceYears) ?? null,
     experience: excerptClause(experience?.text ?? "", 0, ABOUT_ME_LIMITS.experienceLength),
     skills: toConcepts(uniq(claims.flatMap(readSkillIds))).slice(0, ABOUT_ME_LIMITS.skillCount),
-    languages: uniqBy(claims.flatMap(readLanguages).reverse(), ({ id }) => id).reverse(),
+    languages: uniqBy(
+      claims
+        .filter((claim) => claim !== education)
+        .flatMap(readLanguages)
+        .reverse(),
+      ({ id }) => id,
+    ).reverse(),
   }
 }
 

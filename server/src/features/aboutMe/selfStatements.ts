@@ -11,11 +11,11 @@ const CLAIM =
 const INTERRUPTION =
   "want|wanna|need|looking|find|show|learn(?:ing)?|jobs?|questions?|interviews?|do i|should i|can i|if i|never|without|" +
   "(?:i )?(?:don'?t|do not|can'?t|not|no)(?! (?:prior |work )?experience)(?: (?:very|so|that))?(?: \\p{L}+)?|" +
-  "عايزه?|عاوزه?|محتاجه?|بدور|نفسي|اتعلم|بتعلم|وظيفه|وظايف|سؤال|مقابله|انترفيو|هل|ازاي|(?:مش|ولا|لو)(?: \\p{L}+)?|ما? ?(?:بعرف|عندي|معايي?|عرف|اشتغلت)ش(?! خبره)|" +
+  "ل(?:خريج|حديث)\\p{L}*|عايزه?|عاوزه?|محتاجه?|بدور|نفسي|اتعلم|بتعلم|وظيفه|وظايف|سؤال|مقابله|انترفيو|هل|ازاي|(?:مش|ولا|لو)(?: \\p{L}+)?|ما? ?(?:بعرف|عندي|معايي?|عرف|اشتغلت)ش(?! خبره)|" +
   "3a[yw]e?za?|me?7taga?|badaww?ar|(?:mesh|msh)(?: [\\p{L}\\d]+)?"
 
 const CUE = new RegExp(
-  `(?<interruption>${toWordsSource(INTERRUPTION)}|[?؟])|${toWordsSource(CLAIM)}`,
+  `(?<interruption>${toWordsSource(INTERRUPTION)}|[?؟!\\n]|\\.(?= ))|${toWordsSource(CLAIM)}`,
   "gu",
 )
 

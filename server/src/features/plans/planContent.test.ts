@@ -104,6 +104,12 @@ describe("the application draft", () => {
     )
   })
 
+  it("never copies Franco into an English note", async () => {
+    expect(await writeDraft(ACCOUNTANT_JOB, { education: "5ereg togara" })).toContain(
+      "I studied commerce.",
+    )
+  })
+
   it("leaves out a language that the person barely speaks", async () => {
     expect(
       await writeDraft(ACCOUNTANT_JOB, { languages: [{ id: "english", level: "basic" }] }),

@@ -5,7 +5,8 @@ import { formatCount } from "#platform/plurals.ts"
 const EXPERIENCE_CUE = compileWords(
   "experience|exp|worked|working|(?:kh|5)ebra|خبره|خبرتي|اشتغلت|بشتغل|شغاله?",
 )
-const AGE = /(?:(?<!\p{L})(?:aged?|و?السن|و?العمر|عمري|سني)(?!\p{L})[^,،]*|\d+ years? old)/gu
+const AGE =
+  /(?:(?<!\p{L})(?:aged?|و?السن|و?العمر|عمري|سني)(?!\p{L})[^,،]*|\d\d years? old|عندي [1-6]\d سنه(?! خبره))/gu
 const NO_EXPERIENCE = compileWords(
   "no (?:prior |previous |work )?experience|fresh(?:ly)? grad(?:uate[sd]?|s)?|(?:just|recently) graduated|recent graduates?|" +
     "(?:بدون|من غير|لا [يت]شترط|مش شرط|مش لازم|ما? ?عنديش) (?:ال)?خبره|حديث(?:ه|ي|و)? (?:ال)?تخرج|لسه متخرجه?",

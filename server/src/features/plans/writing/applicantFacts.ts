@@ -2,6 +2,7 @@ import { detectMainScript, SPOKEN_LANGUAGE_NAMES, type LocalizedText } from "@se
 import { upperFirst } from "es-toolkit"
 import { findStudyFields, isStillStudying } from "#features/requirements/education.ts"
 import { formatYears } from "#features/requirements/experienceYears.ts"
+import { detectLanguage } from "#language/index.ts"
 import type { PlanBrief } from "./planBrief.ts"
 import { joinSentences } from "./sentences.ts"
 import { joinFirstNames } from "./skillNames.ts"
@@ -18,7 +19,8 @@ const quoteOwnWords = (
   words: string,
   introduction: LocalizedText,
 ): LocalizedText | null => {
-  if (detectMainScript(words) !== postingLanguage) return null
+  const isFranco = postingLanguage === "en" && detectLanguage(words) === "ar"
+  if (isFranco || detectMainScript(words) !== postingLanguage) return null
   const sentence = `${words.replace(/[\s.،,]+$/, "")}.`
   if (FIRST_PERSON_OPENING.test(words)) return { en: upperFirst(sentence), ar: sentence }
   return { en: `${introduction.en} ${sentence}`, ar: `${introduction.ar} ${sentence}` }

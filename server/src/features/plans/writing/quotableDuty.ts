@@ -6,6 +6,7 @@ import type { PlanBrief } from "./planBrief.ts"
 
 const MIN_WORD_COUNT = 4
 const MAX_LENGTH = 105
+const RESPONSIBILITY = /\b(?:be|is) responsible for ([a-z][^.,;\n]+)/
 const ELABORATION =
   /,? (?:including|such as|ensuring|to ensure|in order to|while|by \w+ing|as needed|as required|in accordance|in line with|according to|that|which|promptly|efficiently|effectively|accurately)\b.*|, \w+ing\b.*|\s*\(.*/
 // In a letter, the ad's "our" and "your" would point at the wrong party. Nobody is drawn to chores.
@@ -14,7 +15,11 @@ const UNQUOTABLE =
 
 /** Returns one of the ad's tasks as the end of the sentence "What draws me to it is…". */
 export const findQuotableDuty = ({ job, postingLanguage }: PlanBrief): LocalizedText | null => {
-  const duty = extractDuties(job)
+  const responsibility = RESPONSIBILITY.exec(job.description)?.[1]
+  const duty = [
+    ...extractDuties(job),
+    ...(responsibility ? [`Take responsibility for ${responsibility}`] : []),
+  ]
     .map((text) => text.replace(ELABORATION, "").replace(/\s+/g, " ").replace(/\.$/, ""))
     .find(
       (text) =>

@@ -16,11 +16,20 @@ export const describeLikelyQuestions = ({ askedSkills, advice }: PlanBrief) => {
   )
 }
 
-export const writePracticeStep = (brief: PlanBrief): StepContent => ({
-  kind: "practice",
-  text: { en: "Practise the likely questions", ar: "اتمرّن على الأسئلة المتوقعة" },
-  detail: describeLikelyQuestions(brief),
-})
+export const writePracticeStep = (brief: PlanBrief): StepContent => {
+  // Earlier steps have covered the first skills, so this one brings in the next.
+  const [topic] = brief.askedSkills.slice(NAMED_TOPIC_COUNT)
+  return {
+    kind: "practice",
+    text: topic
+      ? {
+          en: `Practise the likely questions, ${topic.en} included`,
+          ar: `اتمرّن على الأسئلة المتوقعة، ومنها ${topic.ar}`,
+        }
+      : { en: "Practise the likely questions", ar: "اتمرّن على الأسئلة المتوقعة" },
+    detail: describeLikelyQuestions(brief),
+  }
+}
 
 export const writeFollowUpStep = (brief: PlanBrief): StepContent => {
   const job = referToJob(brief)
