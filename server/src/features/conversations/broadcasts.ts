@@ -14,8 +14,10 @@ import { conversations, type ConversationRow } from "./tables.ts"
 export const getConversationRoom = (conversationId: string) => `conversation:${conversationId}`
 
 /** Addresses every device of both participants, so that their lists and counts stay current too. */
-export const toParticipants = ({ realtime }: ServerContext, conversation: ConversationRow) =>
-  realtime.io.to([getUserRoom(conversation.hirerId), getUserRoom(conversation.freelancerId)])
+export const toParticipants = (
+  { realtime }: ServerContext,
+  conversation: Pick<ConversationRow, "hirerId" | "freelancerId">,
+) => realtime.io.to([getUserRoom(conversation.hirerId), getUserRoom(conversation.freelancerId)])
 
 export const presentState = (conversation: AccessedConversation): ConversationState => ({
   conversation_id: conversation.id,

@@ -1,10 +1,11 @@
-import { and, lt } from "drizzle-orm"
+import { and, eq, lt, sql } from "drizzle-orm"
 import { markTargetRead } from "#features/notifications/markRead.ts"
 import type { DataContext, ServerContext } from "#platform/context.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
 import { getOnlyRow } from "#platform/database/rows.ts"
-import { getOwnConversation, matchParticipant, type ParticipantKey } from "./access.ts"
+import { matchParticipant, type ParticipantKey } from "./access.ts"
 import { toParticipants } from "./broadcasts.ts"
-import { participants } from "./tables.ts"
+import { conversations, participants } from "./tables.ts"
 
 export const getReadSequence = async ({ db }: DataContext, participant: ParticipantKey) => {
   const rows = await db
@@ -14,24 +15,39 @@ export const getReadSequence = async ({ db }: DataContext, participant: Particip
   return getOnlyRow(rows).readSequence
 }
 
+const getMarkReadQuery = definePreparedQuery((db) => {
+  const sequence = sql`least(${sql.placeholder("sequence")}, ${conversations.lastSequence})`
+  return db
+    .update(participants)
+    .set({ readSequence: sequence, isNotified: false })
+    .from(conversations)
+    .where(
+      and(
+        eq(participants.conversationId, sql.placeholder("conversationId")),
+        eq(participants.userId, sql.placeholder("userId")),
+        eq(conversations.id, participants.conversationId),
+        lt(participants.readSequence, sequence),
+      ),
+    )
+    .returning({
+      sequence: participants.readSequence,
+      hirerId: conversations.hirerId,
+      freelancerId: conversations.freelancerId,
+    })
+    .prepare("mark_conversation_read")
+})
+
 /** Moves a participant's read mark forwards, at most to the last message. */
 export const markRead = async (
   context: ServerContext,
   participant: ParticipantKey,
-  requestedSequence: number,
+  sequence: number,
 ) => {
   const { conversationId, userId } = participant
-  const conversation = await getOwnConversation(context, participant)
-  const sequence = Math.min(requestedSequence, conversation.lastSequence)
-  const { rowCount } = await context.db
-    .update(participants)
-    .set({ readSequence: sequence, isNotified: false })
-    .where(and(matchParticipant(participant), lt(participants.readSequence, sequence)))
+  const [moved] = await getMarkReadQuery(context.db).execute({ conversationId, userId, sequence })
   await markTargetRead(context, userId, { type: "chat", conversation_id: conversationId })
-  if (!rowCount) return
+  if (!moved) return
 
-  const position = { conversation_id: conversationId, user_id: userId, sequence }
-  context.afterCommit(() =>
-    toParticipants(context, conversation).emit("conversation:read", position),
-  )
+  const position = { conversation_id: conversationId, user_id: userId, sequence: moved.sequence }
+  context.afterCommit(() => toParticipants(context, moved).emit("conversation:read", position))
 }

@@ -32,8 +32,15 @@ export const createRealtime = (databaseUrl: string, logger: Logger) => {
     }),
   })
 
+  const pendingHandlers = new Set<Promise<void>>()
+
   return {
     io,
+    /** Makes `close` wait for a socket event's handler, which must not reject. */
+    trackHandler(handler: Promise<void>) {
+      pendingHandlers.add(handler)
+      void handler.then(() => pendingHandlers.delete(handler))
+    },
     toUser: (userId: string) => io.to(getUserRoom(userId)),
     disconnectUser: (userId: string) => io.in(getUserRoom(userId)).disconnectSockets(true),
     disconnectSession: (sessionId: string) =>
@@ -41,6 +48,7 @@ export const createRealtime = (databaseUrl: string, logger: Logger) => {
     /** Also closes the attached HTTP server, after its open requests finish. */
     async close() {
       await io.close()
+      await Promise.all(pendingHandlers)
       await pool.end()
     },
   }

@@ -34,6 +34,7 @@ export const createListenerFactory = (context: ServerContext, socket: UserSocket
         const response = await respond(payload)
         if (isFunction(acknowledge)) acknowledge(response)
       })
+      context.realtime.trackHandler(queue)
     }
   }
 }
