@@ -1,5 +1,6 @@
 import { createJobQuery, type JobQuery } from "@sekka/contract"
 import { memoize, once, union, uniq } from "es-toolkit"
+import { getPlaceFit } from "#features/search/ranking/placeFit.ts"
 import { listQueryTargets } from "#features/search/ranking/queryTargets.ts"
 import { createRelevanceScorer } from "#features/search/ranking/relevance.ts"
 import { getAffinities, listContentStems, stemWord } from "#language/index.ts"
@@ -35,6 +36,15 @@ export const createJobIndex = (newJobs: NewJob[]) => {
   return {
     /** Lists the jobs for which the concept is the work itself. */
     listJobsInField: (conceptId: string) => indexConcept(conceptId).fieldJobs,
+
+    /** Returns the jobs that satisfy the query's places. Far fewer places are asked for than queries. */
+    getJobsInPlace: memoize(
+      (query: JobQuery) => new Set(newJobs.filter((job) => getPlaceFit(job, query, null) > 0)),
+      {
+        getCacheKey: (query) =>
+          JSON.stringify([query.cities, query.towns, query.excluded_cities, query.remote]),
+      },
+    ),
 
     /** Lists a superset of the query's direct matches. */
     listCandidates(query: JobQuery) {

@@ -41,10 +41,15 @@ export const createJobMatcher = (newJobs: NewJob[], now: Date) => {
 
   // The coach also shows related work, but only a direct match is worth a notification.
   const listDirectMatches = (candidates: NewJob[], query: JobQuery, scope: MatchScope) => {
+    const jobsInPlace = jobIndex.getJobsInPlace(query)
+    const eligibleJobs = candidates.filter(
+      (job) => job.registeredAtMs >= scope.newSinceMs && jobsInPlace.has(job),
+    )
+    if (eligibleJobs.length === 0) return []
+
     const scoreJob = createJobScorer(query, { homeCity: scope.homeCity, skillIds: [] }, now)
     const matches: JobMatch[] = []
-    for (const job of candidates) {
-      if (job.registeredAtMs < scope.newSinceMs) continue
+    for (const job of eligibleJobs) {
       const { score, isDirectMatch } = scoreJob(job)
       if (isDirectMatch) matches.push({ job, score, query })
     }

@@ -44,15 +44,24 @@ const mergeMatches = (matchLists: JobMatch[][]) => {
       else matchesByJob.set(job, { job, score, query })
     }
   }
-  return [...matchesByJob.values()]
+  return matchesByJob.values()
 }
+
+const compareMatches = (first: JobMatch, second: JobMatch) =>
+  second.score - first.score || (first.job.id < second.job.id ? -1 : 1)
 
 /** Picks the jobs of one digest, best first. */
 export const selectBestMatches = (recipient: Recipient, matchLists: JobMatch[][]) => {
   const weighJob = createPersonalWeigher(recipient)
-  return mergeMatches(matchLists)
-    .map(({ job, score, query }) => ({ job, score: score * weighJob(job), query }))
-    .filter(({ score }) => score > 0)
-    .sort((first, second) => second.score - first.score || (first.job.id < second.job.id ? -1 : 1))
-    .slice(0, DIGEST_SIZE)
+  // Only the best are kept in order, because sorting every match would dominate the run.
+  const bestMatches: JobMatch[] = []
+  for (const match of mergeMatches(matchLists)) {
+    match.score *= weighJob(match.job)
+    if (match.score === 0) continue
+    const rank = bestMatches.findLastIndex((other) => compareMatches(other, match) < 0) + 1
+    if (rank === DIGEST_SIZE) continue
+    bestMatches.splice(rank, 0, match)
+    if (bestMatches.length > DIGEST_SIZE) bestMatches.pop()
+  }
+  return bestMatches
 }
