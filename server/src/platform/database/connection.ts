@@ -8,13 +8,13 @@ const CONNECTION_TIMEOUT_MS = 10_000
 /** A pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>
 
-export const createPool = (databaseUrl: string, logger: Logger, maxConnections: number) => {
+export const createPool = (databaseUrl: string, logger: Logger, maxConnections: number, sessionOptions = "") => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Compiling a plan costs more than it saves on queries as short as these.
-    options: "-c jit=off",
+    options: `-c jit=off ${sessionOptions}`,
   })
   // Without both listeners, a dropped connection is an unhandled event that ends the process.
   const logConnectionError = (error: Error) => logger.warn({ error }, "Database connection lost")

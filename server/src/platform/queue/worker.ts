@@ -35,6 +35,8 @@ export const startWorker = async (context: ServerContext, hasScheduledSweeps: bo
     pgPool: pool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Unless completions are batched, stopping does not wait for them to be stored.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(context),
     parsedCronItems: parseCronItems(
       scheduledSweeps.map(({ name, schedule }) => ({
