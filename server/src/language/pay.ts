@@ -78,6 +78,7 @@ export const findPay = (text: string) => {
   const mentions = findMoneyMentions(text)
   return (
     mentions.find(({ purpose }) => purpose === "pay") ??
+    mentions.find(({ purpose, period }) => purpose === "unstated" && period !== null) ??
     mentions.find(({ purpose }) => purpose === "unstated") ??
     null
   )

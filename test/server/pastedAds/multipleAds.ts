@@ -82,4 +82,25 @@ export const MULTIPLE_ADS = [
       ["عامل نظافة", "qena", 4500],
     ],
   ],
+  [
+    "وظائف النهارده 👇\nالوظيفة الأولى: محاسب في طنطا مرتب 7000\nالوظيفة التانية: سكرتيرة في بنها مرتب 5000\n01000000093",
+    [
+      ["محاسب", "gharbia", 7000],
+      ["سكرتيرة", "qalyubia", 5000],
+    ],
+  ],
+  [
+    "شركة امن في اسكندريه عايزه\nافراد امن .. 5500\nمشرفين (خبرة 3 سنين) .. 7000\n01000000094",
+    [
+      ["افراد امن", "alexandria", 5500],
+      ["مشرفين", "alexandria", 7000],
+    ],
+  ],
+  [
+    "We have 2 vacancies in Hurghada\n\nDiving Instructor\n700 EUR per month\n\nBoat Captain\n15,000 EGP\n\nCall us",
+    [
+      ["Diving Instructor", "red-sea", 700],
+      ["Boat Captain", "red-sea", 15000],
+    ],
+  ],
 ]

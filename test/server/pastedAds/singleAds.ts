@@ -189,4 +189,25 @@ export const SINGLE_ADS = [
     false,
     [11000, 11000, "EGP"],
   ],
+  [
+    "Hi! I recruit for Blue Oar. I have a Content Creator role in Zamalek.\nBudget is around 15k, and no experience is needed.\nApply today",
+    "Content Creator",
+    "cairo",
+    false,
+    [15000, 15000, "EGP"],
+  ],
+  [
+    "fi forsa customer service fel Maadi\nel rateb men 12 le 14 alf\nwhatsapp 01000000091",
+    "customer service",
+    "cairo",
+    false,
+    [12000, 14000, "EGP"],
+  ],
+  [
+    "لو حد يعرف ميكانيكي كويس يبعتلي\nالورشه في كفر الدوار\nالاسبوع ب 2000\n01000000092",
+    "ميكانيكي",
+    "beheira",
+    false,
+    [2000, 2000, "EGP"],
+  ],
 ]

@@ -1,5 +1,5 @@
 import { compileWords } from "#language/patterns.ts"
-import { MONEY } from "./scamRules.ts"
+import { MONEY } from "./scamWords.ts"
 
 const NEGATOR =
   "بدون|دون|بلا|من غير|م[ا]? ?في ?ش|مش|لا|لن|ليس|ليست|لسنا|عدم|ممنوع|محدش|اوعي|ما? ?[بهنتي]\\p{L}{2,8}ش|no|not|never|without|nor|zero|\\p{L}+n't|ma?f[ei]+sh|m[ei]?sh|me?n (?:8|gh)[ei]+r|b[ei]?do+u?n"

@@ -4,15 +4,17 @@ import { readAmountContext } from "#language/pay/amountContext.ts"
 import { findAmounts } from "#language/pay/amounts.ts"
 import { compileWords, getMatchRange, normalizeText, type TextRange } from "#language/patterns.ts"
 import { isDenied } from "./denials.ts"
-import { MONEY, SCAM_RULES } from "./scamRules.ts"
+import { SCAM_RULES } from "./scamRules.ts"
+import { MONEY } from "./scamWords.ts"
 
 const SENTENCE = /(?:[^\n.!?؟•]|\.(?! ))+/g
 const YEAR = /^20[1-3]\d$/
 const MIN_PRICE = 20
 const QUOTE_MARGIN = 50
 
-const RULES = SCAM_RULES.map(({ kind, phrases, adContext, exceptions }) => ({
+const RULES = SCAM_RULES.map(({ kind, latinStems, phrases, adContext, exceptions }) => ({
   kind,
+  hint: new RegExp(String.raw`[\u0621-\u064A]|\b(?:${latinStems})`),
   phrase: compileWords(phrases.join("|"), "g"),
   adContext: adContext ? compileWords(adContext) : null,
   exceptions: exceptions ? compileWords(exceptions) : null,
@@ -39,8 +41,10 @@ const getQuoteRange = (sentence: string, { start, end }: TextRange): TextRange =
 }
 
 const findSign = (sentence: string, adText: string) => {
+  const rules = RULES.filter(({ hint }) => hint.test(sentence))
+  if (rules.length === 0) return null
   const masked = maskPrices(sentence)
-  for (const { kind, phrase, adContext, exceptions } of RULES) {
+  for (const { kind, phrase, adContext, exceptions } of rules) {
     for (const match of masked.matchAll(phrase)) {
       if (exceptions?.test(masked) || adContext?.test(adText) === false) break
       if (!isDenied(masked, match))

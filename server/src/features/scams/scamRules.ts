@@ -1,78 +1,40 @@
 import type { ScamSign } from "@sekka/contract"
-
-// Patterns are written for normalized text (see normalizeText) in which each sum of money has been
-// replaced by MONEY.
-export const MONEY = "¤"
+import {
+  CARD_SECRET,
+  FEE,
+  HIRING_STEP,
+  joinEitherWay,
+  joinNear,
+  LIKE_TASK,
+  PAYMENT_PRETEXT,
+  PRICE,
+  SUM,
+  VISA,
+  WALLET,
+  YOU_PAY,
+  YOU_SEND,
+} from "./scamWords.ts"
 
 export interface ScamRule {
   kind: ScamSign["kind"]
   /** Any one of these phrases is the sign. */
   phrases: string[]
+  /** For speed, a sentence with no Arabic is tried only if a word starts with one of these. */
+  latinStems: string
   /** Words that must be somewhere in the ad. */
   adContext?: string
   /** Words that give the phrase an honest meaning when they are in its sentence. */
   exceptions?: string
 }
 
-/** Matches the space between two words, with up to `count` other words in it but no negation. */
-const skipWords = (count: number) =>
-  String.raw`[:,،]?(?: (?!(?:و?(?:بدون|مفيش|لا|غير)|no|without|\+) (?!${MONEY}))\S+){0,${count}}? `
-const joinNear = (count: number, ...parts: string[]) =>
-  parts.map((part) => `(?:${part})`).join(`${skipWords(count)}(?:و?(?:بال|لل|ال|ب|ل)?)`)
-const joinEitherWay = (count: number, left: string, right: string) =>
-  `${joinNear(count, left, right)}|${joinNear(count, right, left)}`
-
-const SUM = `${MONEY}+`
-const PRICE = `(?:ب ?|for |costs? |is |b |be )${SUM}`
-const FEE =
-  "رسوم|رسم|مصاريف|مصروفات|تكلفه|تكاليف|[تث]من|سعر|قيمه|حق|فلوس|r[ou]s[ou]+m|masar[ei]+f|taman"
-const YOU_PAY =
-  "[هبح]?تدفع(?:ي|وا?)?|ادفع(?:ي|وا?)?|[هبح]?تسددي?|سداد|(?<!يتم )دفع|يدفع (?:ال)?متقدم|(?:ha|h)?t?edfa3i?"
-const YOU_SEND =
-  "[هبح]?تحول(?:ي|وا?)?|حول(?:ي|وا?|لنا|لي|يلي)?|تحويل|[هبح]?تبعت(?:ي|وا?|لنا|لي)?|ابعت(?:ي|وا?|لنا|لي|يلي|ه|يه)?|[ات]رسلي?|ارسال|send|sent|transfer(?:red)?|(?:te?)?7aw+eli?|[et]+b3at(?:i|l[iy]|lena)?"
-const HIRING_STEP =
-  "تقديم|استماره|تسجيل|ملف|اداريه|تدريب|كورس|دوره|يوني ?فورم|زي|لبس|كارنيه|كشف|تحاليل|تعيين|توظيف|مقابله|انترفيو|اختبار|امتحان|اب[ي]?لي?كيشن|حجز|تفعيل|عضويه|اشتراك|انضمام|خامات|رمزي[ه]?|ta2deem|tasg[ei]+l|estemara|training|course|application|uniform"
-// Beside a sum that is not the pay, each of these says what the applicant would pay for.
-const PAYMENT_PRETEXT =
-  "رسوم|استماره|حجز|تفعيل|عضويه|كورس|كارنيه|فتح (?:ال)?ملف|مسترده?|[هب]?[يت]سترد\\p{L}*|[هب]?[يت]رجعو?لك|قبل (?:ال)?(?:تعيين|استلام|مقابله|انترفيو)|refund(?:able|ed)|before you (?:start|begin|join)|to (?:activate|register|reserve)"
-const WALLET =
-  "(?:فودافون|اتصالات|اوران?ن?ج|وي) ?(?:كاش|باي)|انستا ?باي|محفظه|فوري|(?:vodafone|vf|etisalat|orange) ?cash|insta ?pay|wallet|fawry|western union|usdt|ma7faza"
-const VISA = "فيزا|فيزه|تاشيره|تاشيرات|عقد (?:ال)?(?:عمل|سفر)|عقود (?:عمل|سفر)|visas?|work permit"
-const LIKE_TASK = [
-  "لايكا?ت?|اعجاب(?:ات)?|سبسكرايب|فولو",
-  joinNear(
-    1,
-    "مشاهده|تشوف|[هب]?تتفرجي?|اتفرجي?|شاهد|تقييم|[هب]?تقيمي?|ضغط",
-    "فيديو(?:هات)?|اعلان(?:ات)?|منتج(?:ات)?|فنادق|مطاعم",
-  ),
-  joinNear(
-    3,
-    "liking|(?:just|to|you|simply|and|te3mel|e3mel|^) ?likes?|rating|watch(?:ing)?|click(?:ing)?",
-    "videos|posts|products|ads|hotels|pages",
-  ),
-].join("|")
-const CARD_SECRET = [
-  joinNear(
-    0,
-    "رقم|ارقام|بيانات|صوره|باسورد|ra2m|soret",
-    "(?:el )?(?:فيزا|فيزتك|كارت|كارتك|visa|card)|بطاق(?:ه|تك) (?:ال)?(?:بنك|بنكيه|ائتمان|ائتمانيه|مصرفيه)",
-  ),
-  "(?:ال)?رقم (?:ال)?سري|(?:كود|رمز) (?:ال)?(?:تحقق|تفعيل|تاكيد)|cvv|cvc|otp",
-  joinNear(
-    2,
-    "كود|رمز|code",
-    "[هبح]?[يت]?(?:وصل|جي|جا) ?(?:ك|لك|لكم|ليك)|hay?[ei]?(?:g[ie]+|wsal+)l?[ae]k|you (?:will )?(?:receive|get)|sent to you(?:r)?|we (?:send|text)",
-  ),
-  "card (?:details|number|photo|pin)|(?:verification|sms|pin|one-time) (?:code|password)|your (?:bank|debit|credit|atm|visa) card|banking (?:password|login)",
-].join("|")
-
 /** In order of precedence: a sentence shows the first kind that it matches. */
 export const SCAM_RULES: ScamRule[] = [
   {
     kind: "blank_receipt",
+    latinStems: "amana|blank|trust rec|promissory",
     phrases: [
-      "(?:وصل|وصلين|ايصال|ايصالين|ايصالات|وصولات|وصلات) (?:ال)?امانه|(?:wasl|e+sal) amana|كمبيال(?:ه|ات)",
-      joinNear(2, "شيكا?ت?|ورقه?|ايصال|وصل|[هب]?تمضي|توقيع|امضاء?", "ع(?:لي)? ?بياض|فاضيه?"),
+      "(?:وصل|وصلين|ايصال|ايصالين|ايصالات|وصولات|وصلات) (?:ال)?امانه|(?:wasl|e+sal) amana|كمبيال(?:ه|ات)|شيكا?ت? ضمان",
+      joinNear(2, "شيكا?ت?|ورقه?|ايصال|وصل|[هب]?تمضي|توقيع|امضاء?", "ع(?:لي)? ?بياض|فاضيه?|بيضاء?"),
       joinNear(3, "sign(?:s|ing|ed)?", "blank|trust receipts?|promissory notes?"),
       "blank (?:signed )?(?:cheque|check|trust receipt|receipt|promissory note)",
     ],
@@ -80,10 +42,11 @@ export const SCAM_RULES: ScamRule[] = [
   },
   {
     kind: "card_details",
+    latinStems: "card|visa|cvv|cvc|otp|code|password|login",
     phrases: [
       joinNear(
         8,
-        `${YOU_SEND}|هاتي?|اكتبي?|قول(?:ي|نا|لنا)?|[هب]?تقول(?:ي|نا|لنا)?|[هب]?ت?ملينا|ادينا|بلغنا|صوري?|[ه]?نحتاج|محتاجين|مطلوب|share|provide|give|tell|reply|read|enter|forward|submit|confirm|need your`,
+        `${YOU_SEND}|هاتي?|حطي?|سجلي?|ا?دخلي?|اكتبي?|قول(?:ي|نا|لنا)?|[هب]?تقول(?:ي|نا|لنا)?|[هب]?ت?ملينا|ادينا|بلغنا|صوري?|[ه]?نحتاج|محتاجين|مطلوب|share|provide|give|tell|reply|read|enter|forward|submit|confirm|need your`,
         CARD_SECRET,
       ),
       joinNear(
@@ -97,6 +60,7 @@ export const SCAM_RULES: ScamRule[] = [
   },
   {
     kind: "paid_visa",
+    latinStems: "visa|permit",
     phrases: [
       joinNear(2, FEE, VISA),
       joinNear(4, VISA, `${PRICE}|مقابل ${SUM}|مقابل مبلغ|للبيع|for sale`),
@@ -104,12 +68,13 @@ export const SCAM_RULES: ScamRule[] = [
       joinNear(5, `${YOU_PAY}|عربون|مقدم|pay`, VISA),
       "guaranteed (?:work )?visas?",
     ],
-    exceptions: "كاشير|كارد|نظام|بوابه|بوابات|mastercard|gateways?",
+    exceptions: "كاشير|كاش|عميل|عملاء|كارد|نظام|بوابه|بوابات|mastercard|gateways?",
   },
   {
     kind: "paid_government_post",
+    latinStems: "exchange|return|payment|fee|connections|contacts",
     phrases: [
-      `مقابل (?:${SUM}|مبلغ|مادي|فلوس)|بالواسطه|(?:عندنا|عندي|معانا|معايا) واسطه|اكراميه|حلاوه (?:ال)?تعيين`,
+      `مقابل (?:${SUM}|مبلغ|مادي|فلوس)|بالواسطه|(?:عندنا|عندي|معانا|معايا) واسطه|(?:حد|شخص|ناس) واصل(?:ين)?|عن طريق (?:واسطه|معارف)|اكراميه|حلاوه (?:ال)?تعيين`,
       "(?:دفع|فلوس|حساب|باقي|اتعاب) بعد (?:ال)?(?:تعيين|استلام|قرار)",
       joinNear(3, "تعيين|وظيفه|عقد", `ب ?${SUM}`),
       joinEitherWay(5, `(?:ال)?مبلغ|${SUM}`, "واسطه|تعيين مضمون|بعد (?:ال)?(?:تعيين|استلام|قرار)"),
@@ -120,6 +85,7 @@ export const SCAM_RULES: ScamRule[] = [
   },
   {
     kind: "paid_likes",
+    latinStems: "lik|earn|paid|t?eksab|te2bad|top.?up|recharge|deposit|withdraw",
     phrases: [
       joinNear(
         8,
@@ -130,6 +96,11 @@ export const SCAM_RULES: ScamRule[] = [
         8,
         "[هب]?[ات]كسبي?|[هب]?[ات]?ربحي?|[هب]?[ات]قبضي?|فلوس|earn|get paid|eksab",
         LIKE_TASK,
+      ),
+      joinNear(
+        4,
+        "[هب]?[ات](?:كسب|قبض|ربح)ي?|[هب]?تاخدي?",
+        "(?:علي|عن) كل (?:متابعه|مشاهده|تقييم|فولو)",
       ),
       "(?:كل|علي ال|سعر ال) ?(?:لايك|اعجاب)|(?:per|each|every|kol) like|like (?:and|&) (?:rate|subscribe to)|(?:سحب|تسحب) (?:ال)?ارباحك?|withdraw your (?:earnings|commission|profits?)",
       joinNear(2, "[هب]?تعملي?|عمل|مهمتك|شغلك|شغل|مطلوب|te3mel", "لايكا?ت?|اعجاب(?:ات)?|likes"),
@@ -143,8 +114,11 @@ export const SCAM_RULES: ScamRule[] = [
   },
   {
     kind: "network_marketing",
+    latinStems:
+      "network mark|multi.?level|mlm|qnet|down ?line|ta7tak|kit|pack|recruit|invite|bring|sign up|enrol",
     phrases: [
       "تسويق (?:ال)?(?:شبكي|هرمي)|نتورك ماركتي?نج|كيو ?نت|network marketing|multi[ -]?level marketing|mlm|qnet|down ?lines?",
+      joinNear(4, "كل ما (?:تجيب|تدخل|تضم|تسجل)ي?", "[يت]شترك(?:وا)?|اعضاء|مشتركين|شبكتك"),
       "(?:everyone|every (?:person|member|friend)|each (?:person|member|friend)|people|members) you (?:recruit|sign up|bring in|enrol+)",
       joinNear(
         3,
@@ -171,6 +145,8 @@ export const SCAM_RULES: ScamRule[] = [
   },
   {
     kind: "wallet_transfer",
+    latinStems:
+      "cash|insta|wallet|fawry|western|usdt|ma7faza|vodafone|sen[dt]|transfer|t?e?7aw|[et]+b3at",
     phrases: [
       joinNear(
         6,
@@ -186,15 +162,30 @@ export const SCAM_RULES: ScamRule[] = [
       joinNear(2, YOU_SEND, "كارت شحن|كروت شحن"),
     ],
     exceptions:
-      "مرتب(?:ك|ات)?|راتب(?:ك)?|قبض|يوميه|اجر|مستحقات(?:ك)?|[بهي]+تحول(?:ك|لك)|[بهت]+(?:قبض|ستلم)\\S*|salary|(?:get|be|is) paid|we (?:will )?(?:pay|send|transfer)|m[ou]?ratt?ab",
+      "مرتب(?:ك|ات)?|راتب(?:ك)?|قبض|يوميه|اجر|مستحقات(?:ك)?|[به]?[يت]تحول\\S*|[به]?نحول\\S*|[بهت]+(?:قبض|ستلم)\\S*|salary|(?:get|be|is) paid|we (?:will )?(?:pay|send|transfer)|m[ou]?ratt?ab",
   },
   {
     kind: "upfront_fee",
+    latinStems:
+      "fee|charge|deposit|pay|purchase|buy|refund|course|form|uniform|before you|activate|register|reserve|r[ou]s[ou]|masar|taman|este|eshte|h?a?t?edfa3",
     phrases: [
       joinNear(1, "رسوم|رسم|مصاريف|مصروفات|r[ou]s[ou]+m|masar[ei]+f", HIRING_STEP),
       joinNear(3, joinNear(1, FEE, HIRING_STEP), SUM),
       joinNear(1, SUM, FEE, HIRING_STEP),
       joinEitherWay(4, SUM, PAYMENT_PRETEXT),
+      joinNear(
+        4,
+        HIRING_STEP,
+        joinNear(1, "تكلفت(?:ه|ها)|(?:سعر|[تث]من|رسوم|مصاريف)(?:ه|ها)", SUM),
+      ),
+      joinNear(2, SUM, "علي حسابك|[بهي]?تتدفع (?:قبل|الاول|مقدم|اول يوم)|تدفع(?:ها|هم|يها|يهم)"),
+      joinNear(
+        5,
+        "(?:you|applicants|candidates)(?: \\S+)? (?:must|(?:required|need|have) to) (?:pay|purchase|buy|deposit)",
+        `\\(?${SUM}|fees?|manual|kit|course|uniform`,
+      ),
+      joinNear(3, "[هب]?[ات]شتري", "بتاع(?:ت)?نا|مننا|من عندنا|الاول|قبل ما"),
+      "(?:small|one-time|nominal|initial) (?:deposit|fee)|(?:deposit|fee) (?:is required|applies)",
       joinNear(2, "رسوم|عربون|اشتراك|استماره|اب[ي]?لي?كيشن|r[ou]s[ou]+m|estemara", SUM),
       joinNear(2, "ملف|كورس|دوره|كارنيه|كشف|يوني ?فورم|تسجيل|تقديم|course|form|uniform", PRICE),
       joinNear(2, YOU_PAY, `${SUM}|رسوم|اشتراك|تامين|مبلغ (?:بسيط|رمزي)|عربون`),
@@ -209,6 +200,6 @@ export const SCAM_RULES: ScamRule[] = [
       ),
     ],
     exceptions:
-      "مس[ؤئ]وله? عن|اولياء|من (?:ال)?(?:عملاء|طلاب|طلبه|مرضي)|تحصيل(?:ها)?|سندات|قيود|settlements?|متحركه|توضيحيه|بدل|مراجعه|ميزانيه|هدفع|سادفع|collect(?:s|ing|ion)?|invoic(?:es?|ing)|allowance|budget",
+      "جمركيه|جمارك|ضرائب|فواتير|موردين|مس[ؤئ]وله? عن|اولياء|من (?:ال)?(?:عملاء|طلاب|طلبه|مرضي)|تحصيل(?:ها)?|سندات|قيود|settlements?|متحركه|توضيحيه|بدل|مراجعه|ميزانيه|هدفع|سادفع|collect(?:s|ing|ion)?|invoic(?:es?|ing)|allowance|budget",
   },
 ]

@@ -18,6 +18,7 @@ export type AmountLabel = keyof typeof PAY_LABELS | "extra" | "cost"
 
 const CONTEXT_LENGTH = 56
 const MAX_LABEL_DISTANCE = 28
+const MAX_HEADING_DISTANCE = 5
 const QUALIFIER = "(?:net|gross|basic|base|صافي|ثابت|اساسي|شامل|تقريبا)"
 
 const LABEL_PATTERNS = Object.entries({
@@ -39,7 +40,7 @@ const BOUND_SOURCE = toWordsSource(`(?<bound>${joinAlternatives(BOUNDS)})`)
 const BOUND_BEFORE = new RegExp(`${BOUND_SOURCE} ?(?:ال ?)?$`, "u")
 const BOUND_AFTER =
   /^(?:\+(?! ?[\p{L}\d])| (?:او اكتر|واكتر|ع(?:لي)? ?الاقل|or more|and up|at least))/u
-// A label that is alone on its line introduces the amount on the next line.
+// A label that ends its line introduces the amount on the next line.
 const CLAUSE_BOUNDARY = /\n(?![\s\-•*]*$)|[.!?؟] (?=\p{L})/u
 
 const lookUpPeriod = createLookup(PERIODS_AFTER_AMOUNT)
@@ -72,8 +73,9 @@ export const readAmountContext = (text: string, { start, end }: TextRange) => {
   const periodMatch = PERIOD_AFTER.exec(after)
   const boundMatch = BOUND_BEFORE.exec(clause)
   const nearestLabel = findNearestLabel(clause)
+  const maxDistance = clause.includes("\n") ? MAX_HEADING_DISTANCE : MAX_LABEL_DISTANCE
   const labelBefore =
-    nearestLabel && nearestLabel.distance <= MAX_LABEL_DISTANCE ? nearestLabel.label : null
+    nearestLabel && nearestLabel.distance <= maxDistance ? nearestLabel.label : null
   const boundBefore = lookUpBound(boundMatch?.groups?.bound ?? "")
 
   return {

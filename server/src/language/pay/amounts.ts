@@ -23,6 +23,8 @@ const AMOUNT = new RegExp(
 )
 const NOT_AN_AMOUNT =
   /https?:\/\/\S+|(?<!\S)\S{1,64}@\S+|(?<![\d,.])(?:\+|00?)[12](?:[ -]?\d){8,11}|(?<!\d)\d{1,4}\/\d{1,2}\/\d{1,4}|401 ?\(?k/g
+// Between two figures "le" is Franco for "to", not the currency.
+const FRANCO_TO = /(?<=\dk? )le(?= \d+(?:00|k| ?t?ala?f))/g
 const RANGE_CONNECTOR = /^ ?(?:[-–—~:/_]{1,2}|ل|لل|الي|لحد|حتي|او|to|or|l|le|ela|le?7ad) ?$/
 const BETWEEN_CONNECTOR = /^ ?(?:و|and) ?$/
 const BETWEEN = /(?:بين|between) ?$/
@@ -55,7 +57,9 @@ const joinRange = (text: string, low: Amount, high: Amount): Amount | null => {
 
 /** Finds the numbers and ranges in normalized text, except those in phones, dates and links. */
 export const findAmounts = (text: string) => {
-  const maskedText = text.replace(NOT_AN_AMOUNT, (match) => "#".repeat(match.length))
+  const maskedText = text
+    .replace(NOT_AN_AMOUNT, (match) => "#".repeat(match.length))
+    .replace(FRANCO_TO, "to")
   const amounts: Amount[] = []
   for (const match of maskedText.matchAll(AMOUNT)) {
     const amount = toAmount(match)

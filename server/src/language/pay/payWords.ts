@@ -40,14 +40,14 @@ export const PERIODS_AFTER_AMOUNT = {
 export const PAY_LABELS = {
   hour: "hourly (?:rate|pay|wage)|(?:سعر |اجر )?الساعه(?= ?[ب:])|(?:سعر|اجر) الساعه",
   day: "يوميه|da(?:il)?y (?:rate|pay|wage)|اليوم(?= ?ب)|الشيفت(?= ?ب)|اجر (?:ال)?يومي?|yaw?me?y+a|yome?y+a",
-  week: "اسبوعيه|weekly (?:pay|wage|salary)|(?:مرتب|راتب|قبض) (?:ال)?اسبوعي",
+  week: "اسبوعيه|الاسبوع(?= ?ب)|weekly (?:pay|wage|salary)|(?:مرتب|راتب|قبض) (?:ال)?اسبوعي",
   month: "شهريه|monthly (?:net |gross )?(?:salary|pay|income)|(?:مرتب|راتب|دخل) (?:ال)?شهري",
   year: "(?:annual|yearly) (?:base |gross )?(?:salary|pay|compensation)|راتب (?:ال)?سنوي",
   job: "ميزاني(?:ه|تي|تنا)|budget|بادجت|m[ei]zan[eiy]+a|مقاوله",
   salary:
     "مرتب(?:ات|ك|ه)?|راتب|رواتب|قبض|سالري|اساسي|ثابت|salary|salaries|basic|fixed|net|m[ou]?ratt?ab|rateb",
   other:
-    "اجر|اجره|دخل|اتعاب|سعر|هدفع|[هت]{0,2}ا?كسب|[هت]{0,2}ا?ربح|مكافاه شهريه|pay|pays|paying|wages?|rate|compensation|package|income|earn|stipend",
+    "اجر|اجره|دخلك?|اتعاب|سعر|هدفع|[هب]?تقبضي?|[هت]{0,2}ا?كسب|[هت]{0,2}ا?ربح|مكافاه شهريه|pay|pays|paying|wages?|rate|compensation|package|income|earn|stipend",
 }
 
 /** Words that introduce money that is paid on top of the pay. */
@@ -60,9 +60,9 @@ export const EXTRA_LABELS = [
 /** Words that introduce money that the applicant would pay. */
 export const COST_LABELS = [
   "(?:you|must|only|please|just|first|applicants|candidates|have to|need to) pay|^pay(?= $)|(?:by|after) paying|كورس|حجز|تسجيل|تفعيل|تاشيره|فيزا|مقدم|اتعاب المكتب",
-  "رسوم|مصاريف|استماره|اشتراك|عربون|تامين|جديه|تمن|ثمن|تكلفه|مقابل|شراء|تشتري|باقه|غرامه|خصم|ايداع",
+  "رسوم|مصاريف|استماره|اشتراك|عربون|تامين|جديه|تمن|ثمن|تكلف(?:ه|ته|تها)|سعره|مقابل|شراء|تشتري|باقه|غرامه|خصم|ايداع",
   "[هت]{1,2}دفعي?|ادفعي?|دفع|سداد|[هت]{0,2}حولي?|تحويل|اشحني?|[ات]بعتي?|وصل|ايصال",
-  "fees?|deposit|top[ -]?up|send|transfer|costs?|buy|invest|e?dfa3|7aw+el|rosoo?m",
+  "fees?|deposit|top[ -]?up|send|transfer|costs?|buy|purchase|invest|e?dfa3|7aw+el|rosoo?m",
 ].join("|")
 
 /** What a number counts when it is not money. */

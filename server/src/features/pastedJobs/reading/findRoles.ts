@@ -1,15 +1,18 @@
 import { toLatinDigits } from "@sekka/contract"
 import { takeWhile, uniqBy } from "es-toolkit"
 import { compileWords, normalizeText } from "#language/patterns.ts"
-import { findPay } from "#language/pay.ts"
+import { findMoneyMentions, findPay } from "#language/pay.ts"
 import { HIRING_CUES, REQUEST_CUES, SECTION_HEADINGS } from "./adWords.ts"
 import { isGenericRole, type LineRole, namesPerson, readLineRoles } from "./lineRoles.ts"
+import { readBareFigure } from "./readBareFigure.ts"
 
 export interface AdRole extends LineRole {
   lineIndex: number
   /** The line's list marker, with any number written as "1"; empty if it has none. */
   marker: string
   hasPay: boolean
+  /** The line is like «كاشير 5500»: a figure with no word that says what it is. */
+  hasBareFigure: boolean
 }
 
 const MAX_ROLE_COUNT = 12
@@ -33,13 +36,15 @@ const listCandidates = (lines: string[]) =>
       lineIndex,
       marker: readMarker(line),
       hasPay: findPay(line) !== null,
+      hasBareFigure:
+        findMoneyMentions(line).length === 0 && readBareFigure(line.slice(role.end)) !== null,
     }))
   })
 
 const isKnownPerson = ({ occupationId, title }: AdRole) =>
   occupationId !== null && namesPerson(title)
 
-const isAnnounced = (role: AdRole) => role.evidence !== "heading" && !isGenericRole(role)
+const isAnnounced = (role: AdRole) => role.evidence === "cue" && !isGenericRole(role)
 
 /** Returns the candidates after `first` and before a heading such as «الشروط». */
 const listFollowers = (first: AdRole, candidates: AdRole[], lines: string[]) => {
@@ -54,8 +59,12 @@ const listFollowers = (first: AdRole, candidates: AdRole[], lines: string[]) => 
 const selectFirstRole = (candidates: AdRole[], lines: string[]) => {
   const first =
     candidates.find(({ evidence }) => evidence === "label") ??
-    candidates.find((role) => isAnnounced(role) || isKnownPerson(role)) ??
+    candidates.find(
+      (role) => isAnnounced(role) || (role.evidence === "heading" && isKnownPerson(role)),
+    ) ??
     candidates.find(({ evidence }) => evidence === "cue") ??
+    candidates.find(({ evidence, occupationId }) => evidence === "heading" && occupationId) ??
+    candidates.find(isKnownPerson) ??
     candidates.find(({ occupationId }) => occupationId) ??
     candidates[0]
   if (!first) return null
@@ -76,6 +85,38 @@ const selectFirstRole = (candidates: AdRole[], lines: string[]) => {
   return introducesList ? next : first
 }
 
+/** Returns the headings that are laid out like `first`, and so are roles rather than its details. */
+const listHeadingSiblings = (first: AdRole, followers: AdRole[], lines: string[]) => {
+  const items = followers.filter(
+    ({ evidence, marker }) => evidence === "heading" && !marker === !first.marker,
+  )
+  const adjacentItems = takeWhile(
+    items,
+    ({ lineIndex }, index) => lineIndex === first.lineIndex + index + 1,
+  )
+  const hasIntroduction = LIST_INTRODUCTION.test(
+    normalizeText(lines.slice(0, first.lineIndex).join("\n")).text,
+  )
+  const startsBlock = ({ lineIndex }: AdRole) => lines[lineIndex - 1] === ""
+  const hasPayBelow = ({ lineIndex }: AdRole) =>
+    findPay(takeWhile(lines.slice(lineIndex + 1), Boolean).join("\n")) !== null
+
+  return items.filter((role) => {
+    const pair = [first, role]
+    const isSameList = first.marker !== "" && role.marker === first.marker
+    const isInIntroducedList = hasIntroduction && adjacentItems.includes(role)
+    const bothHavePay = first.hasPay && role.hasPay
+    if (isKnownPerson(role))
+      return isSameList || isInIntroducedList || bothHavePay || pair.every(startsBlock)
+    // A role that the vocabulary lacks must also state its pay in the way that the first does.
+    return (
+      (isSameList && bothHavePay) ||
+      (isInIntroducedList && first.hasBareFigure && role.hasBareFigure) ||
+      (hasIntroduction && pair.every(startsBlock) && pair.every(hasPayBelow))
+    )
+  })
+}
+
 const listSiblings = (first: AdRole, candidates: AdRole[], lines: string[]) => {
   const later = candidates.slice(candidates.indexOf(first) + 1)
   if (first.evidence === "label") return later.filter(({ evidence }) => evidence === "label")
@@ -90,31 +131,13 @@ const listSiblings = (first: AdRole, candidates: AdRole[], lines: string[]) => {
     const isAnotherRole = (role: AdRole) =>
       isKnownPerson(role) && !role.title.includes(first.title) && !first.title.includes(role.title)
     return followers.filter(
-      (role) => isAnotherRole(role) && (role.evidence === "cue" || (role.hasPay && first.hasPay)),
+      (role) =>
+        isAnotherRole(role) &&
+        (role.evidence === "cue" || (role.evidence === "heading" && role.hasPay && first.hasPay)),
     )
   }
 
-  const items = followers.filter(
-    ({ evidence, marker }) => evidence === "heading" && !marker === !first.marker,
-  )
-  const adjacentItems = takeWhile(
-    items,
-    ({ lineIndex }, index) => lineIndex === first.lineIndex + index + 1,
-  )
-  const hasIntroduction = LIST_INTRODUCTION.test(
-    normalizeText(lines.slice(0, first.lineIndex).join("\n")).text,
-  )
-  const startsBlock = ({ lineIndex }: AdRole) => lines[lineIndex - 1] === ""
-  return items.filter((role) => {
-    const isSameList = first.marker !== "" && role.marker === first.marker
-    if (!isKnownPerson(role)) return isSameList && first.hasPay && role.hasPay
-    return (
-      isSameList ||
-      (hasIntroduction && adjacentItems.includes(role)) ||
-      (first.hasPay && role.hasPay) ||
-      (startsBlock(first) && startsBlock(role))
-    )
-  })
+  return listHeadingSiblings(first, followers, lines)
 }
 
 /** Finds the roles that an ad offers, in order. */

@@ -6,17 +6,24 @@ import {
   REQUEST_CUES,
   TITLE_LABELS,
   TRAILING_CUES,
+  WEAK_CUES,
 } from "./adWords.ts"
 import { findOccupations, readRolePhrase, type RolePhrase } from "./rolePhrase.ts"
 
 export interface LineRole extends RolePhrase {
-  /** "label": «الوظيفة: محاسب». "cue": «مطلوب محاسب». "heading": the line starts with the role. */
-  evidence: "label" | "cue" | "heading"
+  /**
+   * - label: «الوظيفة: محاسب».
+   * - cue: «مطلوب محاسب».
+   * - heading: the line starts with the role.
+   * - mention: it is somewhere in the line, which counts only if the ad has nothing better.
+   */
+  evidence: "label" | "cue" | "heading" | "mention"
 }
 
-const LABEL = new RegExp(String.raw`^\P{L}*(?:${TITLE_LABELS})(?: \d)?[ *]*:`, "u")
+const LABEL = new RegExp(String.raw`^\P{L}*(?:${TITLE_LABELS})(?: #?\d| ال\p{L}+)?[ *]*:`, "u")
 const HIRING_CUE = compileWords(HIRING_CUES, "g")
 const REQUEST_CUE = compileWords(REQUEST_CUES, "g")
+const WEAK_CUE_BEFORE = new RegExp(`(?:${WEAK_CUES})(?: (?:عمل|شغل|خاليه|شاغره))?\\P{L}*$`, "u")
 const TRAILING_CUE = new RegExp(String.raw`^(?: \(.*\))? (?:${TRAILING_CUES})\b`, "i")
 const GENERIC_ROLE = new RegExp(`^(?:${GENERIC_ROLES})$`, "u")
 const EMPLOYER_NAME = new RegExp(
@@ -27,6 +34,7 @@ const EMPLOYER_BEFORE = new RegExp(String.raw`(?:${EMPLOYER_NOUNS}) $`, "u")
 // «كاشير وويتر», «كاشير - طباخ», "a cook and two waiters"; not "Sales and Marketing Manager".
 const ROLE_SEPARATOR =
   /(?:[،,]|(?<=[\u0621-\u064A]) ?[-–/+]| و|(?:,? and|,) (?:an?|two|three|\d+)|(?<=s) and) ?(?:عدد )?\p{Nd}* ?$/u
+const LIST_ITEM = /^\P{L}/u
 const MAX_HEADING_WORD_COUNT = 7
 
 const readPhraseAt = (line: string, offset: number) => {
@@ -65,13 +73,19 @@ const readFirstRole = (line: string): LineRole | null => {
   const heading = readRolePhrase(line)
   if (heading && TRAILING_CUE.test(line.slice(heading.end))) return { ...heading, evidence: "cue" }
   const cuedRole = readCuedRole(line)
-  if (cuedRole) return { ...cuedRole, evidence: "cue" }
+  if (cuedRole) {
+    const hasWeakCue = WEAK_CUE_BEFORE.test(normalizeText(line.slice(0, cuedRole.start)).text)
+    return { ...cuedRole, evidence: hasWeakCue && !cuedRole.occupationId ? "mention" : "cue" }
+  }
 
   const isHeading =
     heading &&
     heading.title.split(" ").length <= MAX_HEADING_WORD_COUNT &&
     !EMPLOYER_NAME.test(normalizeText(heading.title).text) &&
     findInSource(line, HIRING_CUE).length === 0
+  const isCertain = isHeading && (heading.occupationId !== null || LIST_ITEM.test(line))
+  const mention = isCertain ? null : readLaterRole(line, heading?.end ?? 0)
+  if (mention) return { ...mention, evidence: "mention" }
   return isHeading ? { ...heading, evidence: "heading" } : null
 }
 
@@ -110,7 +124,10 @@ export const readLineRoles = (line: string): LineRole[] => {
       if (!role || (role.evidence === "heading" && !isFirstSentence)) return []
       return { ...role, start: role.start + index, end: role.end + index }
     })
-  let role = sentenceRoles.find(({ evidence }) => evidence !== "heading") ?? sentenceRoles[0]
+  let role =
+    sentenceRoles.find(({ evidence }) => evidence === "label" || evidence === "cue") ??
+    sentenceRoles.find(({ occupationId }) => occupationId) ??
+    sentenceRoles[0]
 
   const roles: LineRole[] = []
   while (role) {

@@ -1,28 +1,22 @@
-import { toLatinDigits } from "@sekka/contract"
 import { readJobTypes } from "#features/jobs/tagging/readJobTypes.ts"
 import { judgeEligibility } from "#features/jobs/workplace/judgeEligibility.ts"
 import type { JobInput } from "#features/jobs/writeJobs.ts"
 import { findScamSigns } from "#features/scams/findScamSigns.ts"
 import { detectLanguage } from "#language/index.ts"
-import { findPay, parsePayField } from "#language/pay.ts"
+import { findPay } from "#language/pay.ts"
 import { cleanAd } from "./cleanAd.ts"
 import { findRoles } from "./findRoles.ts"
 import { isRemoteWork, isWorkAbroad, readAdPlace } from "./readAdPlace.ts"
+import { readBareFigure } from "./readBareFigure.ts"
 import { readCompany } from "./readCompany.ts"
 import { isPastedJob } from "./recognizeAd.ts"
 import { type AdSection, splitAd } from "./splitAd.ts"
 
 export type AdJob = Omit<JobInput, "source">
 
-// In a list such as «كاشير 5500» no word says that the figure is pay.
-const BARE_FIGURE = /^[\s:=(–-]*(?:من )?\d[\d,.]{1,5}0(?: ?(?:-|ل|الى|to) ?\d[\d,.]{2,})?(?!\d)/
-
 const readPay = ({ title, ownText, sharedText, description }: AdSection) => {
-  const afterTitle = toLatinDigits(ownText.slice(ownText.indexOf(title) + title.length))
-  const pay =
-    findPay(ownText) ??
-    parsePayField(BARE_FIGURE.exec(afterTitle)?.[0] ?? "") ??
-    findPay(sharedText)
+  const afterTitle = ownText.slice(ownText.indexOf(title) + title.length)
+  const pay = findPay(ownText) ?? readBareFigure(afterTitle) ?? findPay(sharedText)
   // In a scam, a sum that nothing marks as pay is more likely to be the demand.
   const isDoubtful = pay?.purpose === "unstated" && pay.period === null
   const isDemand =

@@ -3,6 +3,7 @@ import { FOREIGN_PLACES } from "#features/jobs/workplace/worldRegions.ts"
 import { findPlaces, type Place, readLocationField } from "#language/index.ts"
 import { compileWords, findInSource, normalizeText } from "#language/patterns.ts"
 
+const CONTEXT_LENGTH = 56
 const SCORES = { labelled: 4, afterPreposition: 3, mentioned: 2, incidental: 1 }
 
 const LOCATION_LABEL =
@@ -21,7 +22,7 @@ const WORK_ABROAD = new RegExp(
 const REMOTE_WORDS =
   "عن بعد|من (?:ال)?(?:بيت|منزل)ك?|ريموت(?:لي)?|remote(?:ly)?(?! (?:control|sensing|sites?|areas?))|from (?:your )?home|from anywhere|home[ -]based|wfh|me?n el ?be+i?t"
 const ONLINE_WORK =
-  "(?:شغل|عمل|وظيفه|تدريس|حصص|تحفيظ|مدرسه?|معلمه?|محفظه?|sho8l|shoghl|work|job|teach|tutor|teacher)(?: (?!ل|متجر|براند)\\S+){0,2} (?:اون ?لاين|online)|online (?:job|work|\\S+ (?:tutor|teacher)|tutor|teacher)|من (?:ال)?موبايلك?"
+  "(?:مطلوب|شغل|عمل|وظيفه|تدريس|حصص|تحفيظ|مدرسه?|معلمه?|محفظه?|sho8l|shoghl|work|job|teach|tutor|teacher)(?: (?!ل|متجر|براند|مبيعات|تسويق|سيلز)\\S+){0,2} (?:اون ?لاين|online)|online (?:job|work|\\S+ (?:tutor|teacher)|tutor|teacher)|من (?:ال)?موبايلك?"
 const REMOTE = compileWords(`${REMOTE_WORDS}|${ONLINE_WORK}`, "g")
 const NOT_FULLY_REMOTE_BEFORE =
   /(?<!\p{L})(?:و?(?:مش|ليس|ليست|مفيش|لا يوجد|غير متاح)|no|not|m[ei]?sh|يوم|يومين|ايام|days?)(?: (?:an?|per|week|work|في|الاسبوع|واحد|شغل|(?:ال)?عمل))* $/u
@@ -34,7 +35,7 @@ interface ScoredPlace extends Place {
 const scoreLinePlaces = (line: string): ScoredPlace[] => {
   const [label] = findInSource(line, LOCATION_LABEL)
   const places = findPlaces(line).map(({ start, end, ...place }) => {
-    const before = normalizeText(line.slice(0, start)).text
+    const before = normalizeText(line.slice(Math.max(0, start - CONTEXT_LENGTH), start)).text
     const hasPreposition =
       PREPOSITION_BEFORE.test(before) || /^(?:بال|فال)/.test(line.slice(start, end))
     if (INCIDENTAL_BEFORE.test(before)) return { ...place, score: SCORES.incidental }
@@ -73,7 +74,8 @@ export const isRemoteWork = (source: string) => {
   return (
     !HYBRID.test(text) &&
     [...text.matchAll(REMOTE)].some(
-      ({ index }) => !NOT_FULLY_REMOTE_BEFORE.test(text.slice(Math.max(0, index - 40), index)),
+      ({ index }) =>
+        !NOT_FULLY_REMOTE_BEFORE.test(text.slice(Math.max(0, index - CONTEXT_LENGTH), index)),
     )
   )
 }
