@@ -2,7 +2,7 @@ import "@sekka/app/ports/native/polyfills.ts"
 import type { PageViewerProps } from "@sekka/app/ports/AppPorts.ts"
 import { createNativePorts } from "@sekka/app/ports/native/createNativePorts.ts"
 import { registerApp } from "@sekka/app/registerApp.tsx"
-import { resolveSamplePageUrl } from "../resolveSamplePageUrl.ts"
+import { resolveSamplePageUrl } from "../preview/resolveSamplePageUrl.ts"
 import { createNotifeeGateway } from "./createNotifeeGateway.ts"
 
 const nativePorts = createNativePorts({

@@ -1,4 +1,4 @@
-import { configureStore, type Reducer } from "@reduxjs/toolkit"
+import { combineReducers, configureStore, type Reducer } from "@reduxjs/toolkit"
 import { persistReducer, persistStore } from "redux-persist"
 import type { KeyValueStorage } from "#ports/AppPorts.ts"
 import { draftsSlice } from "./draftsSlice.ts"
@@ -11,12 +11,13 @@ export const loadStore = async (storage: KeyValueStorage) => {
   const persistSlice = <State>({ name, reducer }: { name: string; reducer: Reducer<State> }) =>
     persistReducer({ key: name, storage, timeout: 0 }, reducer)
 
+  const reducer = combineReducers({
+    preferences: persistSlice(preferencesSlice),
+    drafts: persistSlice(draftsSlice),
+    offlineCache: persistSlice(offlineCacheSlice),
+  })
   const store = configureStore({
-    reducer: {
-      preferences: persistSlice(preferencesSlice),
-      drafts: persistSlice(draftsSlice),
-      offlineCache: persistSlice(offlineCacheSlice),
-    },
+    reducer,
     // Both checks would walk the whole offline cache on every action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),

@@ -5,7 +5,7 @@ import type { PageViewerProps } from "@sekka/app/ports/AppPorts.ts"
 import { colors, spacing } from "@sekka/app/theme/tokens.ts"
 import { useEffect } from "react"
 import { StyleSheet, View } from "react-native"
-import { resolveSamplePageUrl } from "../../resolveSamplePageUrl.ts"
+import { resolveSamplePageUrl } from "../resolveSamplePageUrl.ts"
 import { API_URL } from "../apiUrl.ts"
 
 const MESSAGE = { en: "The page is open in a new tab", ar: "الصفحة اتفتحت في تاب جديدة" }

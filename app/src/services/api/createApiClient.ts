@@ -35,11 +35,12 @@ const encodeBody = (endpoint: Endpoint, parts: RequestParts): AxiosRequestConfig
   if (endpoint.method === "GET") return { timeout: READ_TIMEOUT_MS }
   if (!endpoint.fileField) return { data: parts.body, timeout: WRITE_TIMEOUT_MS }
 
-  const form = new FormData()
+  // React Native and browsers type the file argument differently.
+  const form: { append(name: string, value: unknown): void } = new FormData()
   for (const [name, value] of Object.entries(parts.body ?? {})) {
     if (value !== undefined) form.append(name, String(value))
   }
-  form.append(endpoint.fileField, parts.file as Blob)
+  form.append(endpoint.fileField, parts.file)
   return {
     data: form,
     headers: { "Content-Type": "multipart/form-data" },
