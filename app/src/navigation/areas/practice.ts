@@ -1,3 +1,5 @@
+import PracticeScreen from "#screens/practice/PracticeScreen/PracticeScreen.tsx"
+import PracticeSetupScreen from "#screens/practice/PracticeSetupScreen/PracticeSetupScreen.tsx"
 import type { Area } from "#navigation/Area.ts"
 
 export type PracticeStackParams = {
@@ -6,5 +8,8 @@ export type PracticeStackParams = {
 }
 
 export const practiceArea: Area = {
-  screens: {},
+  screens: {
+    PracticeSetup: { component: PracticeSetupScreen, path: "practice" },
+    Practice: { component: PracticeScreen, path: "practice/:threadId" },
+  },
 }

@@ -1,3 +1,4 @@
 import type { Feature } from "#platform/feature.ts"
+import { practiceRoutes } from "./routes.ts"
 
-export const practiceFeature: Feature = {}
+export const practiceFeature: Feature = { routes: practiceRoutes }

@@ -42,7 +42,7 @@ export const presentThread = ({ id, userId, kind, title, updatedAt }: ThreadRow)
 })
 
 /** Most recently used first. */
-export const listOwnThreads = async (
+export const listOwnThreadRows = async (
   { db }: DataContext,
   userId: string,
   kinds: ThreadKind[],
@@ -63,6 +63,15 @@ export const listOwnThreads = async (
     )
     .orderBy(desc(threads.updatedAt), desc(threads.id))
     .limit(PAGE_SIZE + 1)
-  const page = toPage(rows, PAGE_SIZE, (thread) => [thread.updatedAt, thread.id])
+  return toPage(rows, PAGE_SIZE, (thread) => [thread.updatedAt, thread.id])
+}
+
+export const listOwnThreads = async (
+  context: DataContext,
+  userId: string,
+  kinds: ThreadKind[],
+  cursor?: string,
+) => {
+  const page = await listOwnThreadRows(context, userId, kinds, cursor)
   return { ...page, items: page.items.map(presentThread) }
 }

@@ -6,7 +6,7 @@ import { listRecentMessages } from "#features/threads/threadMessages.ts"
 import { hasSubject, parseJobQuery } from "#language/index.ts"
 import { toStorableText } from "#platform/database/storableText.ts"
 import { ApiError } from "#platform/http/apiErrors.ts"
-import { askModel } from "#platform/model/askModel.ts"
+import { askModel, MODEL_LANGUAGE_NAMES } from "#platform/model/askModel.ts"
 import type { Reply, Turn } from "../turn.ts"
 import { toUntranslatedText } from "../wording/composeText.ts"
 import { OUT_OF_SCOPE, UNVERIFIED_ANSWER } from "../wording/smallTalk.ts"
@@ -17,8 +17,6 @@ import { replyWithSearch } from "./searchReplies.ts"
 const HISTORY_MESSAGE_COUNT = 4
 const CONTEXT_JOB_COUNT = 5
 const EXCERPT_LENGTH = 240
-
-const LANGUAGE_NAMES = { en: "English", ar: "everyday Egyptian Arabic, in Arabic script" }
 
 const modelAnswerSchema = z.object({
   job_title: z.string().max(80),
@@ -31,7 +29,7 @@ const createInstructions = ({
 }: Turn) => `You are a warm, brief career coach for people in Egypt.
 Respond to "message". Return JSON with these fields:
 - job_title: if the person is describing work they want to find, its usual English job title; otherwise "".
-- answer: at most four sentences in ${LANGUAGE_NAMES[language]}. If the message is not about work or careers, say that you cannot help with it.
+- answer: at most four sentences in ${MODEL_LANGUAGE_NAMES[language]}. If the message is not about work or careers, say that you cannot help with it.
 - job_ids: the ids from "jobs" that your answer is about, or [].
 Never mention a vacancy, salary or link that is not in the data. You cannot apply, send or hire, so never say that you did.`
 

@@ -1,0 +1,32 @@
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import QueryView from "#components/QueryView/QueryView.tsx"
+import Screen from "#components/Screen/Screen.tsx"
+import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
+import type { StackScreenProps } from "#navigation/routes.ts"
+import { usePractice } from "#services/practice/usePractice.ts"
+import FeedbackPage from "./components/FeedbackPage.tsx"
+import QuestionPage from "./components/QuestionPage.tsx"
+
+const PracticeScreen = ({ route }: StackScreenProps<"Practice">) => {
+  const { t } = useTranslation("practice")
+  const query = usePractice(route.params.threadId)
+  const [chosenIndex, setChosenIndex] = useState<number | null>(null)
+  const practice = query.data
+
+  if (!practice) {
+    return (
+      <Screen header={<ScreenHeader title={t("title")} />}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    )
+  }
+  if (practice.feedback) return <FeedbackPage practice={practice} feedback={practice.feedback} />
+
+  const index = chosenIndex ?? practice.answered.length
+  return (
+    <QuestionPage key={index} practice={practice} index={index} onChangeIndex={setChosenIndex} />
+  )
+}
+
+export default PracticeScreen
