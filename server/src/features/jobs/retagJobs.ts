@@ -8,6 +8,8 @@ import { saveJobs } from "./writeJobs.ts"
 
 /** Small, because tagging a batch holds up the requests that the same process serves. */
 const BATCH_SIZE = 25
+/** Shutdown waits for a running sweep, so each run is kept to seconds. */
+const MAX_BATCHES_PER_RUN = 40
 
 const retagBatch = (context: DataContext) =>
   withTransaction(context, async (transaction) => {
@@ -25,9 +27,10 @@ const retagBatch = (context: DataContext) =>
 /** Tags and indexes again the jobs that an older vocabulary tagged. */
 export const retagJobsSweep: Sweep = {
   name: "retag-jobs",
-  schedule: "*/5 * * * *",
+  schedule: "* * * * *",
   run: async (context) => {
-    let retaggedCount = BATCH_SIZE
-    while (retaggedCount === BATCH_SIZE) retaggedCount = await retagBatch(context)
+    for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex++) {
+      if ((await retagBatch(context)) < BATCH_SIZE) return
+    }
   },
 }
