@@ -6,10 +6,16 @@ import { findQuotableDuty } from "./quotableDuty.ts"
 import { joinSentences } from "./sentences.ts"
 import { joinFirstNames } from "./skillNames.ts"
 
+const INTEREST_SKILL_COUNT = 2
+const PROPOSAL_SKILL_COUNT = 3
+
 /** Shows that the ad was read, in words of interest that claim no ability. */
 const describeInterest = (brief: PlanBrief): LocalizedText => {
   const duty = findQuotableDuty(brief)
-  const skills = brief.matchingSkills.length === 0 ? joinFirstNames(brief.askedSkills, 2) : null
+  const skills =
+    brief.matchingSkills.length === 0
+      ? joinFirstNames(brief.askedSkills, INTEREST_SKILL_COUNT)
+      : null
   return joinSentences(
     duty && {
       en: `What draws me to it is ${duty.en}.`,
@@ -39,7 +45,7 @@ const CV_CLOSING = {
 
 const writeProposal = (brief: PlanBrief) => {
   const request = referToJob(brief)
-  const skills = joinFirstNames(brief.askedSkills, 3)
+  const skills = joinFirstNames(brief.askedSkills, PROPOSAL_SKILL_COUNT)
   return composeLetter(brief, [
     joinSentences(
       {

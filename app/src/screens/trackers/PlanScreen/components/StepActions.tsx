@@ -60,8 +60,8 @@ const StepActions = (props: StepActionsProps) => {
   const { draft, done, kind } = props.step
   if (done && !draft && kind !== "practice") return null
 
-  const copyDraft = (text: string) => {
-    clipboard.copyText(text)
+  const copyDraft = async (text: string) => {
+    await clipboard.copyText(text)
     showToast(t("copied"))
   }
 
