@@ -6,8 +6,9 @@ import { mailDigestTask } from "@sekka/server/features/digests/sending/mailDiges
 import { sendDueDigests } from "@sekka/server/features/digests/sending/sendDueDigests.ts"
 import { digestLog, jobArrivals } from "@sekka/server/features/digests/tables.ts"
 import { jobs } from "@sekka/server/features/jobs/tables.ts"
+import { notifications } from "@sekka/server/features/notifications/tables.ts"
 import { set, subDays } from "date-fns"
-import { lte, sql } from "drizzle-orm"
+import { and, eq, lt, lte, sql } from "drizzle-orm"
 import type { Seeder } from "./seeder.ts"
 
 const EARLIER_DIGEST_DAYS_AGO = [6, 3]
@@ -39,6 +40,10 @@ export const seedDigests: Seeder = async (context, { seeker, freelancer }) => {
     await queueJobArrivals(context, await db.select().from(jobs).where(lte(jobs.postedAt, instant)))
     await sendDueDigests({ ...context, clock: { now: () => instant } })
   }
+  await db
+    .update(notifications)
+    .set({ readAt: now })
+    .where(and(eq(notifications.kind, "digest"), lt(notifications.createdAt, now)))
   // The history is not mailed.
   await db.execute(sql`
     select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs

@@ -1,5 +1,5 @@
 import { STAGES, toCairoDate } from "@sekka/contract"
-import { addHours, subHours } from "date-fns"
+import { subHours } from "date-fns"
 import { groupBy, orderBy } from "es-toolkit"
 import { isQuietHour } from "#features/notifications/quietHours.ts"
 import type { ServerContext } from "#platform/context.ts"
@@ -23,10 +23,17 @@ const sendInterviewCheckin = async (context: ServerContext, dueTracker: DueTrack
   await deliverCheckin(context, tracker, composeText(tracker.jobTitle))
 }
 
+const isIdle = ({ clock }: ServerContext, { triggeredAt }: DueTracker) =>
+  triggeredAt <= subHours(clock.now(), IDLE_DELAY_HOURS)
+
 /** Sends one check-in for all of a user's idle jobs. It opens the one at the furthest stage. */
 const sendIdleCheckin = async (context: ServerContext, dueTrackers: DueTracker[]) => {
+  const claimedTrackers = await claimTrackers(context, "idle", dueTrackers)
+  // A racing worker may have taken every job but those that are not idle yet.
+  if (!claimedTrackers.some((claimed) => isIdle(context, claimed))) return
+
   const [tracker, ...otherTrackers] = orderBy(
-    await claimTrackers(context, "idle", dueTrackers),
+    claimedTrackers,
     [({ stage }) => STAGES.indexOf(stage), "triggeredAt"],
     ["desc", "asc"],
   )
@@ -48,14 +55,10 @@ export const sendDueCheckins = async (context: ServerContext) => {
     await withTransaction(context, (transaction) => sendInterviewCheckin(transaction, tracker))
   }
 
-  const idleCutoff = subHours(now, IDLE_DELAY_HOURS)
-  const idleTrackers = await listDueTrackers(
-    context,
-    "idle",
-    addHours(idleCutoff, IDLE_LOOKAHEAD_HOURS),
-  )
+  const idleCutoff = subHours(now, IDLE_DELAY_HOURS - IDLE_LOOKAHEAD_HOURS)
+  const idleTrackers = await listDueTrackers(context, "idle", idleCutoff)
   for (const userTrackers of Object.values(groupBy(idleTrackers, ({ userId }) => userId))) {
-    if (userTrackers.every(({ triggeredAt }) => triggeredAt > idleCutoff)) continue
+    if (!userTrackers.some((tracker) => isIdle(context, tracker))) continue
     await withTransaction(context, (transaction) => sendIdleCheckin(transaction, userTrackers))
   }
 }

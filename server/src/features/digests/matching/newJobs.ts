@@ -1,5 +1,5 @@
 import { subDays } from "date-fns"
-import { and, desc, eq, gt, gte, isNull, or, sql, type SQL } from "drizzle-orm"
+import { and, desc, eq, gt, gte, isNull, or, sql } from "drizzle-orm"
 import { isActiveUser } from "#features/blocks/visibility.ts"
 import { getJobBudgetEgp } from "#features/jobs/jobPay.ts"
 import { jobs } from "#features/jobs/tables.ts"
@@ -21,7 +21,7 @@ export interface NewJob extends RankableJob {
 }
 
 /** Loads the open jobs registered from `newSince` on that may be recommended to anyone. */
-export const loadNewJobs = async ({ db, clock }: DataContext, newSince: Date, condition?: SQL) => {
+export const loadNewJobs = async ({ db, clock }: DataContext, newSince: Date) => {
   const now = clock.now()
   const rows = await db
     .select({
@@ -39,7 +39,6 @@ export const loadNewJobs = async ({ db, clock }: DataContext, newSince: Date, co
         or(isNull(jobs.expiresAt), gt(jobs.expiresAt, now)),
         or(isNull(jobs.ownerId), isActiveUser(jobs.ownerId)),
         eq(jobs.scamSigns, []),
-        condition,
       ),
     )
     .orderBy(desc(jobArrivals.registeredAt), desc(jobs.postedAt))

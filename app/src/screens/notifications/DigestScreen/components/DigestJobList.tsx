@@ -1,13 +1,12 @@
 import type { Digest } from "@sekka/contract"
-import EyeOff from "lucide-react-native/icons/eye-off"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import Button from "#components/Button/Button.tsx"
 import JobCard from "#components/JobCard/JobCard.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
 import { useHideJob } from "#services/notifications/useDigest.ts"
 import HiddenJobCard from "./HiddenJobCard.tsx"
+import NotForMeButton from "./NotForMeButton.tsx"
 
 const DigestJobList = ({ digest }: { digest: Digest }) => {
   const { t } = useTranslation("notifications")
@@ -36,16 +35,7 @@ const DigestJobList = ({ digest }: { digest: Digest }) => {
             variant="compact"
             job={job}
             reason={job.reason}
-            footerAction={
-              <Button
-                variant="quiet"
-                size="medium"
-                icon={EyeOff}
-                label={t("not_for_me")}
-                accessibilityLabel={t("not_for_me_label", { title: job.title })}
-                onPress={() => hideJob(job.id)}
-              />
-            }
+            footerAction={<NotForMeButton jobTitle={job.title} onPress={() => hideJob(job.id)} />}
           />
         ),
       )}
