@@ -10,6 +10,10 @@ export const getWhatsAppUrl = (phoneE164: string) => `https://wa.me/${phoneE164.
 
 export const getWebUrl = (link: string) => (/^https?:/i.test(link) ? link : `https://${link}`)
 
+/** Keeps a number on one line and left to right; an Arabic sentence would reverse its groups. */
+export const formatInlineContact = (contact: string) =>
+  `\u2066${toLatinDigits(contact).replace(/ /g, "\u00A0")}\u2069`
+
 /** Returns the contacts in `text` that a phone can open. Spelled-out ones are left as text. */
 export const findOpenableContacts = (text: string) =>
   findContacts(text).flatMap(({ kind, start, end }) => {

@@ -1,5 +1,6 @@
 import Star from "lucide-react-native/icons/star"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import EmptyState from "#components/EmptyState/EmptyState.tsx"
 import PagedList from "#components/PagedList/PagedList.tsx"
 import RatingSummary from "#components/RatingSummary/RatingSummary.tsx"
@@ -22,7 +23,13 @@ const ReviewsScreen = ({ route }: StackScreenProps<"Reviews">) => {
         query={reviewsQuery}
         keyExtractor={(review) => review.id}
         renderItem={(review) => <ReviewRow review={review} />}
-        header={reputation && <RatingSummary reputation={reputation} />}
+        header={
+          reputation && (
+            <View tabIndex={0}>
+              <RatingSummary reputation={reputation} />
+            </View>
+          )
+        }
         empty={
           <EmptyState
             illustration="people"

@@ -7,7 +7,6 @@ import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import Text from "#components/Text/Text.tsx"
 import { usePersonName } from "#services/chat/usePersonName.ts"
 import { useIsPeerTyping } from "#services/chat/useTyping.ts"
-import { getSubject } from "../../conversationLabels.ts"
 import ChatMenu from "./ChatMenu.tsx"
 
 const ChatHeader = ({ conversation }: { conversation: Conversation }) => {
@@ -16,7 +15,9 @@ const ChatHeader = ({ conversation }: { conversation: Conversation }) => {
   const { peer, role } = conversation
   const { fullName } = usePersonName(peer)
   const isPeerTyping = useIsPeerTyping(conversation)
-  const subtitle = isPeerTyping ? t("typing") : getSubject(conversation)
+  const subtitle = isPeerTyping
+    ? t("typing")
+    : (conversation.job_title ?? conversation.service?.name)
 
   // A hirer has no profile; their reviews are what a freelancer wants to know.
   const handleOpenPeer = () =>

@@ -1,4 +1,4 @@
-import type { Conversation } from "@sekka/contract"
+import { hasAgreedDeal, type Conversation } from "@sekka/contract"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import ApplicationIntro from "#components/ApplicationIntro/ApplicationIntro.tsx"
@@ -11,15 +11,17 @@ const ChatIntro = ({ conversation }: { conversation: Conversation }) => {
   const { t } = useTranslation("chat")
   const { givenName } = usePersonName(conversation.peer)
   return (
-    <View className="gap-4 px-4 py-5">
+    <View className="px-4 py-5">
       <View className="items-center gap-1 px-4">
         <PersonAvatar person={conversation.peer} size={56} />
         <Text variant="cardTitle" align="center" className="mt-1">
           {t("intro_title", { name: givenName })}
         </Text>
-        <Text variant="caption" color="muted" align="center">
-          {t("intro_message")}
-        </Text>
+        {!hasAgreedDeal(conversation.deal_state) && (
+          <Text variant="caption" color="muted" align="center">
+            {t("intro_message")}
+          </Text>
+        )}
       </View>
       {conversation.job_id !== null && <ApplicationIntro conversationId={conversation.id} />}
     </View>

@@ -3,7 +3,11 @@ import { Platform, StyleSheet } from "react-native"
 import ParsedText from "react-native-parsed-text"
 import { useTextStyle } from "#components/Text/useTextStyle.ts"
 import { useOpenLink } from "#hooks/useOpenLink.ts"
-import { findOpenableContacts, getWebUrl } from "#services/chat/contactLinks.ts"
+import {
+  findOpenableContacts,
+  formatInlineContact,
+  getWebUrl,
+} from "#services/chat/contactLinks.ts"
 import type { ColorName } from "#theme/tokens.ts"
 import { MAX_FONT_SCALE } from "#theme/typography.ts"
 import { getDirectionMark } from "#utils/textDirection.ts"
@@ -13,8 +17,7 @@ const styles = StyleSheet.create({ link: { textDecorationLine: "underline" } })
 const LINK_PROPS = {
   role: "link",
   style: styles.link,
-  // Without the isolate, an Arabic sentence shows the groups of a number in reverse order.
-  renderText: (link: string) => `\u2066${link}\u2069`,
+  renderText: formatInlineContact,
 } as const
 
 interface LinkedTextProps {

@@ -69,6 +69,7 @@ const MessageList = ({ conversation, messages }: MessageListProps) => {
       <FlashList
         ref={listRef}
         testID="message-list"
+        tabIndex={0}
         data={timeline}
         keyExtractor={({ message }) => message.id}
         getItemType={({ message }) => message.deal_event?.action ?? "text"}
