@@ -88,6 +88,8 @@ describe("a link", () => {
 
   test.each([
     ["a sign-in wall", "<html><main><h1>Log in</h1><p>Log in to continue.</p></main>"],
+    ["a page with too many elements", "<div>".repeat(20_000)],
+    ["a page that is nested too deeply", `<main>${"<span>".repeat(9000)}`],
     ["a refusal", { status: 403 }],
     ["a network error", new Error("socket hang up")],
     ["a page over the size limit", { headers: { "content-length": "6000000" } }],

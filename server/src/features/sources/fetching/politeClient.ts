@@ -1,9 +1,9 @@
-import { addAbortSignal, type Readable } from "node:stream"
+import { addAbortSignal, pipeline } from "node:stream"
 import { text } from "node:stream/consumers"
 import { setTimeout as sleep } from "node:timers/promises"
 import { createGunzip } from "node:zlib"
 import { millisecondsInSecond } from "date-fns/constants"
-import { memoize } from "es-toolkit"
+import { memoize, noop } from "es-toolkit"
 import parseRobots from "robots-parser"
 import type { FeedFetcher, FetchResponse } from "#platform/feeds/feedFetcher.ts"
 import { MEGABYTE } from "../limits.ts"
@@ -35,8 +35,8 @@ async function* readBody({ headers, body }: FetchResponse, maxBytes: number, sig
   try {
     if (Number(headers["content-length"]) > maxBytes) throw createTooLargeError(maxBytes)
     // Sitemaps are often published as .xml.gz files.
-    const content: Readable = headers["content-type"]?.includes("gzip")
-      ? body.compose(createGunzip())
+    const content = headers["content-type"]?.includes("gzip")
+      ? pipeline(body, createGunzip(), noop)
       : body
     let byteCount = 0
     for await (const chunk of addAbortSignal(signal, content) as AsyncIterable<Uint8Array>) {

@@ -32,14 +32,14 @@ export async function* readCsvRows(lines: AsyncIterable<Line>, delimiter: string
   const openRow = new RegExp(`^(?:${cell}[${delimiter}])*${QUOTED_TEXT}$`)
   let pendingLines: Line[] = []
 
-  function* dropFirstLine(): Generator<CsvRow> {
+  function* dropFirstLine(): Generator<CsvRow, void> {
     const [first, ...rest] = pendingLines
     pendingLines = []
     if (first) yield { lineNumber: first.number, cells: null }
     for (const line of rest) yield* addLine(line)
   }
 
-  function* addLine(line: Line): Generator<CsvRow> {
+  function* addLine(line: Line): Generator<CsvRow, void> {
     const first = pendingLines[0] ?? line
     const text = first === line ? line.text : `" ${line.text}`
     pendingLines.push(line)
