@@ -21,6 +21,7 @@ const LANGUAGE_SUFFIX = String.raw`(?<=\b[cf])(?:\+\+|#)`
 const LATIN_WORD = `${LATIN_RUN}(?:['’]${LATIN_RUN})*(?:${LANGUAGE_SUFFIX})?`
 const WORD = new RegExp([ARABIC_WORD, DOT_NET, GROUPED_NUMBER, LATIN_WORD].join("|"), "giu")
 
+const PLAIN_WORD = /^[A-Za-z0-9]+$/
 const CLAUSE_BREAK = /[\n,;:!?،؛؟•|()[\]]|\.\s|\s[-–—]|[-–—]\s/
 
 /** Splits text into folded words. C++, C# and .NET stay whole, and a change of script splits. */
@@ -28,7 +29,8 @@ export const tokenize = (text: string): Token[] => {
   const tokens: Token[] = []
   let previousEnd = 0
   for (const match of text.matchAll(WORD)) {
-    const word = foldText(match[0])
+    // Most words are plain ASCII, and folding them the long way doubles the time.
+    const word = PLAIN_WORD.test(match[0]) ? match[0].toLowerCase() : foldText(match[0])
     if (word === "") continue
     const end = match.index + match[0].length
     const startsClause = CLAUSE_BREAK.test(text.slice(previousEnd, match.index))

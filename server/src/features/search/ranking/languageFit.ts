@@ -1,6 +1,7 @@
 import { intersection } from "es-toolkit"
 import { MIN_DEFINING_WEIGHT } from "#features/jobs/tagging/jobTags.ts"
 import { VOCABULARY } from "#language/index.ts"
+import { cachePerJob } from "./cachePerJob.ts"
 import type { RankableJob } from "./rankableJob.ts"
 
 /** Languages that few applicants speak, so that a job built on one suits only those who do. */
@@ -12,22 +13,25 @@ const UNSPOKEN_LANGUAGE_FIT = 0.8
 const UNUSED_LANGUAGE_FIT = 0.45
 const MENTIONED_LANGUAGE_FIT = 0.8
 
+const getRequiredLanguageIds = cachePerJob(({ tags }) =>
+  RARE_LANGUAGE_IDS.filter((id) => (tags[id] ?? 0) >= MIN_DEFINING_WEIGHT),
+)
+
 /**
  * Creates a function that lowers jobs that ignore a rare language named in the query, and jobs
  * built on one that the person has not said they speak.
  */
 export const createLanguageFit = (queryConceptIds: string[], ownSkillIds: string[]) => {
   const soughtIds = intersection(RARE_LANGUAGE_IDS, queryConceptIds)
-  const spokenIds = intersection(RARE_LANGUAGE_IDS, ownSkillIds)
 
-  return ({ tags }: RankableJob) => {
-    const isRequired = (id: string) => (tags[id] ?? 0) >= MIN_DEFINING_WEIGHT
-    if (soughtIds.some(isRequired)) return 1
-    if (soughtIds.length > 0) {
-      return soughtIds.some((id) => id in tags) ? MENTIONED_LANGUAGE_FIT : UNUSED_LANGUAGE_FIT
+  return (job: RankableJob) => {
+    const requiredIds = getRequiredLanguageIds(job)
+    if (soughtIds.length === 0) {
+      const isQualified =
+        requiredIds.length === 0 || requiredIds.some((id) => ownSkillIds.includes(id))
+      return isQualified ? 1 : UNSPOKEN_LANGUAGE_FIT
     }
-    return RARE_LANGUAGE_IDS.some(isRequired) && !spokenIds.some(isRequired)
-      ? UNSPOKEN_LANGUAGE_FIT
-      : 1
+    if (soughtIds.some((id) => requiredIds.includes(id))) return 1
+    return soughtIds.some((id) => id in job.tags) ? MENTIONED_LANGUAGE_FIT : UNUSED_LANGUAGE_FIT
   }
 }

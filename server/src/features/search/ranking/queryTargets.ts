@@ -6,6 +6,8 @@ import {
   getOccupationIdsUsingSkill,
   getSkillTypicality,
   getTradeId,
+  VOCABULARY,
+  type VocabularyEntry,
 } from "#language/index.ts"
 
 /** One concept of a query, prepared for matching against tags. */
@@ -26,13 +28,17 @@ const isSkill = (id: string) => getConcept(id)?.kind === "skill"
 const isTrade = (id: string) => getConcept(id)?.kind === "trade"
 
 /** Returns what a concept narrows: "Flutter" narrows "developer" just as "mobile developer" does. */
-const listBroaderIds = (id: string) => {
+const findBroaderIds = ({ id }: VocabularyEntry) => {
   const ownOccupationIds = getOccupationIdsUsingSkill(id).filter(
     (occupationId) => getSkillTypicality(id, occupationId) === 1,
   )
   const ancestorIds = [id, ...ownOccupationIds].flatMap(getAncestorIds)
   return ancestorIds.filter((ancestorId) => !ownOccupationIds.includes(ancestorId))
 }
+
+const BROADER_IDS = new Map(VOCABULARY.map((entry) => [entry.id, findBroaderIds(entry)]))
+
+const listBroaderIds = (id: string) => BROADER_IDS.get(id) ?? []
 
 /** Picks the concepts that say what work to look for. The others only qualify it. */
 const listSubjectIds = ({ concepts, background }: JobQuery) => {

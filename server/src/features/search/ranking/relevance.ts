@@ -1,7 +1,8 @@
 import type { JobQuery } from "@sekka/contract"
-import { maxBy, sumBy } from "es-toolkit"
+import { maxBy, memoize, sumBy } from "es-toolkit"
 import { MIN_DEFINING_WEIGHT, type JobTags } from "#features/jobs/tagging/jobTags.ts"
 import { getConcept, listContentStems, stemWord } from "#language/index.ts"
+import { cachePerJob } from "./cachePerJob.ts"
 import { listQueryTargets, type QueryTarget } from "./queryTargets.ts"
 import type { RankableJob } from "./rankableJob.ts"
 
@@ -49,14 +50,11 @@ const matchTarget = (target: QueryTarget, tags: JobTags) => {
   }
 }
 
-// The digest scores each job against thousands of queries.
-const headingStemsByJob = new WeakMap<RankableJob, string[]>()
+const getHeadingStems = cachePerJob((job) => listContentStems(`${job.title}\n${job.company ?? ""}`))
 
-const getHeadingStems = (job: RankableJob) => {
-  const stems = headingStemsByJob.get(job) ?? listContentStems(`${job.title}\n${job.company ?? ""}`)
-  headingStemsByJob.set(job, stems)
-  return stems
-}
+const getNameStems = memoize((conceptId: string) =>
+  listContentStems(getConcept(conceptId)?.name.en ?? ""),
+)
 
 const getShareInHeading = (stems: string[], job: RankableJob) => {
   if (stems.length === 0) return 0
@@ -75,8 +73,10 @@ const scoreByKeywords = (keywordStems: string[], job: RankableJob): JobScore => 
 export const createRelevanceScorer = (query: JobQuery) => {
   const targets = listQueryTargets(query)
   const keywordStems = query.keywords.map(stemWord)
-  const names = query.concepts.flatMap((id) => getConcept(id)?.name.en ?? [])
-  const wordings = [...query.wording, ...names].map(listContentStems)
+  const wordings = [
+    ...query.wording.map(listContentStems),
+    ...query.concepts.filter(getConcept).map((id) => getNameStems(id)),
+  ]
 
   return (job: RankableJob): JobScore => {
     if (targets.length === 0) return scoreByKeywords(keywordStems, job)
