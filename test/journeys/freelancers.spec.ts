@@ -99,7 +99,6 @@ test("the first screen of Browse loads only thumbnails, under 400 kB in all", as
   const byteCount = sum(
     imageResponses.map((response) => Number(response.headers()["content-length"])),
   )
-  console.log("BYTES", byteCount, imageResponses.length)
   expect(byteCount).toBeLessThan(400_000)
 })
 

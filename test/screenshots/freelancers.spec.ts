@@ -82,7 +82,11 @@ test("editor", async ({ server, openApp, capture, t }) => {
 
   await page.getByRole("textbox", { name: t("freelancers:phone") }).fill("0101")
   await pressButton(page, t("freelancers:save_changes"))
+  await scrollToTop(getHeading("contacts"))
   await capture(page, "editor-contacts")
+
+  await scrollToTop(getHeading("services"))
+  await capture(page, "editor-services")
 })
 
 test.describe(() => {

@@ -21,7 +21,7 @@ import { MOTIFS, type Motif } from "./motifs.ts"
 export const drawLogo = ({ background, primary, accent }: Palette, motif: Motif, name: string) =>
   drawPicture(
     background,
-    placeAt(200, 126, MOTIFS[motif](primary, accent), 1.15) + drawText(200, 226, 28, primary, name),
+    placeAt(200, 130, MOTIFS[motif](primary, accent), 1.05) + drawText(200, 220, 26, primary, name),
   )
 
 export const drawMenu = (

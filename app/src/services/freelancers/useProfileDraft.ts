@@ -8,7 +8,7 @@ const NO_EDITS: Partial<ProfileFormValues> = {}
 /** The unsaved edits to the signed-in person's profile, which are kept on the device. */
 export const useProfileDraft = (profile: OwnProfile) => {
   const savedValues = toFormValues(profile, useCurrentUser())
-  const [edits, saveEdits, clearEdits] = useDraft("profile", NO_EDITS)
+  const [edits, saveEdits] = useDraft("profile", NO_EDITS)
   const values = { ...savedValues, ...edits }
   return {
     savedValues,
@@ -16,6 +16,5 @@ export const useProfileDraft = (profile: OwnProfile) => {
     editedProfile: applyFormValues(profile, values),
     hasEdits: Object.keys(edits).length > 0,
     saveEdits,
-    clearEdits,
   }
 }

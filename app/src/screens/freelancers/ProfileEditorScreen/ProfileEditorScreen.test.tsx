@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { createOwnProfile, createSample } from "../../../../../test/app/freelancerRecords.ts"
 import { failWithNetworkError } from "../../../../../test/app/inMemoryApi.ts"
 import { renderScreen } from "../../../../../test/app/renderScreen.tsx"
@@ -24,9 +24,15 @@ const renderEditor = (fields = {}) => {
   })
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }))
-const fillField = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text)
+const pressButton = async (name) => {
+  const button = await screen.findByRole("button", { name })
+  await act(async () => fireEvent.press(button))
+}
+
+const fillField = async (label, text) => {
+  const field = await screen.findByLabelText(label)
+  await act(async () => fireEvent.changeText(field, text))
+}
 
 test("the first step says what publishing needs", async () => {
   await renderEditor(EMPTY_PROFILE)
@@ -58,6 +64,20 @@ test("after a restart, unsaved edits lie over the latest saved profile", async (
 
   expect(await screen.findByDisplayValue("Saved on another phone")).toBeOnTheScreen()
   expect(screen.getByDisplayValue("Six years of café brands")).toBeOnTheScreen()
+})
+
+test("text typed during a slow save is kept", async () => {
+  const { api, onNavigate } = await renderEditor()
+  let finishSave
+  api.setHandler("saveProfile", () => new Promise((resolve) => (finishSave = resolve)))
+  await fillField("Headline", "Logo designer")
+  await pressButton("Save changes")
+
+  await fillField("About you", "Typed while saving")
+  await act(async () => finishSave(createOwnProfile({ headline: "Logo designer" })))
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalled())
+  expect(screen.getByDisplayValue("Typed while saving")).toBeOnTheScreen()
 })
 
 test("an invalid edit does not prevent pausing", async () => {

@@ -22,8 +22,7 @@ export interface ProfileFieldProps {
 /** The profile form, its draft and its saving. Images are saved as they change, outside the form. */
 export const useProfileEditor = (profile: OwnProfile, onSaved: (profile: OwnProfile) => void) => {
   const user = useCurrentUser()
-  const { savedValues, values, editedProfile, hasEdits, saveEdits, clearEdits } =
-    useProfileDraft(profile)
+  const { savedValues, values, editedProfile, hasEdits, saveEdits } = useProfileDraft(profile)
   const profileUpdate = useProfileMutation("saveProfile")
   const accountUpdate = useUpdateMe()
 
@@ -31,19 +30,22 @@ export const useProfileEditor = (profile: OwnProfile, onSaved: (profile: OwnProf
     defaultValues: values,
     mode: "onTouched",
     onSubmit: async ({ phone_e164: phone, socials, ...body }) => {
+      const submittedValues = cloneDeep(form.getValues())
       const hasNewContacts = phone !== user.phone_e164 || !isEqual(socials, user.socials)
       const savedUser = hasNewContacts
         ? await accountUpdate.mutateAsync({ body: { phone_e164: phone, socials } })
         : user
       const savedProfile = await profileUpdate.mutateAsync({ body })
-      resetForm(toFormValues(savedProfile, savedUser))
+      // On a slow connection, more may have been typed while the request was in flight.
+      const laterEdits = pickEdits(cloneDeep(form.getValues()), submittedValues)
+      resetForm(toFormValues(savedProfile, savedUser), laterEdits)
       onSaved(savedProfile)
     },
   })
 
-  const resetForm = (newValues: ProfileFormValues) => {
-    form.reset(newValues)
-    clearEdits()
+  const resetForm = (baseValues: ProfileFormValues, edits: Partial<ProfileFormValues> = {}) => {
+    form.reset({ ...baseValues, ...edits })
+    saveEdits(edits)
   }
 
   // The store freezes what it is given, so it gets a copy.

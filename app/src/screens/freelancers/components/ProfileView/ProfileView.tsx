@@ -16,7 +16,7 @@ import ProfileTopBar, { TOP_BAR_HEIGHT } from "./ProfileTopBar.tsx"
 import ServiceRow from "./ServiceRow.tsx"
 import WorkSection from "./WorkSection.tsx"
 
-const COVER_HEIGHT = 216
+const COVER_HEIGHT = 224
 const EMPTY_COVER_HEIGHT = 112
 
 interface ProfileViewProps {
