@@ -55,7 +55,7 @@ test("a hirer's sentence leads through a post, a shortlist and a deal to both re
   })
 
   await test.step("agreeing offers the freelancer the move to hired", async () => {
-    await press(freelancerPage.getByTestId("deal-card"), tArabic("chat:agree_deal"))
+    await press(freelancerPage, tArabic("chat:agree_deal"))
     await press(freelancerPage, tArabic("hiring:hired_offer_action"))
     await expect(
       getVisibleText(freelancerPage, tArabic("trackers:celebration_hired_title")),

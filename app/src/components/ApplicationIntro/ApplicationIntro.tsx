@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import ApplicationDetails from "#components/ApplicationDetails/ApplicationDetails.tsx"
 import Card from "#components/Card/Card.tsx"
-import IconTile from "#components/IconTile/IconTile.tsx"
+import Icon from "#components/Icon/Icon.tsx"
 import Tag from "#components/Tag/Tag.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
@@ -20,17 +20,16 @@ const ApplicationIntro = ({ conversationId }: { conversationId: string }) => {
   const { name, ...appearance } = getStatusAppearance(application)
   return (
     <Card testID="application-intro" variant="outline" className="my-3 gap-3">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <IconTile icon={FileText} />
-        <View className="grow">
-          <Text variant="caption" color="muted">
-            {t("application")}
-          </Text>
-          <Text variant="header">{formatMoney(application.price_egp)}</Text>
-        </View>
-        <Tag {...appearance} label={t(`status_${name}`)} />
+      <View className="flex-row items-center gap-2">
+        <Icon icon={FileText} size={18} color="brand" />
+        <Text variant="label">{t("application")}</Text>
       </View>
       <ApplicationDetails application={application} />
+      {/* A chat opens at its bottom, so the price comes last to stay in view. */}
+      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-hairline pt-3">
+        <Text variant="title">{formatMoney(application.price_egp)}</Text>
+        <Tag {...appearance} label={t(`status_${name}`)} />
+      </View>
     </Card>
   )
 }

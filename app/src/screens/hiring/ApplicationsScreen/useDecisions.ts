@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import type { Application, ApplicationStatus } from "@sekka/contract"
+import type { Application } from "@sekka/contract"
+import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { showToast } from "#components/Toast/toastStore.ts"
 import { useDecideApplication } from "#services/hiring/applications.ts"
@@ -12,22 +13,25 @@ export type Decision = (typeof DECISIONS)[number]
 export const useDecisions = () => {
   const { t } = useTranslation("hiring")
   const navigation = useNavigation()
-  const { mutate, isPending, variables } = useDecideApplication()
+  const { mutate, data: decided, isPending, variables } = useDecideApplication()
+  const undoing = useDecideApplication()
 
-  const decide = (application: Application, decision: Decision) => {
-    const toRequest = (status: ApplicationStatus) => ({
-      params: { id: application.id },
-      body: { status },
-    })
-    const undoAction = { label: t("undo"), onPress: () => mutate(toRequest(application.status)) }
+  // Navigating from an effect lets the list drop the card before the chat covers it.
+  useEffect(() => {
+    if (decided?.status === "shortlisted" && decided.conversation_id)
+      navigation.navigate("Chat", { conversationId: decided.conversation_id })
+  }, [decided, navigation])
 
-    mutate(toRequest(decision), {
-      onSuccess: ({ conversation_id: conversationId }) => {
-        if (decision === "rejected") showToast(t("declined_done"), { action: undoAction })
-        else if (decision === "submitted") showToast(t("restored_done"))
-        else if (conversationId) navigation.navigate("Chat", { conversationId })
-      },
-    })
+  const decide = ({ id, status: previousStatus }: Application, decision: Decision) => {
+    const undoAction = {
+      label: t("undo"),
+      onPress: () => undoing.mutate({ params: { id }, body: { status: previousStatus } }),
+    }
+    const handleSuccess = () => {
+      if (decision === "rejected") showToast(t("declined_done"), { action: undoAction })
+      if (decision === "submitted") showToast(t("restored_done"))
+    }
+    mutate({ params: { id }, body: { status: decision } }, { onSuccess: handleSuccess })
   }
 
   const getPendingDecision = ({ id }: Application) =>

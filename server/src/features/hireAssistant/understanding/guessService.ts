@@ -18,6 +18,6 @@ const getServiceIdsByStem = once(() => {
   return new Map(distinctiveUsages.map(({ stem, id }) => [stem, id]))
 })
 
-/** Finds a service from a word that no other service uses: «هوية» for «هوية بصرية». */
+/** Finds a service from a word that no other service uses: «يوتيوب» for «مونتاج يوتيوب». */
 export const guessServiceId = (words: string[]) =>
   listContentStems(words.join(" ")).flatMap((stem) => getServiceIdsByStem().get(stem) ?? [])[0]

@@ -17,9 +17,11 @@ const ApplicantHeading = ({ freelancer }: Pick<Application, "freelancer">) => {
     >
       <PersonAvatar person={freelancer} size={56} />
       <View className="flex-1">
-        <Text isUserText align="start" variant="cardTitle" numberOfLines={2} className="pe-8">
-          {freelancer.name}
-        </Text>
+        <View className="pe-8">
+          <Text isUserText align="start" variant="cardTitle" numberOfLines={2}>
+            {freelancer.name}
+          </Text>
+        </View>
         <HeadlineText freelancer={freelancer} variant="caption" numberOfLines={2} />
         <View className="mt-0.5 flex-row">
           <FreelancerRating freelancer={freelancer} />

@@ -3,7 +3,6 @@ import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
-import Card from "#components/Card/Card.tsx"
 import FreelancerCard from "#components/FreelancerCard/FreelancerCard.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useDisclosure } from "#hooks/useDisclosure.ts"
@@ -25,20 +24,23 @@ const NeedSection = ({ group, initialCardCount, ...draftSource }: NeedSectionPro
 
   return (
     <View testID="need-section" className="gap-3">
-      <Card variant="outline" className="gap-3">
-        <View className="gap-0.5">
-          <Text role="heading" variant="header">
+      <View className="gap-1.5 border-t border-hairline pt-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text role="heading" variant="header" className="shrink">
             {title}
           </Text>
-          {note !== null && (
-            <Text variant="caption" color="muted">
-              {note}
-            </Text>
-          )}
+          <DraftPostButton
+            {...draftSource}
+            variant={freelancers.length > 0 ? "tinted" : "primary"}
+          />
         </View>
         {usualPrice && <UsualPrice range={usualPrice} />}
-        <DraftPostButton {...draftSource} variant={freelancers.length > 0 ? "tinted" : "primary"} />
-      </Card>
+        {note !== null && (
+          <Text variant="caption" color="muted">
+            {note}
+          </Text>
+        )}
+      </View>
       {shownFreelancers.map((freelancer) => (
         <FreelancerCard
           key={freelancer.user_id}

@@ -5,6 +5,8 @@ import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import SkillsField from "#components/SkillPicker/SkillsField.tsx"
 import type { PostFormControl } from "#services/hiring/postForm.ts"
 
+const DESCRIPTION_MIN_HEIGHT = 176
+
 const WorkFields = ({ control }: { control: PostFormControl }) => {
   const { t } = useTranslation("hiring")
   const skills = useController({ control, name: "skills" })
@@ -21,6 +23,7 @@ const WorkFields = ({ control }: { control: PostFormControl }) => {
         control={control}
         name="description"
         multiline
+        minHeight={DESCRIPTION_MIN_HEIGHT}
         label={t("field_description")}
         placeholder={t("field_description_placeholder")}
       />
