@@ -25,7 +25,9 @@ const SEEDERS = [
 export const seedSamples = async (context: ServerContext) => {
   if (await findUserByIdentifier(context, TEST_LOGINS.seeker.identifier)) return
   const rateLimiter = { ...context.rateLimiter, consume: () => Promise.resolve() }
-  await withTransaction({ ...context, rateLimiter }, async (transactionContext) => {
+  // No socket is connected yet, so the events that follow a commit have nobody to reach.
+  const afterCommit = () => {}
+  await withTransaction({ ...context, rateLimiter, afterCommit }, async (transactionContext) => {
     const testUsers = await seedTestUsers(transactionContext)
     for (const seed of SEEDERS) await seed(transactionContext, testUsers)
   })
