@@ -4,7 +4,7 @@ import { splitWords } from "./tokenize.ts"
 // Everyday words that say nothing about the work asked for. Listing one also stops it from being
 // corrected or transliterated into a similar word of the vocabulary.
 
-export const ENGLISH_STOP_WORDS = splitWords(`
+const ENGLISH_STOP_WORDS = splitWords(`
   a about above after again all am an another any anyone anything are area around as at available
   be because been before being best better big both by can cant city close company could day did do
   does doing done each egp egypt egyptian either else even ever every exp experience few field fine
@@ -22,7 +22,7 @@ export const ENGLISH_STOP_WORDS = splitWords(`
   account agent executive officer specialist speaker speaking spoken staff expect
 `)
 
-export const ARABIC_STOP_WORDS = splitWords(`
+const ARABIC_STOP_WORDS = splitWords(`
   او ولا لا الا بس مش
   انا احنا انت انتي هو هي هم ده دي دا دول هنا هناك اللي الذي ان انه اني عشان علشان لان لو اذا يا
   في ف فيه فيها من علي ع عن مع الي ل لي ليا ليه لك ليك عند عندي عندك عندكم جنب جمب قريب ناحيه حوالين

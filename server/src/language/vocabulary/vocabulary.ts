@@ -94,7 +94,7 @@ export const getRelatedIds = (id: string) =>
 export const isKindOf = (id: string, broaderId: string) =>
   id === broaderId || getAncestorIds(id).includes(broaderId)
 
-export const toConcept = ({ id, kind, name }: VocabularyEntry): Concept => ({ id, kind, name })
+const toConcept = ({ id, kind, name }: VocabularyEntry): Concept => ({ id, kind, name })
 
 /** Converts ids for the wire, leaving out any that the vocabulary lacks. */
 export const toConcepts = (ids: readonly string[]) =>

@@ -23,6 +23,8 @@ const RESIDENCE_LEAD_INS = [
   "(?:candidates?|applicants?|developers?|engineers?|someone|those|you are|you're)(?: \\p{L}+){0,2} (?:based|located|residing|living|reside) (?:in|within)",
   "(?:authori[sz]ed|authori[sz]ation|eligible|eligibility|right|permit|able) to (?:legally )?work",
   "(?:open|available|limited|restricted) (?:only )?to (?:\\p{L}+ )?(?:candidates|applicants|residents|citizens)",
+  "only (?:consider|accept|hir)\\p{L}*",
+  "(?:be|being) an? (?:legal |permanent )?(?:resident|citizen)",
   "anywhere (?:in|within|across)",
   "remote (?:role |position |job )?(?:in|within)",
   "(?:يعيش|مقيم|مقيمه|مقيمين|متواجد|الاقامه|التواجد) (?:في|داخل)",
@@ -30,12 +32,21 @@ const RESIDENCE_LEAD_INS = [
 const RESIDENCE_RULE = new RegExp(
   [
     `${toWordsSource(RESIDENCE_LEAD_INS.join("|"))}[^\\n.;]{0,70}`,
+    toWordsSource(`(?:${FOREIGN_AREAS})[ -]only`),
     `location ?: ?[^\\n.;]{0,40}`,
     `[\\p{L} /]{2,24}[ -](?:based (?:candidates|applicants|only)|(?:residents|citizens|nationals|candidates) only|citizenship (?:is )?required|work authori[sz]ation)`,
   ].join("|"),
   "gu",
 )
-const TIME_ZONE = /time ?zone|(?:working|business) hours/
+/** "A Europe time zone" is not a place, and may include Egypt. */
+const NAMED_TIME_ZONE = /\p{L}+ (?:time ?zone|(?:working|business) hours)/gu
+const NORTH_AMERICAN_ZONE =
+  /(?:resid|located|based|liv).*\b(?:pacific|mountain|eastern|[ecmp]st)\b(?! euro)/
+
+/** What a remote ad's location says when it names no place. */
+const NOT_A_PLACE =
+  /^$|remote|home|flexible|virtual|online|multiple|various|n\/a|zone|\b(?:[ce]et|utc|gmt)\b|\p{Script=Arabic}/u
+const EGYPT_MENTION = /egypt|\begp\b|\p{Script=Arabic}/u
 
 const OPEN_TO_THE_WORLD =
   /anywhere in the world|work from anywhere(?! (?:in|within))|(?:hire|hiring|candidates|applicants|remote)\W+(?:\p{L}+ ){0,3}(?:globally|worldwide|any country)/u
@@ -53,7 +64,9 @@ export const isForeignLocation = (location: string) => isAbroad(normalizeCountry
 
 /** Applies what the ad says about where applicants must live. Returns null if it says nothing. */
 const judgeResidenceRules = (adText: string): Eligibility | null => {
-  const rules = (adText.match(RESIDENCE_RULE) ?? []).filter((rule) => !TIME_ZONE.test(rule))
+  const statements = adText.match(RESIDENCE_RULE) ?? []
+  if (statements.some((statement) => NORTH_AMERICAN_ZONE.test(statement))) return "ineligible"
+  const rules = statements.map((statement) => statement.replace(NAMED_TIME_ZONE, ""))
   const [openRules, otherRules] = partition(rules, (rule) => AREA_WITH_EGYPT.test(rule))
   if (otherRules.some((rule) => FOREIGN_PLACE.test(rule))) return "ineligible"
   return openRules.length > 0 ? "eligible" : null
@@ -74,7 +87,10 @@ const judgeRemoteJob = (location: string, adText: string): Eligibility => {
   const isOpen = statedEligibility === "eligible" || OPEN_TO_THE_WORLD.test(adText)
   if (isAbroad(location) && !isOfficeAddress(location)) return "ineligible"
   if (isOpen) return "eligible"
-  return NORTH_AMERICAN_PAYROLL.test(adText) ? "ineligible" : "unclear"
+  // A town that the gazetteer lacks, in an ad with no trace of Egypt, is in another country.
+  const namesForeignTown =
+    !NOT_A_PLACE.test(location) && !isOfficeAddress(location) && !EGYPT_MENTION.test(adText)
+  return namesForeignTown || NORTH_AMERICAN_PAYROLL.test(adText) ? "ineligible" : "unclear"
 }
 
 /** Decides whether someone who lives in Egypt can take a job. */
