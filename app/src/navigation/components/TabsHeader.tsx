@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
 import { selectableRoleSchema, type SelectableRole } from "@sekka/contract"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Logo from "#components/Logo/Logo.tsx"
 import SegmentedControl from "#components/SegmentedControl/SegmentedControl.tsx"
@@ -11,6 +11,8 @@ import { getTabNames } from "#navigation/tabs.ts"
 import { useActiveRole } from "#services/session/useActiveRole.ts"
 
 const HEADER_ACTIONS = AREAS.flatMap((area) => area.headerActions ?? [])
+// Narrower than this, or with large text, the role switch needs the wordmark's room.
+const MIN_WIDTH_FOR_WORDMARK = 340
 
 interface TabsHeaderProps {
   focusedTabName: keyof TabParams | undefined
@@ -19,6 +21,7 @@ interface TabsHeaderProps {
 const TabsHeader = ({ focusedTabName }: TabsHeaderProps) => {
   const { t } = useTranslation("shell")
   const insets = useSafeAreaInsets()
+  const { width, fontScale } = useWindowDimensions()
   const navigation = useNavigation()
   const { activeRole, switchRole } = useActiveRole()
 
@@ -34,7 +37,7 @@ const TabsHeader = ({ focusedTabName }: TabsHeaderProps) => {
   return (
     <View className="bg-white" style={{ paddingTop: insets.top }}>
       <View className="min-h-14 flex-row items-center pe-1.5 ps-4">
-        <Logo hasWordmark />
+        <Logo hasWordmark={width / fontScale >= MIN_WIDTH_FOR_WORDMARK} />
         <View className="flex-1" />
         <SegmentedControl
           isCompact
