@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, as on a phone. At zero size, lists lose their position. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Tailwind's reset would override placeholderTextColor. */
       #root ::placeholder {
         color: var(--placeholderTextColor);
