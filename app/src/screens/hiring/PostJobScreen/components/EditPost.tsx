@@ -1,9 +1,11 @@
+import { useQueryClient } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import Banner from "#components/Banner/Banner.tsx"
 import QueryView from "#components/QueryView/QueryView.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import { showToast } from "#components/Toast/toastStore.ts"
+import { getQueryKey } from "#services/api/queryKeys.ts"
 import { useJobPost, usePostMutation } from "#services/hiring/posts.ts"
 import PostForm from "./PostForm.tsx"
 
@@ -14,10 +16,13 @@ interface EditPostProps {
 
 const EditPost = ({ jobId, onSaved }: EditPostProps) => {
   const { t } = useTranslation("hiring")
+  const queryClient = useQueryClient()
   const query = useJobPost(jobId)
   const update = usePostMutation("updateJobPost", {
     isErrorHandled: true,
-    onSuccess: () => {
+    onSuccess: (post) => {
+      // The form reads the cache once when it opens, so a stale copy would undo this edit.
+      queryClient.setQueryData(getQueryKey("getJobPost", { params: { id: jobId } }), post)
       showToast(t("post_saved"))
       onSaved()
     },
