@@ -6,7 +6,7 @@ import { setUpTestServer } from "../../../../test/server/testServer.ts"
 const server = setUpTestServer()
 
 const REQUIREMENTS =
-  "Requirements:\n• Bachelor's degree in accounting\n• Advanced Excel\n• Experience with Odoo"
+  "Requirements:\n• Bachelor's degree in accounting\n• Advanced Excel\n• Experience with Odoo\nBenefits:\n• Transportation from Ramses"
 const paysMonthly = (amount) => ({
   budgetMin: amount,
   budgetMax: amount,
@@ -124,6 +124,16 @@ describe("a job from the list", () => {
     expect((await chat.say("I have a degree in accounting and I'm good at Excel")).text).toMatch(
       /2 of 3[^]*Missing: Odoo/,
     )
+  })
+
+  it.each([
+    ["does the second one have transportation?", "• Transportation from Ramses"],
+    ["is there housing?", "doesn't say"],
+    ["where is it located", "in Cairo"],
+  ])("answers %s from its ad", async (question, expected) => {
+    const chat = await startChat()
+    await chat.say("accountant in Cairo")
+    expect((await chat.say(question)).text).toContain(expected)
   })
 
   it("does not apply when told to", async () => {

@@ -14,6 +14,7 @@ import {
 import { z } from "zod"
 import type { UserRow } from "#features/accounts/tables.ts"
 import type { ServerContext } from "#platform/context.ts"
+import type { AdTopic } from "./understanding/cuePhrases.ts"
 
 /** What the coach remembers between turns. Defaults let a thread stored by an older release open. */
 export const coachStateSchema = z.object({
@@ -43,16 +44,25 @@ export interface Turn {
 }
 
 export type SmallTalkTopic =
-  "greeting" | "thanks" | "farewell" | "capabilities" | "discouraged" | "hiring"
+  | "greeting"
+  | "thanks"
+  | "farewell"
+  | "capabilities"
+  | "discouraged"
+  | "hiring"
+  | "cost"
+  | "abroad"
+  | "unsupportedFilter"
 
 export type Intent =
   | CoachCommand
   | { type: "small_talk"; topic: SmallTalkTopic }
-  | { type: "skills"; query: JobQuery }
+  | { type: "skills" | "follow"; query: JobQuery }
+  | { type: "ad_question"; job_id: string; topic: AdTopic | "scams" }
   | { type: "save" | "details"; job_id: string }
   | { type: "act_for_me"; job_id?: string }
   | { type: "practice"; job_id?: string; role?: LocalizedText }
-  | { type: "missing_job" | "pasted_ad" | "pasted_cv" | "unknown" }
+  | { type: "compare" | "missing_job" | "pasted_ad" | "pasted_cv" | "unknown" }
 
 export interface ReplySuggestion {
   label: LocalizedText

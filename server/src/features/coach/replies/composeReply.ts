@@ -2,9 +2,18 @@ import { listQueryChips, removeQueryChip } from "#language/index.ts"
 import { normalizeJobQuery } from "#language/query/parseJobQuery.ts"
 import type { Intent, Reply, Turn } from "../turn.ts"
 import { jobMessages } from "../wording/jobMessages.ts"
+import { searchMessages } from "../wording/searchMessages.ts"
+import { replyFromAd } from "./adQuestionReply.ts"
 import { replyToOutcome, replyWithTrackerChange } from "./checkinReplies.ts"
 import { declineToAct, offerPractice, replyToSmallTalk, replyWithAdvice } from "./generalReplies.ts"
-import { replyWithDetails, replyWithFit, replyWithPlan, replyWithSavedJob } from "./jobReplies.ts"
+import {
+  MISSING_JOB_REPLY,
+  replyWithBestFit,
+  replyWithDetails,
+  replyWithFit,
+  replyWithPlan,
+  replyWithSavedJob,
+} from "./jobReplies.ts"
 import { replyToUnknown } from "./modelReply.ts"
 import { replyWithNextSteps } from "./nextStepsReply.ts"
 import { replyToPastedAd } from "./pastedAdReply.ts"
@@ -16,7 +25,7 @@ import {
   suggestKindsOfWork,
 } from "./searchReplies.ts"
 import { replyWithSkillsInDemand } from "./skillsReply.ts"
-import { FIND_JOBS, PASTE_JOB } from "./suggestions.ts"
+import { NEXT_STEPS, suggestTheseJobs } from "./suggestions.ts"
 
 /** Every intent's handler. None of them can apply, send a message or hire. */
 export const composeReply = (turn: Turn, intent: Intent): Reply | Promise<Reply> => {
@@ -44,7 +53,17 @@ export const composeReply = (turn: Turn, intent: Intent): Reply | Promise<Reply>
     case "plan":
       return replyWithPlan(turn, intent.job_id)
     case "missing_job":
-      return { text: jobMessages.missingJob, suggestions: [FIND_JOBS, PASTE_JOB] }
+      return MISSING_JOB_REPLY
+    case "compare":
+      return replyWithBestFit(turn)
+    case "ad_question":
+      return replyFromAd(turn, intent.job_id, intent.topic)
+    case "follow":
+      return {
+        text: searchMessages.offerToFollow,
+        query: intent.query,
+        suggestions: [suggestTheseJobs(intent.query), NEXT_STEPS],
+      }
     case "next_steps":
       return replyWithNextSteps(turn)
     case "outcome":

@@ -5,7 +5,8 @@ import {
   type LocalizedText,
   type Tracker,
 } from "@sekka/contract"
-import { getVisibleJob } from "#features/jobs/visibleJobs.ts"
+import { maxBy, meanBy } from "es-toolkit"
+import { getVisibleJob, loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
 import { createPlan } from "#features/plans/createPlan.ts"
 import { assessJobFit, type AssessedRequirement } from "#features/requirements/assessJobFit.ts"
 import { joinNames } from "#features/requirements/joinNames.ts"
@@ -15,8 +16,10 @@ import type { Reply, Turn } from "../turn.ts"
 import { formatJobName, joinTexts } from "../wording/composeText.ts"
 import { jobMessages } from "../wording/jobMessages.ts"
 import {
+  FIND_JOBS,
   OPEN_ABOUT_ME,
   OPEN_MY_JOBS,
+  PASTE_JOB,
   suggestFit,
   suggestOpenJob,
   suggestPlan,
@@ -26,6 +29,11 @@ import {
 
 const MAX_LISTED_REQUIREMENTS = 6
 const BULLET = "\n• "
+
+export const MISSING_JOB_REPLY: Reply = {
+  text: jobMessages.missingJob,
+  suggestions: [FIND_JOBS, PASTE_JOB],
+}
 
 const focusOnJob = (jobId: string) => ({ jobs: [{ id: jobId }], state: { focusJobId: jobId } })
 
@@ -131,4 +139,18 @@ export const replyWithFit = async (
     suggestions: [suggestPlan(jobId), OPEN_ABOUT_ME, suggestOpenJob(jobId)],
     state: { focusJobId: jobId, pendingQuestion: "background" },
   }
+}
+
+/** Picks the listed job with the largest share of requirements met. Ties keep the search's order. */
+export const replyWithBestFit = async (turn: Turn): Promise<Reply> => {
+  const jobs = await loadVisibleJobs(turn.context, turn.user.id, turn.state.listedJobIds)
+  const getMetShare = (job: Job) =>
+    meanBy(assessJobFit(job, turn.aboutMe), ({ status }) => Number(status === "met")) || 0
+  const bestJob = maxBy(
+    jobs.filter(({ scam_signs: scamSigns }) => scamSigns.length === 0),
+    getMetShare,
+  )
+  if (!bestJob) return MISSING_JOB_REPLY
+  const reply = await replyWithFit(turn, bestJob.id)
+  return { ...reply, text: joinTexts([jobMessages.bestFit, reply.text], "\n") }
 }

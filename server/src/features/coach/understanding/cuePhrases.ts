@@ -9,6 +9,14 @@ export const CUE_PHRASES = {
   discouraged: `depressed, hopeless, frustrated, discouraged, giving up, give up, lost hope, fed up, so tired, exhausted,
     محبط, زهقت, تعبت, يئست, مخنوق, مكتئب, فقدت الامل, مفيش فايده`,
   hiring: `want to hire, need to hire, looking to hire, hire someone, post a job, اوظف, انزل اعلان`,
+  cost: `is it free, is this free, is sekka free, is the app free, ببلاش, مجاني`,
+  abroad: `abroad, emigrate, in the gulf, in saudi, in dubai, in kuwait, in qatar, in the uae, in europe, in germany, in canada,
+    اسافر بره, اهاجر, بره مصر, في الخليج, في السعوديه, في الامارات, في دبي, في الكويت, في قطر, في اوروبا`,
+  follow: `notify me, alert me, let me know when, tell me when, tell me about new, نبهني, بلغني, قولي لما, عرفني لما, ابعتلي لما`,
+  startOver: `start over, start again, new search, something else, something different, dont like these, none of these,
+    نبدا من الاول, بحث جديد, مش عاجبني, مش عاجبيني, حاجه مختلفه, مجال تاني`,
+  availability: `how about, available, متاح`,
+  compare: `compare, which one, which is best, which is better, best one, قارن, انهي واحده, انهي احسن, انهي انسب, احسن واحده, انسب واحده`,
   actForMe: `apply for me, apply on my behalf, you apply, apply to it for me, apply to all, apply for all, send my cv, send it for me,
     submit my, message them, call them, email them, contact them, قدملي, قدم لي, تقدملي, تقدم لي, قدم انت, قدم بدالي,
     ابعتلهم, تبعتلهم, ابعت لهم, كلمهم, تكلمهم, ابعت السي في`,
@@ -33,10 +41,17 @@ export const CUE_PHRASES = {
   question: `tips, advice, advise, should, improve, prepare, write, نصيحه, نصايح, تنصحني, اكتب, اجهز, استعد, احسن, اظبط`,
   thisJob: `this, that, it, دي, ده, ليها, فيها, عليها`,
 
+  housing: `accommodation, housing, سكن, اقامه`,
+  commute: `transportation, transport, bus, مواصلات, باص, انتقالات`,
+  benefits: `benefits, social insurance, medical insurance, health insurance, insured, bonus, commission, تامينات, تامين طبي, تامين اجتماعي, مميزات, حوافز, عموله`,
+  hours: `hours, shift, night, evening, days off, weekend, مواعيد, ساعات, شيفت, ورديه, اجازه, مسائي, ليلي`,
+  location: `located, location, address, where is it, مكانها, عنوان, المقر`,
+
   cv: `cv, resume, سي في, سيفي, سيره ذاتيه`,
   cover_letter: `cover letter, motivation letter, application email, كفر ليتر, كافر ليتر, خطاب التقديم, رساله التقديم, ايميل التقديم`,
-  interview: `interview, مقابله, انترفيو`,
+  interview: `interview, will they ask, هيسالوني, هيسالوا, مقابله, انترفيو`,
   negotiation: `negotiate, negotiating, ask for more, expected salary, salary expectations, counter offer, offer is low, low offer, a raise,
+    ask about salary, سالوني علي المرتب, سالوني عن المرتب,
     اتفاوض, افاصل, اطلب مرتب, اطلب زياده, اطلب كام, المرتب المتوقع, العرض قليل, المرتب قليل`,
   rejection: `rejection, keep getting rejected, الرفض, بترفض`,
   no_reply: `follow up, nobody replies, no one replies, ghosted, اتابع, محدش بيرد`,
@@ -63,3 +78,13 @@ export const CUE_PHRASES = {
 }
 
 export type CueName = keyof typeof CUE_PHRASES
+
+/** What people ask about one ad. */
+export const AD_TOPICS = [
+  "housing",
+  "commute",
+  "benefits",
+  "hours",
+  "location",
+] as const satisfies CueName[]
+export type AdTopic = (typeof AD_TOPICS)[number]

@@ -1,6 +1,6 @@
 import { createJobQuery, type JobQuery } from "@sekka/contract"
 import { isEqual, omit } from "es-toolkit"
-import { getConcept, parseJobQuery, type Span } from "#language/index.ts"
+import { getConcept, hasSubject, parseJobQuery, type Span } from "#language/index.ts"
 import { readTerms, type Term } from "#language/query/readTerms.ts"
 import type { CueName } from "./cuePhrases.ts"
 import { areOverlapping, findCues } from "./findCues.ts"
@@ -33,18 +33,27 @@ export const readMessage = (text: string) => {
   const position = foundPosition && !isPartOfName(foundPosition) ? foundPosition : null
   const cues = findCues(text, terms).filter((cue) => !position || !areOverlapping(cue, position))
   const remainder = parseJobQuery(blankSpans(text, position ? [...cues, position] : cues))
-  const hasTerm = (...types: Term["type"][]) => terms.some((term) => types.includes(term.type))
+  const hasCue = (...names: CueName[]) => cues.some((cue) => names.includes(cue.value))
+  // The "need" of "what skills do I need" and the "job" of "I got the job" request nothing.
+  const isInsideCue = (term: Term) =>
+    ["request", "job"].includes(term.type) && cues.some((cue) => areOverlapping(cue, term))
+  const hasTerm = (...types: Term["type"][]) =>
+    terms.some((term) => types.includes(term.type) && !isInsideCue(term))
+  const listIndex = position?.index ?? null
 
   return {
     text,
     cues,
-    hasCue: (...names: CueName[]) => cues.some((cue) => names.includes(cue.value)),
+    hasCue,
     hasTerm,
-    listIndex: position?.index ?? null,
+    listIndex,
     /** What the message asks for once its cues are taken out. */
     remainder,
     hasCriteria: hasCriteria(remainder) || hasTerm("anywhere"),
     namesWork: remainder.concepts.some((id) => getConcept(id)?.kind !== "skill"),
+    /** "Call centre job with an interview this week" asks for jobs, whatever else it mentions. */
+    isJobRequest: hasSubject(remainder) || (hasCriteria(remainder) && hasTerm("job", "request")),
+    pointsAtJob: listIndex !== null || hasCue("thisJob"),
   }
 }
 

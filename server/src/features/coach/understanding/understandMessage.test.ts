@@ -21,6 +21,10 @@ describe("a request for work that resembles something else", () => {
     "production planning engineer",
     "payroll specialist",
     "contract administrator",
+    "night shift nurse",
+    "bus driver",
+    "medical insurance approvals",
+    "remote job with a company in Saudi",
     "I have no experience and want to work in HR",
     "what can I apply for with a law degree",
     "which jobs suit me? I studied pharmacy",
@@ -57,6 +61,10 @@ describe("questions", () => {
     ["plan the second one", "missing_job"],
     ["what's the weather in Cairo today?", "unknown"],
     ["ازاي اعمل كشري", "unknown"],
+    ["عايز اشتغل في السعودية", "small_talk"],
+    ["notify me about new accountant jobs", "follow"],
+    ["عملت الانترفيو وكان وحش", "outcome"],
+    ["start over", "start_search"],
   ])("%s is %s", async (text, type) => {
     expect((await understand(text)).type).toBe(type)
   })

@@ -4,8 +4,8 @@ import { isCv } from "#features/aboutMe/cvSections.ts"
 import { isPastedJob } from "#features/pastedJobs/reading/recognizeAd.ts"
 import { parseInput } from "#platform/http/apiErrors.ts"
 import type { Intent, Turn } from "../turn.ts"
-import { INTENT_RULES } from "./intentRules.ts"
 import { readMessage } from "./readMessage.ts"
+import { INTENT_RULES } from "./rules/index.ts"
 
 const typedMessageSchema = z.object({ text: assistantInputSchema })
 

@@ -32,6 +32,27 @@ export const jobMessages = {
     en: `The ad for ${job.en} lists no specific requirements. If the work suits you, it's worth applying.`,
     ar: `إعلان ${job.ar} مفيهوش شروط محددة. لو الشغل عاجبك يبقى يستاهل التقديم.`,
   }),
+  adSays: (job: LocalizedText): LocalizedText => ({
+    en: `The ad for ${job.en} says:`,
+    ar: `إعلان ${job.ar} بيقول:`,
+  }),
+  adOmits: (job: LocalizedText): LocalizedText => ({
+    en: `The ad for ${job.en} doesn't say. It's a good question for the first call.`,
+    ar: `إعلان ${job.ar} مش موضّح ده. سؤال حلو لأول مكالمة.`,
+  }),
+  isRemote: (job: LocalizedText): LocalizedText => ({
+    en: `${job.en} is remote.`,
+    ar: `${job.ar} شغلها من البيت.`,
+  }),
+  isLocatedIn: (job: LocalizedText, place: LocalizedText): LocalizedText => ({
+    en: `${job.en} is on site, in ${place.en}.`,
+    ar: `${job.ar} من المقر، ومكانها ${place.ar}.`,
+  }),
+  noScamSigns: {
+    en: "I see none of the scam signs I know in this ad. That's no guarantee: look the firm up, and never pay to get a job.",
+    ar: "مش شايف في الإعلان ده أي علامة نصب أعرفها. بس ده مش ضمان: سؤال عن الشركة الأول، ومفيش فلوس تتدفع عشان وظيفة.",
+  },
+  bestFit: { en: "Of these, I'd start with this one.", ar: "من دول، أنا أبدأ بالوظيفة دي." },
   askForBackground: {
     en: "To compare, tell me what you studied, your years of experience and your skills, or paste your CV.",
     ar: "عشان أقارن، محتاج أعرف دراستك وسنين خبرتك ومهاراتك، أو الزق الـCV هنا.",

@@ -49,6 +49,10 @@ export const searchMessages = {
     ar: "لو وسّعنا البحث هنلاقي أكتر، والاختيارات تحت.",
   },
   canFollow: { en: "I can tell you when new ones appear.", ar: "أقدر أبلّغك أول ما ينزل جديد." },
+  offerToFollow: {
+    en: "Tap below and I'll send you new matches for this search, once a day at most.",
+    ar: "ضغطة على الزرار اللي تحت، وهبعت لك الجديد في البحث ده مرة واحدة في اليوم بالكتير.",
+  },
   moreResults: { en: "Here are the next ones:", ar: "ودول اللي بعدهم:" },
   noMoreResults: {
     en: "That's every match for now.",

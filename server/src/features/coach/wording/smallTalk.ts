@@ -19,6 +19,18 @@ export const SMALL_TALK: Record<SmallTalkTopic, LocalizedText> = {
     en: "Looking for work is tiring, and feeling this way doesn't mean you're failing. Talk to someone close to you about it. For today, one small step is enough, and I'll take it with you.",
     ar: "التدوير على شغل بيتعب بجد، والإحساس ده مش معناه فشل. الكلام مع حد قريب منك بيفرق. والنهارده خطوة واحدة صغيرة كفاية، وأنا معاك فيها.",
   },
+  cost: {
+    en: "Sekka is free, and takes no cut of your pay. Anyone who asks you for a fee is not us.",
+    ar: "سِكّة ببلاش ومش بتاخد أي عمولة. وأي حد يطلب منك رسوم يبقى مش تبعنا.",
+  },
+  abroad: {
+    en: "I only show work you can do from Egypt, which includes remote jobs with foreign firms. For a move abroad, use a licensed agency and never pay for a visa up front.",
+    ar: "أنا بعرض بس الشغل اللي ينفع من مصر، ومنه شغل من البيت مع شركات بره. السفر يبقى عن طريق شركة إلحاق مرخّصة، ومن غير أي فلوس مقدّم للتأشيرة.",
+  },
+  unsupportedFilter: {
+    en: "I can't filter by that. I can narrow by place, remote, level, job type and pay. Or ask about one job, like “what are the first one's hours?”",
+    ar: "دي مش هعرف أفلتر بيها. أقدر أحدد بالمكان، من البيت، الخبرة، نوع الدوام والمرتب. أو اسألني عن وظيفة بعينها، زي «مواعيد الأولى إيه؟»",
+  },
   hiring: {
     en: "For hiring, the assistant on the Hire side finds freelancers and drafts your post.",
     ar: "للتوظيف، المساعد في «بوظّف» بيلاقي لك فريلانسرز وبيكتب لك الإعلان.",
@@ -26,7 +38,7 @@ export const SMALL_TALK: Record<SmallTalkTopic, LocalizedText> = {
 }
 
 export const OUT_OF_SCOPE: LocalizedText = {
-  en: "I can't help with that one. I'm good at finding jobs, planning applications, interviews, pay and CVs.",
+  en: "I don't have a good answer to that one. I'm good at finding jobs, planning applications, interviews, pay and CVs.",
   ar: "دي مش هعرف أفيدك فيها. شطارتي في الوظايف وخطط التقديم والمقابلات والمرتبات والـCV.",
 }
 
