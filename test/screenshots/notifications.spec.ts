@@ -27,7 +27,7 @@ test("inbox and digest", async ({ server, openApp, capture, t }) => {
   await capture(page, "digest")
 
   await getButton(page, t("notifications:not_for_me")).click()
-  await page.getByRole("checkbox").nth(1).click()
+  await page.getByRole("checkbox").last().click()
   await capture(page, "digest-not-for-me")
 
   await getButton(page, t("notifications:searches_title")).click()

@@ -26,8 +26,10 @@ export const savedSearchSchema = z
 export type SavedSearch = z.infer<typeof savedSearchSchema>
 
 /** Returns the same string for queries that differ only in order or wording. */
-export const toSavedSearchKey = ({ wording: _wording, ...conditions }: JobQuery) =>
-  Object.entries(conditions)
+export const toSavedSearchKey = ({ wording: _wording, ...conditions }: JobQuery) => {
+  const background = conditions.background.filter((id) => !conditions.concepts.includes(id))
+  return Object.entries({ ...conditions, background })
     .flatMap(([field, value]) => [value ?? []].flat().map((item) => `${field}:${item}`))
     .sort()
     .join(" ")
+}
