@@ -187,6 +187,7 @@ CREATE TABLE "freelancer_profiles" (
 	"portfolio_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"is_published" boolean DEFAULT false NOT NULL,
 	"first_published_at" timestamp (3) with time zone,
+	"taken_down_at" timestamp (3) with time zone,
 	"rating_average" double precision,
 	"review_count" integer DEFAULT 0 NOT NULL,
 	"client_count" integer DEFAULT 0 NOT NULL,
@@ -194,6 +195,7 @@ CREATE TABLE "freelancer_profiles" (
 	"usual_reply_seconds" integer,
 	"work_tags" jsonb DEFAULT '{"services":[],"samples":{}}'::jsonb NOT NULL,
 	"index_version" text DEFAULT '' NOT NULL,
+	CONSTRAINT "freelancer_profiles_taken_down_is_unpublished" CHECK ("freelancer_profiles"."taken_down_at" is null or not "freelancer_profiles"."is_published"),
 	CONSTRAINT "freelancer_profiles_portfolio_size" CHECK (cardinality("freelancer_profiles"."portfolio_ids") <= 12),
 	CONSTRAINT "freelancer_profiles_publishable" CHECK (not "freelancer_profiles"."is_published" or ("freelancer_profiles"."headline" <> '' and cardinality("freelancer_profiles"."skills") > 0 and "freelancer_profiles"."rate_egp" is not null))
 );
@@ -262,7 +264,38 @@ CREATE TABLE "jobs" (
 	"posted_at" timestamp (3) with time zone NOT NULL,
 	"first_seen_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone,
+	"taken_down_at" timestamp (3) with time zone,
+	CONSTRAINT "jobs_taken_down_is_closed" CHECK ("jobs"."taken_down_at" is null or "jobs"."status" = 'closed'),
 	CONSTRAINT "jobs_owner_matches_source" CHECK (("jobs"."source" = 'external') = ("jobs"."owner_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"report_id" uuid NOT NULL,
+	"moderator_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_user_id" uuid,
+	"item_type" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"evidence" jsonb NOT NULL,
+	"images" jsonb NOT NULL,
+	"content_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"resolved_at" timestamp (3) with time zone,
+	"outcome" text,
+	CONSTRAINT "reports_not_self" CHECK ("reports"."reporter_id" <> "reports"."target_user_id"),
+	CONSTRAINT "reports_resolved_has_outcome" CHECK (("reports"."resolved_at" is null) = ("reports"."outcome" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -456,6 +489,10 @@ ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "job_post_keys" ADD CONSTRAINT "job_post_keys_hirer_id_users_id_fk" FOREIGN KEY ("hirer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_post_keys" ADD CONSTRAINT "job_post_keys_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_tracker_id_plans_tracker_id_fk" FOREIGN KEY ("tracker_id") REFERENCES "public"."plans"("tracker_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -475,6 +512,8 @@ ALTER TABLE "trackers" ADD CONSTRAINT "trackers_job_id_jobs_id_fk" FOREIGN KEY (
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_moderators" ON "users" USING btree ("id") WHERE 'moderator' = any("users"."role_flags");--> statement-breakpoint
+CREATE INDEX "users_awaiting_erasure" ON "users" USING btree ("deletion_due_at") WHERE "users"."deletion_due_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "applications_freelancer_id_index" ON "applications" USING btree ("freelancer_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_conversation_id_sender_id_client_id_index" ON "chat_messages" USING btree ("conversation_id","sender_id","client_id");--> statement-breakpoint
@@ -497,6 +536,13 @@ CREATE INDEX "jobs_owner_id_posted_at_index" ON "jobs" USING btree ("owner_id","
 CREATE INDEX "jobs_first_seen_at_index" ON "jobs" USING btree ("first_seen_at");--> statement-breakpoint
 CREATE INDEX "jobs_tagging_version_index" ON "jobs" USING btree ("tagging_version");--> statement-breakpoint
 CREATE INDEX "jobs_open_posts_by_expiry" ON "jobs" USING btree ("expires_at") WHERE "jobs"."source" = 'app' and "jobs"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "moderation_log_report_id_sequence_index" ON "moderation_log" USING btree ("report_id","sequence");--> statement-breakpoint
+CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id") WHERE "reports"."resolved_at" is null;--> statement-breakpoint
+CREATE INDEX "reports_resolved_at_id_index" ON "reports" USING btree ("resolved_at","id");--> statement-breakpoint
+CREATE INDEX "reports_target_user_id_created_at_index" ON "reports" USING btree ("target_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_item_id_created_at_index" ON "reports" USING btree ("item_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_reporter_id_content_hash_index" ON "reports" USING btree ("reporter_id","content_hash") WHERE "reports"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_sequence_index" ON "notifications" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint

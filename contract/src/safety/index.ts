@@ -1,2 +1,6 @@
 export * from "./blocks.ts"
 export * from "./endpoints.ts"
+export * from "./evidence.ts"
+export * from "./moderation.ts"
+export * from "./report.ts"
+export * from "./retention.ts"

@@ -1,29 +1,41 @@
 import type { GovernorateId, Language, Role } from "@sekka/contract"
+import { sql } from "drizzle-orm"
 import { boolean, date, index, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core"
 import { idColumn, instantColumn } from "#platform/database/columns.ts"
 
-export const users = pgTable("users", {
-  id: idColumn(),
-  roleFlags: text().array().$type<Role[]>().notNull().default(["seeker"]),
-  name: text(),
-  birthDate: date().notNull(),
-  city: text().$type<GovernorateId>(),
-  lang: text().$type<Language>().notNull(),
-  /** An unverified contact number. It never signs anyone in. */
-  phoneE164: text("phone_e164"),
-  socials: text().array().notNull().default([]),
-  checkinsConsent: boolean().notNull().default(false),
-  digestOn: boolean().notNull().default(false),
-  digestHour: smallint().notNull().default(10),
-  chatNotificationsOn: boolean().notNull().default(true),
-  createdAt: instantColumn().notNull(),
-  suspendedAt: instantColumn(),
-  suspensionReason: text(),
-  /** Set by a deletion request. It stays set after erasure, so the account stays hidden. */
-  deletionDueAt: instantColumn(),
-  /** An erased account remains as an anonymous row that other people's chats and reviews refer to. */
-  erasedAt: instantColumn(),
-})
+export const users = pgTable(
+  "users",
+  {
+    id: idColumn(),
+    roleFlags: text().array().$type<Role[]>().notNull().default(["seeker"]),
+    name: text(),
+    birthDate: date().notNull(),
+    city: text().$type<GovernorateId>(),
+    lang: text().$type<Language>().notNull(),
+    /** An unverified contact number. It never signs anyone in. */
+    phoneE164: text("phone_e164"),
+    socials: text().array().notNull().default([]),
+    checkinsConsent: boolean().notNull().default(false),
+    digestOn: boolean().notNull().default(false),
+    digestHour: smallint().notNull().default(10),
+    chatNotificationsOn: boolean().notNull().default(true),
+    createdAt: instantColumn().notNull(),
+    suspendedAt: instantColumn(),
+    suspensionReason: text(),
+    /** Set by a deletion request. It stays set after erasure, so the account stays hidden. */
+    deletionDueAt: instantColumn(),
+    /** An erased account remains as an anonymous row that other people's chats and reviews refer to. */
+    erasedAt: instantColumn(),
+  },
+  (table) => [
+    index("users_moderators")
+      .on(table.id)
+      .where(sql`'moderator' = any(${table.roleFlags})`),
+    index("users_awaiting_erasure")
+      .on(table.deletionDueAt)
+      .where(sql`${table.deletionDueAt} is not null and ${table.erasedAt} is null`),
+  ],
+)
 export type UserRow = typeof users.$inferSelect
 
 export const userIdColumn = () =>

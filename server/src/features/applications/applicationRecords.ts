@@ -55,8 +55,8 @@ export const presentApplications = async (context: ServerContext, records: Appli
       freelancer_id: application.freelancerId,
       freelancer: {
         ...applicant,
-        photo: findImage(profile.photoId),
-        headline: profile.headline,
+        photo: profile.takenDownAt ? null : findImage(profile.photoId),
+        headline: profile.takenDownAt ? "" : profile.headline,
         rating_avg: profile.ratingAverage,
         review_count: profile.reviewCount,
         has_public_profile: profile.isPublished,

@@ -6,11 +6,11 @@ import { announceAccessChange } from "#features/conversations/broadcasts.ts"
 import { loadPeople } from "#features/freelancers/loadPeople.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { InvalidInputError, NotFoundError } from "#platform/http/apiErrors.ts"
-import { decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
 import { messages } from "./messages.ts"
 import { blocks } from "./tables.ts"
 
-const cursorSchema = z.tuple([z.iso.datetime(), idSchema])
+const cursorSchema = z.tuple([cursorInstantSchema, idSchema])
 
 export const blockUser = async (context: ServerContext, blockerId: string, blockedId: string) => {
   const { db, clock } = context

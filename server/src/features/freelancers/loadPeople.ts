@@ -1,5 +1,5 @@
 import type { Person } from "@sekka/contract"
-import { eq, inArray } from "drizzle-orm"
+import { and, eq, inArray, isNull } from "drizzle-orm"
 import { users } from "#features/accounts/tables.ts"
 import { presentImage } from "#features/images/loadImages.ts"
 import { images } from "#features/images/tables.ts"
@@ -15,7 +15,10 @@ export const loadPeople = async (context: ServerContext, userIds: string[]) => {
     .select({ id: users.id, name: users.name, photo: images })
     .from(users)
     .leftJoin(freelancerProfiles, eq(freelancerProfiles.userId, users.id))
-    .leftJoin(images, eq(images.id, freelancerProfiles.photoId))
+    .leftJoin(
+      images,
+      and(eq(images.id, freelancerProfiles.photoId), isNull(freelancerProfiles.takenDownAt)),
+    )
     .where(inArray(users.id, userIds))
   const rowsById = new Map(rows.map((row) => [row.id, row]))
 

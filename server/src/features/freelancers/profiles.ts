@@ -5,7 +5,7 @@ import { getConcept } from "#language/index.ts"
 import type { DataContext } from "#platform/context.ts"
 import { getOnlyRow } from "#platform/database/rows.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
-import { InvalidInputError } from "#platform/http/apiErrors.ts"
+import { ApiError, InvalidInputError } from "#platform/http/apiErrors.ts"
 import { messages } from "./messages.ts"
 import { indexProfile } from "./search/indexProfile.ts"
 import { freelancerProfiles, type ProfileRow } from "./tables.ts"
@@ -46,6 +46,8 @@ export const editProfile = <Context extends DataContext>(
   withTransaction(context, async (transactionContext) => {
     const current = await upsertProfile(transactionContext, userId)
     const changes = await computeChanges(transactionContext, current)
+    if (changes.isPublished && current.takenDownAt)
+      throw new ApiError(403, "taken_down", messages.takenDown)
     const profile = await upsertProfile(transactionContext, userId, changes)
     await indexProfile(transactionContext, profile)
     return profile

@@ -44,6 +44,8 @@ export const freelancerProfiles = pgTable(
     portfolioIds: uuid().array().notNull().default([]),
     isPublished: boolean().notNull().default(false),
     firstPublishedAt: instantColumn(),
+    /** Set by a moderator. The profile then stays unpublished, and its photo is hidden. */
+    takenDownAt: instantColumn(),
 
     ratingAverage: doublePrecision(),
     reviewCount: integer().notNull().default(0),
@@ -58,6 +60,10 @@ export const freelancerProfiles = pgTable(
   },
   (table) => [
     index().on(table.indexVersion),
+    check(
+      "freelancer_profiles_taken_down_is_unpublished",
+      sql`${table.takenDownAt} is null or not ${table.isPublished}`,
+    ),
     check(
       "freelancer_profiles_portfolio_size",
       sql`cardinality(${table.portfolioIds}) <= ${sql.raw(String(PROFILE_LIMITS.portfolioSize))}`,

@@ -4,12 +4,15 @@ import type { DataContext } from "#platform/context.ts"
 import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
 import type { ServerSettings } from "#platform/settings.ts"
 import { getFileKey, IMAGES_PATH, type ImageSize } from "./imageFiles.ts"
-import { images, type ImageRow } from "./tables.ts"
+import { images, type ImageDescription } from "./tables.ts"
 
 /** What it takes to read records and to give their images' URLs. */
 export type ImageContext = DataContext & { settings: Pick<ServerSettings, "publicUrl"> }
 
-export const presentImage = ({ settings }: ImageContext, image: ImageRow): PortfolioItem => {
+export const presentImage = (
+  { settings }: ImageContext,
+  image: ImageDescription,
+): PortfolioItem => {
   const getUrl = (size: ImageSize) =>
     `${settings.publicUrl}${IMAGES_PATH}/${getFileKey(image.id, size)}`
   return {

@@ -46,7 +46,13 @@ export const commitImage = async (
       .returning(),
   )
 
-export const deleteExpiredImages = async ({ db, clock, files }: ServerContext) => {
+export const deleteImageFiles = ({ files }: ServerContext, imageIds: string[]) =>
+  Promise.all(
+    imageIds.flatMap((id) => IMAGE_SIZES.map((size) => files.delete(getFileKey(id, size)))),
+  )
+
+export const deleteExpiredImages = async (context: ServerContext) => {
+  const { db, clock } = context
   for (;;) {
     const expiredImages = await db
       .select({ id: images.id })
@@ -55,9 +61,7 @@ export const deleteExpiredImages = async ({ db, clock, files }: ServerContext) =
       .limit(DELETION_BATCH_SIZE)
     if (expiredImages.length === 0) return
     const imageIds = expiredImages.map(({ id }) => id)
-    await Promise.all(
-      imageIds.flatMap((id) => IMAGE_SIZES.map((size) => files.delete(getFileKey(id, size)))),
-    )
+    await deleteImageFiles(context, imageIds)
     await db.delete(images).where(inArray(images.id, imageIds))
   }
 }

@@ -28,3 +28,6 @@ export const images = pgTable(
   ],
 )
 export type ImageRow = typeof images.$inferSelect
+
+/** What it takes to show an image. */
+export type ImageDescription = Pick<ImageRow, "id" | "width" | "height" | "blurhash" | "caption">

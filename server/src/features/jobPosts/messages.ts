@@ -1,6 +1,10 @@
 import { POST_LIMITS } from "@sekka/contract"
 
 export const messages = {
+  takenDown: {
+    en: "A moderator took this post down, so it can't be reopened. To appeal, contact support from Account",
+    ar: "المشرفين شالوا الإعلان ده، فمينفعش يتفتح تاني. للاعتراض، الدعم موجود في «حسابي»",
+  },
   pastDeadline: { en: "Choose today or a later day", ar: "الميعاد لازم يكون النهارده أو بعده" },
 }
 

@@ -8,7 +8,8 @@ import { closeJobs, updateJob } from "#features/jobs/writeJobs.ts"
 import { notifyUsers, type NewNotification } from "#features/notifications/notifyUser.ts"
 import type { DataContext, ServerContext } from "#platform/context.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
-import { notificationTexts } from "./messages.ts"
+import { ApiError } from "#platform/http/apiErrors.ts"
+import { messages, notificationTexts } from "./messages.ts"
 import { lockOwnPost } from "./ownPosts.ts"
 
 const EXPIRY_BATCH_SIZE = 200
@@ -61,7 +62,8 @@ export const closePost = (outerContext: ServerContext, hirerId: string, jobId: s
 export const renewPost = (outerContext: DataContext, hirerId: string, jobId: string) =>
   withTransaction(outerContext, async (context) => {
     const now = context.clock.now()
-    const { neededBy } = await lockOwnPost(context, hirerId, jobId)
+    const { neededBy, takenDownAt } = await lockOwnPost(context, hirerId, jobId)
+    if (takenDownAt) throw new ApiError(403, "taken_down", messages.takenDown)
     return updateJob(context, jobId, {
       status: "open",
       expiresAt: computeExpiry(now),

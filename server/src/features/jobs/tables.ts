@@ -63,6 +63,8 @@ export const jobs = pgTable(
     postedAt: instantColumn().notNull(),
     firstSeenAt: instantColumn().notNull(),
     expiresAt: instantColumn(),
+    /** Set by a moderator. The job then stays closed, and only its owner sees it. */
+    takenDownAt: instantColumn(),
   },
   (table) => [
     index()
@@ -73,6 +75,10 @@ export const jobs = pgTable(
     index("jobs_open_posts_by_expiry")
       .on(table.expiresAt)
       .where(sql`${table.source} = 'app' and ${table.status} = 'open'`),
+    check(
+      "jobs_taken_down_is_closed",
+      sql`${table.takenDownAt} is null or ${table.status} = 'closed'`,
+    ),
     check(
       "jobs_owner_matches_source",
       sql`(${table.source} = 'external') = (${table.ownerId} is null)`,

@@ -7,11 +7,15 @@ import { requireFound } from "#platform/http/apiErrors.ts"
 import { presentJob } from "./presentJob.ts"
 import { jobs } from "./tables.ts"
 
-/** SQL: imported jobs are public, pasted ones private, and a post is as visible as its hirer. */
+/**
+ * SQL: imported jobs are public, pasted ones private, and a post is as visible as its hirer.
+ * A job that was taken down is visible to its owner only.
+ */
 export const isJobVisibleTo = (viewerId: string | SQLWrapper) => sql<boolean>`(
-  ${jobs.source} = 'external'
-  or ${jobs.ownerId} = ${viewerId}
-  or (${jobs.source} = 'app' and ${isUserVisibleTo(viewerId, jobs.ownerId)}))`
+  ${jobs.ownerId} = ${viewerId}
+  or (${jobs.takenDownAt} is null and (
+    ${jobs.source} = 'external'
+    or (${jobs.source} = 'app' and ${isUserVisibleTo(viewerId, jobs.ownerId)}))))`
 
 /** Returns the jobs in the order of `jobIds`, without those that are missing or hidden. */
 export const loadVisibleJobs = async (context: DataContext, viewerId: string, jobIds: string[]) => {

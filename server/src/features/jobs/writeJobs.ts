@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, inArray, isNull, sql } from "drizzle-orm"
 import { toSnakeCase } from "drizzle-orm/casing"
 import { chunk, isUndefined, mapValues, omit, omitBy } from "es-toolkit"
 import { queueJobArrivals } from "#features/digests/jobArrivals.ts"
@@ -15,7 +15,14 @@ import { deriveJobFields } from "./tagging/deriveJobFields.ts"
 /** A job as its source states it. `skills` is read only for jobs posted in the app. */
 export type JobInput = Omit<
   typeof jobs.$inferInsert,
-  "tags" | "taggingVersion" | "level" | "requiredYears" | "scamSigns" | "postedAt" | "firstSeenAt"
+  | "tags"
+  | "taggingVersion"
+  | "level"
+  | "requiredYears"
+  | "scamSigns"
+  | "postedAt"
+  | "firstSeenAt"
+  | "takenDownAt"
 > & {
   /** Without it, a job counts from when it was first saved. */
   postedAt?: Date | null
@@ -30,12 +37,16 @@ const toRow = ({ skills = [], listedSkills = [], ...input }: JobInput, now: Date
   scamSigns: findScamSigns(`${input.title}\n${input.description}`),
   postedAt: input.postedAt && input.postedAt < now ? input.postedAt : now,
   firstSeenAt: now,
+  takenDownAt: null,
 })
 
-const REPLACED_COLUMNS = mapValues(
-  omit(getTableColumns(jobs), ["id", "firstSeenAt"]),
-  (_, name) => sql`excluded.${sql.identifier(toSnakeCase(name))}`,
-)
+const REPLACED_COLUMNS = {
+  ...mapValues(
+    omit(getTableColumns(jobs), ["id", "firstSeenAt", "takenDownAt"]),
+    (_, name) => sql`excluded.${sql.identifier(toSnakeCase(name))}`,
+  ),
+  status: sql`case when ${jobs.takenDownAt} is null then excluded.status else 'closed' end`,
+}
 
 /** Gives each undated input the date of the stored job that it replaces, if there is one. */
 const keepStoredDates = async ({ db }: DataContext, inputs: JobInput[]) => {
@@ -99,7 +110,7 @@ export const reopenJobs = (context: DataContext, jobIds: string[]) =>
       const rows = await transaction.db
         .update(jobs)
         .set({ status: "open" })
-        .where(and(inArray(jobs.id, batch), eq(jobs.status, "closed")))
+        .where(and(inArray(jobs.id, batch), eq(jobs.status, "closed"), isNull(jobs.takenDownAt)))
         .returning()
       await indexJobs(transaction, rows)
     }
