@@ -24,7 +24,7 @@ const USERNAME_WORD = toAlternation(
   String.raw`user\s?name handle يوزر(?:\s?نيم)? يوزري معرف user\sbe?ta3[iy]`,
 )
 const PLATFORM = toWordPattern(String.raw`
-  insta(?:gram)? ig face(?:book)? fb messenger tele(?:gram)? tik\s?tok snap(?:chat)? twitter
+  insta(?:gram)? ig face(?:book)? fb messenger tele(?:gram)? tg my\shandle tik\s?tok snap(?:chat)? twitter
   linked\s?in discord skype behance threads ا?نست[اه]?(?:[جغق]رام)? فيس(?:\s?بوك)? ما?سنجر
   تي?لي?[جغق]رام تي?لي تيك\s?توك سناب(?:\s?شات)? تويتر لينكد\s?ان ديسكورد سكايب بيهانس
   اكونتي حسابي صفحتي ايميلي user\s?name يوزر(?:\s?نيم)? يوزري user\sbe?ta3[iy]`)
@@ -50,7 +50,7 @@ const WORK_TERM = new RegExp(
   `^${toAlternation(`
     reel post stor(?:y|ie) video photo cover banner carousel caption content design article
     highlight campaign marketing management business private public verified page account profile
-    pixel daily weekly monthly required optional admin none done free later`)}s?$`,
+    pixel daily weekly monthly required optional admin none done free later [a-z]+(?:ation|ment|ising|ics)`)}s?$`,
 )
 
 const NEAR_PLATFORM = new RegExp(String.raw`${PLATFORM}(?:[^\s.!?؟]*\s){0,5}[^\s\w]{0,3}$`)

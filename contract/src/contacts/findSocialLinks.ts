@@ -6,7 +6,10 @@ const SOCIAL_HOST = toAlternation(`
   facebook.com fb.com fb.me m.me messenger.com instagram.com instagr.am insta.com ig.me
   threads.net threads.com linkedin.com lnkd.in tiktok.com twitter.com x.com bsky.app snapchat.com
   discord.gg discord.com skype.com behance.net be.net dribbble.com linktr.ee bio.link beacons.ai
-  about.me calendly.com zoom.us meet.google.com bit.ly tinyurl.com cutt.ly`).replaceAll(".", DOT)
+  about.me calendly.com zoom.us meet.google.com bit.ly tinyurl.com cutt.ly`).replaceAll(
+  ".",
+  String.raw`(?:${DOT}|\s\.|\.\s)`,
+)
 
 const PATH = String.raw`[^\s،,()<>"]{0,300}[^\s،,()<>".!?؟:;]`
 const YOUTUBE_CHANNEL = String.raw`youtube${DOT}com(?=/(?:@|c/|channel/|user/))`
