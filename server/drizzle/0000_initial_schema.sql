@@ -361,8 +361,14 @@ CREATE TABLE "job_postings" (
 	"job_id" uuid NOT NULL,
 	"facets" smallint NOT NULL,
 	"is_first_area" boolean NOT NULL,
-	"term" text NOT NULL,
-	"area" text NOT NULL
+	"term" text collate "C" NOT NULL,
+	"area" text collate "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_summaries" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
+	"hirer_id" uuid,
+	"summary" json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "fetched_pages" (
@@ -501,6 +507,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_conversation_id_conversations_id_f
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_documents" ADD CONSTRAINT "job_documents_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_summaries" ADD CONSTRAINT "job_summaries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_listings" ADD CONSTRAINT "job_listings_source_id_job_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."job_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_listings" ADD CONSTRAINT "job_listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_messages" ADD CONSTRAINT "thread_messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -18,7 +18,6 @@ export const presentJob = (row: JobRow, { ownerName, rateEgp }: JobPresentation)
   const town = row.townId === null ? undefined : getTown(row.townId)
   const isPost = row.source === "app"
   return {
-    ...pay,
     id: row.id,
     source: row.source,
     hirer_id: isPost ? row.ownerId : null,
@@ -42,5 +41,6 @@ export const presentJob = (row: JobRow, { ownerName, rateEgp }: JobPresentation)
     external_ref: row.externalRef,
     posted_at: row.postedAt.toISOString(),
     status: row.status,
+    ...pay,
   }
 }

@@ -1,8 +1,9 @@
-import { and, eq, inArray, sql, type SQLWrapper } from "drizzle-orm"
+import { and, eq, sql, type SQLWrapper } from "drizzle-orm"
 import { users } from "#features/accounts/tables.ts"
 import { isUserVisibleTo } from "#features/blocks/visibility.ts"
-import { findRate } from "#features/freelancers/findRate.ts"
+import { freelancerProfiles } from "#features/freelancers/tables.ts"
 import type { DataContext } from "#platform/context.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
 import { presentJob } from "./presentJob.ts"
 import { jobs } from "./tables.ts"
@@ -17,17 +18,23 @@ export const isJobVisibleTo = (viewerId: string | SQLWrapper) => sql<boolean>`(
     ${jobs.source} = 'external'
     or (${jobs.source} = 'app' and ${isUserVisibleTo(viewerId, jobs.ownerId)}))))`
 
+const getVisibleJobsQuery = definePreparedQuery((db) => {
+  const viewerId = sql.placeholder("viewerId")
+  return db
+    .select({ job: jobs, ownerName: users.name, rateEgp: freelancerProfiles.rateEgp })
+    .from(jobs)
+    .leftJoin(users, eq(users.id, jobs.ownerId))
+    .leftJoin(freelancerProfiles, eq(freelancerProfiles.userId, viewerId))
+    .where(and(sql`${jobs.id} = any(${sql.placeholder("jobIds")})`, isJobVisibleTo(viewerId)))
+    .prepare("visible_jobs")
+})
+
 /** Returns the jobs in the order of `jobIds`, without those that are missing or hidden. */
 export const loadVisibleJobs = async (context: DataContext, viewerId: string, jobIds: string[]) => {
   if (jobIds.length === 0) return []
-  const rateEgp = await findRate(context, viewerId)
-  const rows = await context.db
-    .select({ job: jobs, ownerName: users.name })
-    .from(jobs)
-    .leftJoin(users, eq(users.id, jobs.ownerId))
-    .where(and(inArray(jobs.id, jobIds), isJobVisibleTo(viewerId)))
+  const rows = await getVisibleJobsQuery(context.db).execute({ viewerId, jobIds })
   const jobsById = new Map(
-    rows.map(({ job, ownerName }) => [job.id, presentJob(job, { ownerName, rateEgp })]),
+    rows.map(({ job, ...presentation }) => [job.id, presentJob(job, presentation)]),
   )
   return jobIds.flatMap((jobId) => jobsById.get(jobId) ?? [])
 }

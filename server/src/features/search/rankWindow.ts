@@ -14,7 +14,7 @@ export interface JobSearch {
   filters?: StrictFilters
 }
 
-/** A job's place in the results: score, time of posting in milliseconds, id. All descend. */
+/** A job's sort key: score, time of posting in milliseconds, id. All descend. */
 export type RankKey = [number, number, string]
 
 export interface RankedJob extends JobScore {
@@ -70,15 +70,12 @@ export const rankWindow = async (
     })
     .filter(({ score }) => score > 0)
     .sort((first, second) => compareRankKeys(first.key, second.key))
-  const lightestCandidates = candidates.slice(-TAIL_SIZE)
+  const lightestCandidates = new Set(candidates.slice(-TAIL_SIZE))
   return {
     rankedJobs,
     hasMoreWindows: isFull && rankedJobs.length > 0,
     hasMoreDirectMatches:
       isFull &&
-      rankedJobs.some(
-        ({ job, isDirectMatch }) =>
-          isDirectMatch && lightestCandidates.some(({ id }) => id === job.id),
-      ),
+      rankedJobs.some(({ job, isDirectMatch }) => isDirectMatch && lightestCandidates.has(job)),
   }
 }

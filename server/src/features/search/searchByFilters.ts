@@ -2,6 +2,7 @@ import { PAGE_SIZE, type JobFilters, type JobQuery, type Language } from "@sekka
 import { loadAboutMe } from "#features/aboutMe/aboutMeRecords.ts"
 import type { UserRow } from "#features/accounts/tables.ts"
 import { findRate } from "#features/freelancers/findRate.ts"
+import { loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
 import {
   hasSubject,
   listQueryChips,
@@ -49,10 +50,12 @@ export const searchByFilters = async (
     pageSize: PAGE_SIZE,
     cursor,
   })
+  const reasonsById = new Map(results.jobs.map(({ id, reason }) => [id, reason]))
+  const jobs = await loadVisibleJobs(context, user.id, [...reasonsById.keys()])
   const effectiveQuery = addFiltersToQuery(query, filters)
   const effectiveChipIds = listQueryChips(effectiveQuery).map((chip) => chip.id)
   return {
-    items: results.jobs,
+    items: jobs.map((job) => ({ ...job, reason: reasonsById.get(job.id) ?? null })),
     next_cursor: results.nextCursor,
     count: results.directCount,
     is_count_capped: results.isCountCapped,

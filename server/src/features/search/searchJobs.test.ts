@@ -5,6 +5,7 @@ import { closeJobs, saveJobs } from "#features/jobs/writeJobs.ts"
 import { addJob } from "../../../../test/server/addJob.ts"
 import { signUpFreelancer } from "../../../../test/server/freelancers.ts"
 import { setUpTestServer } from "../../../../test/server/testServer.ts"
+import { trimDocuments } from "./retrieval/trimDocuments.ts"
 
 const server = setUpTestServer()
 let seeker
@@ -51,6 +52,24 @@ describe("matching", () => {
     await addJob(server, { title: "Driver" })
 
     expect(await searchTitles({ q: "zorbix" })).toEqual(["Zorbix Trainer", "Accountant"])
+  })
+
+  test("searches the description of only the newest ads", async () => {
+    const description = "You will use Zorbix daily."
+    await addJob(server, { title: "Accountant", description, postedAt: new Date(0) })
+    await addJob(server, { title: "Driver", description })
+
+    await trimDocuments(server.context, 1)
+
+    expect(await searchTitles({ q: "zorbix" })).toEqual(["Driver"])
+  })
+
+  test("searches the title of every ad", async () => {
+    await addJob(server, { title: "Zorbix Trainer" })
+
+    await trimDocuments(server.context, 0)
+
+    expect(await searchTitles({ q: "zorbix" })).toEqual(["Zorbix Trainer"])
   })
 
   test("leaves out excluded work", async () => {

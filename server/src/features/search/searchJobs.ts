@@ -1,6 +1,5 @@
-import { idSchema, type Language, type MatchedJob } from "@sekka/contract"
+import { idSchema, type Language } from "@sekka/contract"
 import { z } from "zod"
-import { loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
 import type { DataContext } from "#platform/context.ts"
 import { decodeCursor, encodeCursor } from "#platform/http/cursor.ts"
 import { explainMatch } from "./ranking/explainMatch.ts"
@@ -40,7 +39,7 @@ const summarizeWindow = ({ rankedJobs, hasMoreDirectMatches }: RankedWindow) => 
 export const countJobs = async (context: DataContext, search: JobSearch) =>
   summarizeWindow(await rankWindow(context, search, context.clock.now()))
 
-/** Returns one page of the jobs that match, best first, each with the reason that it fits. */
+/** Returns the ids of one page of matching jobs, best first, each with the reason that it fits. */
 export const searchJobs = async (context: DataContext, search: JobSearch, page: PageRequest) => {
   const firstPosition: Position = { asOf: context.clock.now().getTime(), offset: 0, after: null }
   const { asOf, offset, after } = decodeCursor(positionSchema, page.cursor) ?? firstPosition
@@ -48,16 +47,9 @@ export const searchJobs = async (context: DataContext, search: JobSearch, page: 
   const remaining = window.rankedJobs.filter(({ key }) => !after || compareRankKeys(after, key) < 0)
   const pageJobs = remaining.slice(0, page.pageSize)
 
-  const reasonsById = new Map(
-    pageJobs.map(({ job }) => [
-      job.id,
-      explainMatch(job, search.query, search.preferences, page.language),
-    ]),
-  )
-  const visibleJobs = await loadVisibleJobs(context, search.viewerId, [...reasonsById.keys()])
-  const jobs = visibleJobs.map((job): MatchedJob => ({
-    ...job,
-    reason: reasonsById.get(job.id) ?? null,
+  const jobs = pageJobs.map(({ job }) => ({
+    id: job.id,
+    reason: explainMatch(job, search.query, search.preferences, page.language),
   }))
 
   const getNextPosition = (): Position | null => {

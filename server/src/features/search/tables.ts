@@ -1,7 +1,20 @@
 import { sql } from "drizzle-orm"
-import { boolean, index, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core"
+import {
+  boolean,
+  customType,
+  index,
+  json,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core"
 import { jobs } from "#features/jobs/tables.ts"
 import { instantColumn } from "#platform/database/columns.ts"
+import type { JobSummary } from "./ranking/rankableJob.ts"
+
+/** Compared byte by byte, which is several times quicker than by the rules of a locale. */
+const keyColumn = customType<{ data: string }>({ dataType: () => 'text collate "C"' })
 
 /**
  * The posting lists of open jobs: one row for each term and area of a job. A search reads only the
@@ -17,8 +30,8 @@ export const jobPostings = pgTable(
     facets: smallint().notNull(),
     /** True for one area of each job, so that a search of all areas reads the job once. */
     isFirstArea: boolean().notNull(),
-    term: text().notNull(),
-    area: text().notNull(),
+    term: keyColumn().notNull(),
+    area: keyColumn().notNull(),
   },
   (table) => [
     index("job_postings_by_area").on(
@@ -35,7 +48,16 @@ export const jobPostings = pgTable(
   ],
 )
 
-/** Every word of each open job, for searches by words that the vocabulary does not know. */
+/** What ranking reads of each open job, as one value: decoding it by column costs far more. */
+export const jobSummaries = pgTable("job_summaries", {
+  jobId: uuid()
+    .primaryKey()
+    .references(() => jobs.id, { onDelete: "cascade" }),
+  hirerId: uuid(),
+  summary: json().$type<JobSummary>().notNull(),
+})
+
+/** Every word of the newest open jobs, for searches by words that the vocabulary does not know. */
 export const jobDocuments = pgTable(
   "job_documents",
   {

@@ -37,7 +37,7 @@ const readAsTwoWords = (lexicon: Lexicon, word: string) => {
 }
 
 /** "tele sales" read as "telesales", and «سوفت وير» as "software". */
-const readAsOneWord = (lexicon: Lexicon, [first = "", second = ""]: string[], mode: MatchMode) => {
+const readAsOneWord = (lexicon: Lexicon, first: string, second: string, mode: MatchMode) => {
   const isPart = (word: string) => word.length >= MIN_COMPOUND_PART_LENGTH && !isStopWord(word)
   if (!isPart(first) || !isPart(second)) return []
   const candidates = lexicon.hasWord(first + second)
@@ -45,7 +45,7 @@ const readAsOneWord = (lexicon: Lexicon, [first = "", second = ""]: string[], mo
     : []
   if (mode === "query" && isArabicWord(first) && isArabicWord(second)) {
     const compound = first.replace(ARTICLE_WITH_PREFIX, "") + second
-    candidates.push(...lexicon.findTransliterations(compound.slice(0, MAX_WORD_LENGTH)))
+    candidates.push(...lexicon.findTransliterations(compound))
   }
   return addCost(toReadings(candidates, 2), COSTS.inflection)
 }
@@ -83,19 +83,26 @@ const isNotFranco = ({ words, cost }: Reading) =>
 export const createReadingFinder = (lexicon: Lexicon) => {
   const cache = new Map<string, Reading[]>()
 
-  const readWord = (word: string, mode: MatchMode) => {
-    if (word.length > MAX_WORD_LENGTH) return []
-    const cacheKey = `${mode} ${word}`
-    const cachedReadings = cache.get(cacheKey)
-    if (cachedReadings) return cachedReadings
-
-    const readings = [
-      ...toReadings(lexicon.findCandidates(word, mode), 1),
-      ...readAsTwoWords(lexicon, word),
-    ]
+  const readCached = (cacheKey: string, read: () => Reading[]) => {
+    const readings = cache.get(cacheKey) ?? read()
     if (cache.size >= MAX_CACHED_WORDS) cache.clear()
     cache.set(cacheKey, readings)
     return readings
+  }
+
+  const readWord = (word: string, mode: MatchMode) =>
+    word.length > MAX_WORD_LENGTH
+      ? []
+      : readCached(`${mode} ${word}`, () => [
+          ...toReadings(lexicon.findCandidates(word, mode), 1),
+          ...readAsTwoWords(lexicon, word),
+        ])
+
+  // Only a request's pairs are transliterated, and one request is read several times.
+  const readPair = ([first = "", second = ""]: string[], mode: MatchMode) => {
+    if (first.length + second.length > MAX_WORD_LENGTH) return []
+    const read = () => readAsOneWord(lexicon, first, second, mode)
+    return mode === "query" ? readCached(`pair ${first} ${second}`, read) : read()
   }
 
   return (tokens: Token[], requestedMode: MatchMode) => {
@@ -109,7 +116,7 @@ export const createReadingFinder = (lexicon: Lexicon) => {
         ...(isFrancoDoubtful && !isArabicWord(token.text)
           ? wordReadings.filter(isNotFranco)
           : wordReadings),
-        ...readAsOneWord(lexicon, words, mode),
+        ...readPair(words, mode),
         ...(mode === "query" ? readAsAcronym(lexicon, words) : []),
       ]
     })

@@ -4,7 +4,6 @@ import type { MatchMode } from "../matching/lexicon.ts"
 import { createPhraseMatcher } from "../matching/phraseMatcher.ts"
 import { selectBestMatches } from "../matching/selectMatches.ts"
 import { readTerms } from "../query/readTerms.ts"
-import { listContentStems } from "../text/contentWords.ts"
 import { foldText } from "../text/fold.ts"
 import { stemWord } from "../text/stem.ts"
 import { tokenize, type Span } from "../text/tokenize.ts"
@@ -45,6 +44,5 @@ export const findConcepts = (text: string, mode: MatchMode): ConceptMatch[] => {
   return selectBestMatches(matches).map((match) => toConceptMatch(match.value.entry, match))
 }
 
-/** Returns the stems of the words that name no concept on their own. */
-export const listUnknownStems = (text: string) =>
-  listContentStems(text).filter((stem) => !getConceptStems().has(stem))
+/** Whether a word with this stem names a concept on its own. */
+export const isConceptStem = (stem: string) => getConceptStems().has(stem)

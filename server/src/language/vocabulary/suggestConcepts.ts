@@ -1,4 +1,5 @@
 import { once, sortBy, uniq } from "es-toolkit"
+import { createMultiIndex } from "../matching/multiIndex.ts"
 import { splitWords } from "../text/tokenize.ts"
 import { findConcepts, getConceptMatcher } from "./findConcepts.ts"
 import { getConcept, getDescendantIds, VOCABULARY } from "./vocabulary.ts"
@@ -12,7 +13,7 @@ const PENALTIES = { alias: 1.5, laterWord: 1, perUntypedWord: 0.4, perLetter: 0.
 const splitBareWords = (text: string) =>
   splitWords(text).map((word) => word.replace(ARABIC_ARTICLE, ""))
 
-const getPhrases = once(() =>
+const listPhrases = () =>
   VOCABULARY.flatMap(({ id, name, phrases }) =>
     phrases.map((phrase) => ({
       id,
@@ -21,12 +22,22 @@ const getPhrases = once(() =>
         phrase.length * PENALTIES.perLetter +
         (phrase === name.en || phrase === name.ar ? 0 : PENALTIES.alias),
     })),
+  )
+
+const toIndexKey = (word: string) => word.slice(0, 2)
+
+const getPhraseIndex = once(() =>
+  createMultiIndex(listPhrases(), ({ words }) =>
+    words.flatMap((word) => [word.charAt(0), toIndexKey(word)]),
   ),
 )
 
+const listCandidatePhrases = (spellings: string[]) =>
+  uniq(uniq(spellings.map(toIndexKey)).flatMap(getPhraseIndex()))
+
 /** Finds phrases that have, for each typed word, a word starting with one of its spellings. */
 const findByPrefixes = (spellingsByWord: string[][], extraPenalty: number) =>
-  getPhrases().flatMap(({ id, words, basePenalty }) => {
+  listCandidatePhrases(spellingsByWord[0] ?? []).flatMap(({ id, words, basePenalty }) => {
     const positions = spellingsByWord.map((spellings) =>
       words.findIndex((word) => spellings.some((spelling) => word.startsWith(spelling))),
     )

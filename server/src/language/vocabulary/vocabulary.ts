@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto"
 import type { Concept } from "@sekka/contract"
-import { uniq } from "es-toolkit"
+import { memoize, uniq } from "es-toolkit"
 import { createMultiIndex } from "../matching/multiIndex.ts"
 import type { TradeFile } from "./tradeFile.ts"
 import { TRADE_FILES } from "./tradeFiles.ts"
@@ -66,15 +66,18 @@ export const getConcept = (id: string) => entriesById.get(id)
 
 export const getTradeId = (id: string) => getConcept(id)?.tradeId ?? null
 
+const getEntryAncestorIds = memoize(({ parentId, kind, tradeId }: VocabularyEntry) => {
+  const parentIds = parentId ? [parentId, ...getAncestorIds(parentId)] : []
+  return kind === "occupation" ? uniq([...parentIds, tradeId]) : parentIds
+})
+
 /** Returns the broader entries, nearest first. An occupation's last ancestor is its trade. */
-export const getAncestorIds = (id: string): string[] => {
+export const getAncestorIds = (id: string): readonly string[] => {
   const entry = getConcept(id)
-  if (!entry) return []
-  const parentIds = entry.parentId ? [entry.parentId, ...getAncestorIds(entry.parentId)] : []
-  return entry.kind === "occupation" ? uniq([...parentIds, entry.tradeId]) : parentIds
+  return entry ? getEntryAncestorIds(entry) : []
 }
 
-const createReverseLookup = (getTargetIds: (entry: VocabularyEntry) => string[]) => {
+const createReverseLookup = (getTargetIds: (entry: VocabularyEntry) => readonly string[]) => {
   const getEntries = createMultiIndex(VOCABULARY, getTargetIds)
   return (id: string) => getEntries(id).map((entry) => entry.id)
 }

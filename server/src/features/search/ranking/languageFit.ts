@@ -1,20 +1,23 @@
-import { intersection } from "es-toolkit"
 import { MIN_DEFINING_WEIGHT } from "#features/jobs/tagging/jobTags.ts"
 import { VOCABULARY } from "#language/index.ts"
 import { cachePerJob } from "./cachePerJob.ts"
 import type { RankableJob } from "./rankableJob.ts"
 
 /** Languages that few applicants speak, so that a job built on one suits only those who do. */
-const RARE_LANGUAGE_IDS = VOCABULARY.filter(
-  ({ id, skillType }) => skillType === "language" && id !== "arabic" && id !== "english",
-).map(({ id }) => id)
+const RARE_LANGUAGE_IDS = new Set(
+  VOCABULARY.filter(
+    ({ id, skillType }) => skillType === "language" && id !== "arabic" && id !== "english",
+  ).map(({ id }) => id),
+)
 
 const UNSPOKEN_LANGUAGE_FIT = 0.8
 const UNUSED_LANGUAGE_FIT = 0.45
 const MENTIONED_LANGUAGE_FIT = 0.8
 
 const getRequiredLanguageIds = cachePerJob(({ tags }) =>
-  RARE_LANGUAGE_IDS.filter((id) => (tags[id] ?? 0) >= MIN_DEFINING_WEIGHT),
+  Object.keys(tags).filter(
+    (id) => RARE_LANGUAGE_IDS.has(id) && (tags[id] ?? 0) >= MIN_DEFINING_WEIGHT,
+  ),
 )
 
 /**
@@ -22,7 +25,7 @@ const getRequiredLanguageIds = cachePerJob(({ tags }) =>
  * built on one that the person has not said they speak.
  */
 export const createLanguageFit = (queryConceptIds: string[], ownSkillIds: string[]) => {
-  const soughtIds = intersection(RARE_LANGUAGE_IDS, queryConceptIds)
+  const soughtIds = queryConceptIds.filter((id) => RARE_LANGUAGE_IDS.has(id))
 
   return (job: RankableJob) => {
     const requiredIds = getRequiredLanguageIds(job)

@@ -4,7 +4,7 @@ import { MIN_DEFINING_WEIGHT, type JobTags } from "#features/jobs/tagging/jobTag
 import { getConcept, listContentStems, stemWord } from "#language/index.ts"
 import { cachePerJob } from "./cachePerJob.ts"
 import { listQueryTargets, type QueryTarget } from "./queryTargets.ts"
-import type { RankableJob } from "./rankableJob.ts"
+import { listHeadingStems, type RankableJob } from "./rankableJob.ts"
 
 export interface JobScore {
   /** Higher is better; 0 means that the job must not be offered. */
@@ -50,7 +50,7 @@ const matchTarget = (target: QueryTarget, tags: JobTags) => {
   }
 }
 
-const getHeadingStems = cachePerJob((job) => listContentStems(`${job.title}\n${job.company ?? ""}`))
+const getHeadingStems = cachePerJob(listHeadingStems)
 
 const getNameStems = memoize((conceptId: string) =>
   listContentStems(getConcept(conceptId)?.name.en ?? ""),
@@ -58,7 +58,7 @@ const getNameStems = memoize((conceptId: string) =>
 
 const getShareInHeading = (stems: string[], job: RankableJob) => {
   if (stems.length === 0) return 0
-  const headingStems = getHeadingStems(job)
+  const headingStems = job.headingStems ?? getHeadingStems(job)
   return stems.filter((stem) => headingStems.includes(stem)).length / stems.length
 }
 

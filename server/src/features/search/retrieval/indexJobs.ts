@@ -3,9 +3,10 @@ import { compact, uniq } from "es-toolkit"
 import { getJobBudgetEgp, getMonthlyPayEgp } from "#features/jobs/jobPay.ts"
 import type { JobRow } from "#features/jobs/tables.ts"
 import { listDefiningIds, listMentionedIds } from "#features/jobs/tagging/jobTags.ts"
-import { getAncestorIds, getConcept, listContentStems, listUnknownStems } from "#language/index.ts"
+import { getAncestorIds, getConcept, isConceptStem, listContentStems } from "#language/index.ts"
 import type { DataContext } from "#platform/context.ts"
-import { jobDocuments, jobPostings } from "../tables.ts"
+import { listHeadingStems, summarizeJob } from "../ranking/rankableJob.ts"
+import { jobDocuments, jobPostings, jobSummaries } from "../tables.ts"
 import { AREAS, combineFacets, TERMS } from "./postingKeys.ts"
 
 const MAX_MENTION_TERMS = 16
@@ -50,13 +51,21 @@ const listPostings = (job: JobRow) => {
     .filter((id) => getConcept(id)?.skillType !== "soft")
     .slice(0, MAX_MENTION_TERMS)
     .map(TERMS.mentions)
-  const wordTerms = listUnknownStems(`${job.title}\n${job.company ?? ""}`).map(TERMS.headedBy)
+  const wordTerms = listHeadingStems(job)
+    .filter((stem) => !isConceptStem(stem))
+    .map(TERMS.headedBy)
   const townAreas = job.townId ? [AREAS.town(job.townId)] : []
   return [
     ...createPostings([TERMS.everyJob, ...definingTerms], [...areas, ...townAreas]),
     ...createPostings([...mentionTerms, ...wordTerms], areas),
   ]
 }
+
+const toSummaryRow = (job: JobRow) => ({
+  jobId: job.id,
+  hirerId: job.ownerId,
+  summary: summarizeJob(job),
+})
 
 const toDocument = (job: JobRow) => ({
   jobId: job.id,
@@ -67,8 +76,9 @@ const toDocument = (job: JobRow) => ({
 })
 
 export const removeFromIndex = async ({ db }: DataContext, jobIds: string[]) => {
-  await db.delete(jobPostings).where(inArray(jobPostings.jobId, jobIds))
-  await db.delete(jobDocuments).where(inArray(jobDocuments.jobId, jobIds))
+  for (const table of [jobPostings, jobSummaries, jobDocuments]) {
+    await db.delete(table).where(inArray(table.jobId, jobIds))
+  }
 }
 
 /** Makes the search index agree with `rows`. Call it in the transaction that wrote them. */
@@ -84,5 +94,6 @@ export const indexJobs = async (context: DataContext, rows: JobRow[]) => {
   await context.db.execute(
     sql`insert into ${jobPostings} select * from json_populate_recordset(null::${jobPostings}, ${postings})`,
   )
+  await context.db.insert(jobSummaries).values(searchableJobs.map(toSummaryRow))
   await context.db.insert(jobDocuments).values(searchableJobs.map(toDocument))
 }

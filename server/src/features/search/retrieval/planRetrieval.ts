@@ -13,6 +13,8 @@ export interface PostingRead {
   facets: number
   weight: number
   rowLimit: number
+  /** A "fallback" read is skipped once the "subject" reads have found MAIN_ROW_LIMIT rows. */
+  purpose: "subject" | "support" | "fallback"
 }
 
 export interface RetrievalOptions {
@@ -20,9 +22,9 @@ export interface RetrievalOptions {
   needsBudget: boolean
 }
 
-type TermRead = Pick<PostingRead, "term" | "weight" | "rowLimit">
+type TermRead = Pick<PostingRead, "term" | "weight" | "rowLimit" | "purpose">
 
-const MAIN_ROW_LIMIT = 600
+export const MAIN_ROW_LIMIT = 600
 const EXTRA_ROW_LIMIT = 150
 const FULL_WEIGHT = 100
 const MENTION_WEIGHT = 30
@@ -30,9 +32,14 @@ const PREFERENCE_WEIGHT = 40
 const MAX_NEIGHBOR_TERMS = 8
 const MIN_NEIGHBOR_AFFINITY = 0.3
 
-const createMainRead = (term: string, weight: number) => ({
+const createMainRead = (
+  term: string,
+  weight: number,
+  purpose: PostingRead["purpose"] = "support",
+): TermRead => ({
   term,
   weight,
+  purpose,
   rowLimit: MAIN_ROW_LIMIT,
 })
 
@@ -46,6 +53,7 @@ const listNeighborReads = (target: QueryTarget): TermRead[] =>
       term: TERMS.definedBy(id),
       weight: Math.round(MENTION_WEIGHT * affinity),
       rowLimit: EXTRA_ROW_LIMIT,
+      purpose: "fallback",
     }))
 
 /** Returns the areas that the query requires, or [null] when any will do. */
@@ -66,7 +74,11 @@ export const planRankedReads = (query: JobQuery, options: RetrievalOptions): Pos
   const keywordWeight = subjects.length > 0 ? MENTION_WEIGHT : FULL_WEIGHT
 
   const subjectReads = subjects.map(({ id, importance }) =>
-    createMainRead(TERMS.definedBy(id), FULL_WEIGHT * importance),
+    createMainRead(
+      TERMS.definedBy(id),
+      FULL_WEIGHT * importance,
+      importance === 1 ? "subject" : "support",
+    ),
   )
   const keywordReads = query.keywords.map((word) =>
     createMainRead(TERMS.headedBy(stemWord(word)), keywordWeight),
@@ -74,7 +86,13 @@ export const planRankedReads = (query: JobQuery, options: RetrievalOptions): Pos
   const termReads = [
     ...subjectReads,
     ...keywordReads,
-    ...targets.map(({ id }) => createMainRead(TERMS.mentions(id), MENTION_WEIGHT)),
+    ...targets.map(({ id, isSkill, isSufficient }) =>
+      createMainRead(
+        TERMS.mentions(id),
+        MENTION_WEIGHT,
+        isSufficient && !isSkill ? "fallback" : "support",
+      ),
+    ),
     ...targets
       .filter((target) => !target.isSufficient)
       .map(({ id }) => createMainRead(TERMS.definedBy(id), PREFERENCE_WEIGHT)),
@@ -94,7 +112,11 @@ export const planRankedReads = (query: JobQuery, options: RetrievalOptions): Pos
     ...preferredAreas.map((area) => ({ area, facets: requiredFacets })),
     ...preferredFacets.flatMap((facets) => areas.map((area) => ({ area, facets }))),
   ]
-  const preferenceRead = { weight: PREFERENCE_WEIGHT, rowLimit: EXTRA_ROW_LIMIT }
+  const preferenceRead = {
+    weight: PREFERENCE_WEIGHT,
+    rowLimit: EXTRA_ROW_LIMIT,
+    purpose: "support",
+  } as const
 
   return [
     ...termReads.flatMap((read) =>
