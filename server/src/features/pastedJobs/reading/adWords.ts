@@ -39,7 +39,7 @@ export const TITLE_TERMINATORS = [
 
 /** Words between a cue and the role: «مطلوب فورا عدد 2 سواق», "hiring an experienced cook". */
 export const TITLE_LEAD_INS = [
-  "فورا|حالا|حاليا|ضروري|جدا|عاجل|بسرعه|كمان|ايضا|برضه|عدد|الي|مميزه|ممتازه|جديده|ذهبيه|حلوه|كويسه|ل|تعيين|توظيف|للتعيين|الفوري|للعمل|للشغل|\\d{1,3}",
+  "فورا|حالا|حاليا|ضروري|جدا|عاجل|بسرعه|كمان|ايضا|برضه|عدد|الي|مميزه|ممتازه|جديده|ذهبيه|حلوه|كويسه|ل|تعيين|توظيف|للتعيين|الفوري|للعمل|للشغل|من (?:المنزل|البيت)|عن بعد|اونلاين|\\d{1,3}",
   "an?|one|two|three|for|now|urgently|immediately|experienced|talented|motivated|skilled|passionate|highly|reliable|female|male|remote|online|(?:full|part)[ -]time",
 ].join("|")
 

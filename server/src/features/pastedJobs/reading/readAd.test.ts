@@ -36,6 +36,14 @@ test.each([
   expect(readAd(text)[0].company).toBe(expected)
 })
 
+test.each([
+  ["مطلوب للعمل من المنزل اعجابات على يوتيوب\nالربح 500 جنيه يوميا\nرسوم الاشتراك 200", "اعجابات"],
+  ["الربح 500 جنيه يوميا\nلايكات تيك توك\nرسوم الاشتراك 200", "لايكات تيك توك"],
+  ["Cost Accountant\nSalary 9,000 EGP", "Cost Accountant"],
+])("never takes a line about money for the title in %j", (text, expected) => {
+  expect(readAd(text)[0].title).toBe(expected)
+})
+
 test("each job of a list keeps the opening and the contact details, without the other jobs", () => {
   const [, job] = readAd("مطعم الصياد محتاج:\n1- كاشير\n2- طباخ\n3- ويتر\nللتواصل 01000000041")
   expect(job.description).toBe("مطعم الصياد محتاج:\n2- طباخ\nللتواصل 01000000041")

@@ -1,5 +1,6 @@
 import { findConcepts, findPlaces } from "#language/index.ts"
-import { findInSource, normalizeText } from "#language/patterns.ts"
+import { findInSource, joinAlternatives, normalizeText } from "#language/patterns.ts"
+import { COST_LABELS, EXTRA_LABELS, PAY_LABELS } from "#language/pay/payWords.ts"
 import { DETAIL_WORDS, EMPLOYER_NOUNS, TITLE_LEAD_INS, TITLE_TERMINATORS } from "./adWords.ts"
 
 export interface RolePhrase {
@@ -19,7 +20,11 @@ const LEAD_IN = new RegExp(
   "u",
 )
 const DETAIL_START = new RegExp(`^(?:${DETAIL_WORDS})${WORD_END}`, "u")
-const PREPOSITIONAL_WORD = String.raw`(?:لل|بال)\p{L}+|ب(?:${EMPLOYER_NOUNS}|احدي?|كبري|فرع|مدينه|محافظه|منطقه|نظام|موتوسيكل|عربيه|سياره)|ل(?!غ|حام|يزر|وج|ود|حوم|ياق|وح|ينكس|اراف|اب)\p{L}{2,}`
+const MONEY_LABEL_START = new RegExp(
+  `^(?:ال)?(?:${joinAlternatives(PAY_LABELS)}|${EXTRA_LABELS}|${COST_LABELS})${WORD_END}`,
+  "u",
+)
+const PREPOSITIONAL_WORD = String.raw`(?:لل|بال)\p{L}+|ب(?:${EMPLOYER_NOUNS}|احدي?|كبري|فرع|مدينه|محافظه|منطقه|نظام|موتوسيكل|عربيه|سياره)|ل(?!غ|حام|يزر|وج|ود|حوم|ياق|وح|ينكس|اراف|اب|ايك|اعب)\p{L}{2,}`
 const TITLE_END = new RegExp(
   [
     String.raw`(?<=^| )(?:${TITLE_TERMINATORS}|${PREPOSITIONAL_WORD}|\d[\d.,]*[kج]?)${WORD_END}`,
@@ -58,5 +63,7 @@ export const readRolePhrase = (text: string): RolePhrase | null => {
   if (title.length < 2 || DETAIL_START.test(normalizeText(title).text)) return null
 
   const occupationId = occupation && occupation.start < title.length ? occupation.id : null
+  // «الربح 500» names no role, but "Cost Accountant" does.
+  if (!occupationId && MONEY_LABEL_START.test(normalizeText(title).text)) return null
   return { title, start, end: start + title.length, occupationId }
 }
