@@ -3,8 +3,7 @@ const { getDefaultConfig } = require("expo/metro-config")
 const { withNativeWind } = require("nativewind/metro")
 
 /** The Metro configuration for a project at `projectRoot` that bundles the app's source. */
-exports.createMetroConfig = (projectRoot) => {
-  const config = getDefaultConfig(projectRoot)
+exports.createMetroConfig = (projectRoot, config = getDefaultConfig(projectRoot)) => {
   config.maxWorkers = 2
   // Phones start faster when a module is evaluated at first use, which is React Native's default.
   config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({

@@ -35,7 +35,8 @@ export const buildReleaseBundle = async (platform, apiUrl) => {
   }
   await runExpo(["export:embed", ...Object.entries(options).flat()], {
     cwd: APP_DIRECTORY,
-    env: { EXPO_PUBLIC_API_URL: apiUrl },
+    // Under Vitest's NODE_ENV, Babel would embed debugging data that no release contains.
+    env: { NODE_ENV: "production", EXPO_PUBLIC_API_URL: apiUrl },
   })
   const { sources } = JSON.parse(await readFile(`${path}.map`, "utf8"))
   return { path, sources, code: await readFile(path, "utf8") }

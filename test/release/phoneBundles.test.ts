@@ -12,6 +12,8 @@ const PLATFORMS = ["android", "ios"]
 const API_URL = "https://api.sekka.example"
 const MAX_BYTECODE_BYTES = 10_000_000
 const NOTIFEE = "@notifee/react-native"
+// ESLint bans these in the project's own code, but it does not read dependencies.
+const CALLS_MISSING_IN_HERMES = /\.toSorted\(|\b(Object|Map)\.groupBy\(/g
 // If the workspaces' versions of these drift apart, npm nests copies and Metro bundles them all.
 const SHARED_LIBRARIES = ["@sentry/core", "es-toolkit", "zod"]
 const SHARED_LIBRARY_DIRECTORY = new RegExp(`^.*node_modules/(${SHARED_LIBRARIES.join("|")})/`)
@@ -39,6 +41,14 @@ describe("the release bundle", () => {
 
   it.for(PLATFORMS)("for %s holds the server's address from the build setting", (platform) => {
     expect(bundles[platform].code.includes(API_URL)).toBe(true)
+  })
+
+  it.for(PLATFORMS)("for %s holds no path of the machine that built it", (platform) => {
+    expect(bundles[platform].code.includes(process.cwd())).toBe(false)
+  })
+
+  it.for(PLATFORMS)("for %s calls no collection method that Hermes lacks", (platform) => {
+    expect(bundles[platform].code.match(CALLS_MISSING_IN_HERMES)).toBeNull()
   })
 
   it.for(PLATFORMS)("for %s holds the compiled utility classes", (platform) => {

@@ -2,9 +2,9 @@ import type { Application } from "@sekka/contract"
 import { View } from "react-native"
 import Card from "#components/Card/Card.tsx"
 import { useImageViewer } from "#components/ImageViewer/useImageViewer.tsx"
+import QuestionList from "#components/QuestionList/QuestionList.tsx"
 import SampleGrid from "#components/SampleGrid/SampleGrid.tsx"
 import Text from "#components/Text/Text.tsx"
-import QuestionList from "./QuestionList.tsx"
 
 /** An application's note, samples and answers. */
 const ApplicationDetails = ({ application }: { application: Application }) => {

@@ -34,7 +34,9 @@ const Transcript = <Message extends ThreadMessage>({
   const handleExchangeLayout = ({ nativeEvent }: LayoutChangeEvent) => {
     if (scrolledKey.current === exchangeKey || nativeEvent.layout.height === 0) return
     scrolledKey.current = exchangeKey
-    scrollView.current?.scrollTo({ y: nativeEvent.layout.y, animated: false })
+    const { y } = nativeEvent.layout
+    // Layout is reported before the native views mount, when the offset would still be clamped.
+    requestAnimationFrame(() => scrollView.current?.scrollTo({ y, animated: false }))
   }
 
   const renderMessage = (message: Message) => (

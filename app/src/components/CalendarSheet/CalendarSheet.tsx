@@ -17,7 +17,6 @@ interface CalendarSheetProps extends SheetControlProps {
   /** Dates are YYYY-MM-DD. */
   value: string | null
   minDate?: string
-  maxDate?: string
   onSelect: (date: string) => void
   /** Offers to remove the date. */
   onClear?: () => void
@@ -27,7 +26,6 @@ interface CalendarSheetProps extends SheetControlProps {
 const CalendarSheet = ({
   value,
   minDate,
-  maxDate,
   onSelect,
   onClear,
   ...sheetProps
@@ -38,7 +36,6 @@ const CalendarSheet = ({
       <Calendar
         current={value ?? getToday()}
         minDate={minDate}
-        maxDate={maxDate}
         firstDay={FIRST_WEEKDAY}
         hideExtraDays
         markedDates={value ? { [value]: { selected: true } } : undefined}

@@ -57,6 +57,8 @@ const CodeField = ({ label, value, onChange, error }: CodeFieldProps) => {
           inputMode="numeric"
           autoComplete="one-time-code"
           value={value}
+          // A tap would otherwise move the hidden caret, and digits would land out of order.
+          selection={{ start: value.length }}
           onChangeText={(text) => onChange(extractDigits(text).slice(0, SIGN_IN_CODE_LENGTH))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

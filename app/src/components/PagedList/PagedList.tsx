@@ -1,23 +1,25 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list"
-import { useMemo, type ReactElement, type ReactNode } from "react"
+import { uniqBy } from "es-toolkit"
+import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import QueryView, { type QueryState } from "#components/QueryView/QueryView.tsx"
 import ListSkeleton from "#components/Skeleton/ListSkeleton.tsx"
+import VirtualList from "#components/VirtualList/VirtualList.tsx"
 import { useRefreshControl } from "#hooks/useRefreshControl.tsx"
 import PagedListFooter, { type PagingState } from "./PagedListFooter.tsx"
+import { useResultsKey } from "./useResultsKey.ts"
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingTop: 8, paddingBottom: 24 } })
 
 const CardGap = () => <View className="h-3" />
 const RowDivider = () => <View className="mx-4 h-px bg-hairline" />
 
-interface PagedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  "getItemType" | "onViewableItemsChanged" | "viewabilityConfig" | "testID"
-> {
+interface PagedListProps<Item> {
   /** A `useInfiniteQuery` result whose pages hold `items`. */
-  query: QueryState<{ pages: readonly { items: readonly Item[] }[] }> & PagingState
-  renderItem: (item: Item, index: number) => ReactNode
+  query: QueryState<{ pages: readonly { items: readonly Item[] }[] }> &
+    PagingState & { isPlaceholderData: boolean }
+  /** The search that `query` answers. The results of each new search start at the top. */
+  search?: unknown
+  renderItem: (item: Item) => ReactNode
   keyExtractor: (item: Item) => string
   /** Cards are spaced apart; rows are divided by hairlines. */
   variant?: "card" | "row"
@@ -30,14 +32,17 @@ interface PagedListProps<Item> extends Pick<
 /** An endless list with pull to refresh and every loading state. It adds the gutter itself. */
 const PagedList = <Item,>({
   query,
+  search,
   renderItem,
+  keyExtractor,
   variant = "card",
   header,
   empty,
   skeleton = <ListSkeleton variant={variant} />,
-  ...listProps
 }: PagedListProps<Item>) => {
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data])
+  // An item whose rank drops while the list is open can appear again on a later page.
+  const items = uniqBy(query.data?.pages.flatMap((page) => page.items) ?? [], keyExtractor)
+  const resultsKey = useResultsKey(search, query.isPlaceholderData)
   const refreshControl = useRefreshControl(query.refetch)
 
   const handleEndReached = () => {
@@ -45,10 +50,11 @@ const PagedList = <Item,>({
   }
 
   return (
-    <FlashList
-      {...listProps}
+    <VirtualList
+      key={resultsKey}
       data={items}
-      renderItem={({ item, index }) => <View className="px-4">{renderItem(item, index)}</View>}
+      keyExtractor={keyExtractor}
+      renderItem={({ item }) => <View className="px-4">{renderItem(item)}</View>}
       ItemSeparatorComponent={variant === "card" ? CardGap : RowDivider}
       ListHeaderComponent={header ? <View className="px-4">{header}</View> : null}
       ListEmptyComponent={
@@ -64,9 +70,7 @@ const PagedList = <Item,>({
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      // Left on, this would keep a newly added first item scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   )

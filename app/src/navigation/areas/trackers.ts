@@ -5,6 +5,7 @@ import CelebrationScreen from "#screens/trackers/CelebrationScreen/CelebrationSc
 import MyJobsScreen from "#screens/trackers/MyJobsScreen/MyJobsScreen.tsx"
 import PlanScreen from "#screens/trackers/PlanScreen/PlanScreen.tsx"
 import CelebrationWatcher from "#services/trackers/CelebrationWatcher.tsx"
+import TrackerSync from "#services/trackers/TrackerSync.ts"
 
 export type TrackersStackParams = {
   Plan: { trackerId: string }
@@ -23,5 +24,5 @@ export const trackersArea: Area = {
     Celebration: { component: CelebrationScreen, options: { animation: "fade" } },
   },
   tabs: { MyJobs: { component: MyJobsScreen } },
-  effects: [CelebrationWatcher],
+  effects: [TrackerSync, CelebrationWatcher],
 }

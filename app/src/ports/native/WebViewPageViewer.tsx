@@ -1,7 +1,7 @@
 import ExternalLink from "lucide-react-native/icons/external-link"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Linking, Modal, View } from "react-native"
+import { Modal, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { WebView } from "react-native-webview"
 import DirectionRoot from "#components/DirectionRoot/DirectionRoot.tsx"
@@ -9,11 +9,13 @@ import EmptyState from "#components/EmptyState/EmptyState.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
 import ProgressBar from "#components/ProgressBar/ProgressBar.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
+import { useOpenLink } from "#hooks/useOpenLink.ts"
 import type { PageViewerProps } from "#ports/AppPorts.ts"
 
 const WebViewPageViewer = ({ url, onClose }: PageViewerProps) => {
   const { t } = useTranslation("shell")
   const insets = useSafeAreaInsets()
+  const openLink = useOpenLink()
   const [webView, setWebView] = useState<WebView | null>(null)
   const [page, setPage] = useState({ url, canGoBack: false })
   const [progress, setProgress] = useState(0)
@@ -36,7 +38,7 @@ const WebViewPageViewer = ({ url, onClose }: PageViewerProps) => {
               <IconButton
                 icon={ExternalLink}
                 label={t("open_in_browser")}
-                onPress={() => Linking.openURL(url)}
+                onPress={() => openLink(url)}
               />
             }
           />

@@ -1,4 +1,3 @@
-import { once } from "es-toolkit"
 import { getRandomValues } from "expo-crypto"
 import { createMMKV } from "react-native-mmkv"
 import type { KeyValueStorage } from "#ports/AppPorts.ts"
@@ -19,9 +18,17 @@ const loadEncryptionKey = async () => {
   return key
 }
 
-const openStorage = once(async () =>
-  createMMKV({ id: "sekka", encryptionType: "AES-256", encryptionKey: await loadEncryptionKey() }),
-)
+const createStorage = async () =>
+  createMMKV({ id: "sekka", encryptionType: "AES-256", encryptionKey: await loadEncryptionKey() })
+
+let storagePromise: ReturnType<typeof createStorage> | undefined
+
+/** A failure is not cached, because a keychain that is busy or locked can succeed on a retry. */
+const openStorage = () =>
+  (storagePromise ??= createStorage().catch((error: unknown) => {
+    storagePromise = undefined
+    throw error
+  }))
 
 /** MMKV, encrypted with a key that only this device's keychain holds. */
 export const encryptedStorage: KeyValueStorage = {

@@ -4,6 +4,8 @@ import { isTransientError, type ApiError } from "./ApiError.ts"
 import { invalidateEndpoints } from "./queryKeys.ts"
 
 const STALE_TIME_MS = 30_000
+/** For large responses, which would cost too much mobile data to refetch on every screen focus. */
+export const LONG_STALE_TIME_MS = 5 * 60_000
 const MAX_QUERY_RETRIES = 3
 
 /** `onMutationError` receives the failures that no screen handles itself. */

@@ -18,6 +18,18 @@ export const getInfiniteQueryKey = <Name extends PagedEndpointName>(
   input: ApiInput<Name>,
 ) => [name, input, "pages"] as QueryKey as DataTag<QueryKey, ApiPages<Name>>
 
+export const refetchIfStale = (queryClient: QueryClient, queryKey: QueryKey) =>
+  void queryClient.refetchQueries(
+    { queryKey, exact: true, stale: true, type: "active" },
+    { cancelRefetch: false },
+  )
+
+/** Marks every query of these endpoints stale. Each is refetched when its screen is next focused. */
+export const markEndpointsStale = (queryClient: QueryClient, names: readonly EndpointName[]) => {
+  for (const name of names)
+    void queryClient.invalidateQueries({ queryKey: [name], refetchType: "none" })
+}
+
 /** Marks every query of these endpoints stale and refetches those on screen. */
 export const invalidateEndpoints = (queryClient: QueryClient, names: readonly EndpointName[]) => {
   for (const name of names) void queryClient.invalidateQueries({ queryKey: [name] })

@@ -23,10 +23,7 @@ const addCursor = <Input extends object>(input: Input & { query?: object }, curs
   query: { ...input.query, cursor },
 })
 
-/**
- * `useInfiniteQuery` for a paged endpoint. The result also has `items`, all pages in one list,
- * and `loadMore`, which suits a list's `onEndReached`.
- */
+/** `useInfiniteQuery` for a paged endpoint. The result also has `items`: all pages in one list. */
 export const useApiInfiniteQuery = <Name extends PagedEndpointName>(
   name: Name,
   input: ApiInput<Name>,
@@ -47,8 +44,5 @@ export const useApiInfiniteQuery = <Name extends PagedEndpointName>(
 
   const pages = query.data?.pages as ItemPage[] | undefined
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages])
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
-  }
-  return { ...query, items, loadMore }
+  return { ...query, items }
 }

@@ -1,8 +1,17 @@
 import type { OwnProfile } from "@sekka/contract"
 import { useQueryClient, type QueryClient } from "@tanstack/react-query"
-import { getQueryKey } from "#services/api/queryKeys.ts"
+import { getQueryKey, markEndpointsStale } from "#services/api/queryKeys.ts"
 import { useApiMutation } from "#services/api/useApiMutation.ts"
 import { useApiQuery } from "#services/api/useApiQuery.ts"
+
+/** These return jobs, whose "Fits your rate" mark depends on the profile. */
+const RATE_DEPENDENT_ENDPOINTS = [
+  "searchJobs",
+  "getJob",
+  "getCoachThread",
+  "getDigest",
+  "listTrackers",
+] as const
 
 export const useOwnProfile = () => useApiQuery("getOwnProfile", {}, { isPersisted: true })
 
@@ -15,8 +24,7 @@ export const updateCachedProfile = async (
   // A read that started before the change would bring the old profile back.
   await queryClient.cancelQueries({ queryKey })
   queryClient.setQueryData(queryKey, (profile) => profile && update(profile))
-  for (const name of ["browseFreelancers", "getFreelancer"])
-    await queryClient.invalidateQueries({ queryKey: [name], refetchType: "none" })
+  markEndpointsStale(queryClient, ["browseFreelancers", "getFreelancer"])
 }
 
 /** A mutation for an endpoint that answers with the whole profile. */
@@ -29,7 +37,10 @@ export const useProfileMutation = <
   const queryClient = useQueryClient()
   return useApiMutation(name, {
     ...options,
-    onSuccess: (profile) => updateCachedProfile(queryClient, () => profile),
+    onSuccess: (profile) => {
+      if (name === "saveProfile") markEndpointsStale(queryClient, RATE_DEPENDENT_ENDPOINTS)
+      return updateCachedProfile(queryClient, () => profile)
+    },
   })
 }
 

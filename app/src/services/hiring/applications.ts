@@ -1,8 +1,10 @@
 import type { Application } from "@sekka/contract"
 import { useQueryClient, type QueryClient } from "@tanstack/react-query"
+import { mapPageItems } from "#services/api/cacheUpdates.ts"
 import { getQueryKey, type ApiPages } from "#services/api/queryKeys.ts"
 import { useApiMutation } from "#services/api/useApiMutation.ts"
 import { useApiQuery } from "#services/api/useApiQuery.ts"
+import { TRACKER_ENDPOINTS } from "#services/trackers/useTrackers.ts"
 
 /** The query's data is null when the person has not applied. */
 export const useOwnApplication = (jobId: string) =>
@@ -26,7 +28,7 @@ export const useApply = () => {
   const queryClient = useQueryClient()
   return useApiMutation("createApplication", {
     isErrorHandled: true,
-    invalidates: ["getOwnApplication", "getJob", "listTrackers", "getMilestones"],
+    invalidates: ["getOwnApplication", "getJob", ...TRACKER_ENDPOINTS],
     onSuccess: (application) => cacheOwnApplication(queryClient, application),
   })
 }
@@ -49,13 +51,9 @@ export const useDecideApplication = () => {
       queryClient.setQueriesData<ApiPages<"listApplications">>(
         { queryKey: ["listApplications"] },
         (cached) =>
-          cached && {
-            ...cached,
-            pages: cached.pages.map((page) => ({
-              ...page,
-              items: page.items.filter((item) => item.id !== id || item.status === status),
-            })),
-          },
+          mapPageItems(cached, (items) =>
+            items.filter((item) => item.id !== id || item.status === status),
+          ),
       ),
   })
 }

@@ -49,12 +49,13 @@ const prepareMutation = ({ state, ...mutation }: SavedMutation): SavedMutation =
   state: { ...state, isPaused: true, context: undefined, failureReason: null },
 })
 
-/** Keeps the account, without which the app cannot open, then the most recently updated. */
+/** Keeps the account and the trackers, which must open offline, then the most recently updated. */
 const selectWithinBudget = (queries: SavedQuery[]) => {
   const isAccount = (query: SavedQuery) => query.queryKey[0] === "getMe"
+  const isTrackerList = (query: SavedQuery) => query.queryKey[0] === "listTrackers"
   const getUpdatedAt = (query: SavedQuery) => query.state.dataUpdatedAt
   let remainingCharacters = MAX_SNAPSHOT_CHARACTERS
-  return orderBy(queries, [isAccount, getUpdatedAt], ["desc", "desc"]).filter((query) => {
+  return orderBy(queries, [isAccount, isTrackerList, getUpdatedAt], ["desc"]).filter((query) => {
     const characterCount = countCharacters(query.state.data as object)
     if (characterCount > remainingCharacters) return false
     remainingCharacters -= characterCount

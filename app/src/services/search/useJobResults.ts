@@ -1,7 +1,7 @@
 import type { Concept, GovernorateId } from "@sekka/contract"
-import { keepPreviousData } from "@tanstack/react-query"
-import { useIsOnline } from "#hooks/useIsOnline.ts"
+import { LONG_STALE_TIME_MS } from "#services/api/createQueryClient.ts"
 import { useApiInfiniteQuery } from "#services/api/useApiInfiniteQuery.ts"
+import { useSearchOptions } from "#services/api/useSearchOptions.ts"
 
 /** What the person has typed and chosen on the Jobs tab. */
 export interface JobSearch {
@@ -14,7 +14,6 @@ export interface JobSearch {
 }
 
 export const useJobResults = (search: JobSearch) => {
-  const isOnline = useIsOnline()
   const query = {
     q: search.text,
     without: search.removedChipIds,
@@ -26,11 +25,6 @@ export const useJobResults = (search: JobSearch) => {
   return useApiInfiniteQuery(
     "searchJobs",
     { query },
-    {
-      // Typing makes many short-lived searches, which would crowd the offline copy.
-      isPersisted: Object.values(query).every((value) => value === undefined),
-      // Offline, the previous search's jobs would stay up as if they were the answer.
-      placeholderData: isOnline ? keepPreviousData : undefined,
-    },
+    { ...useSearchOptions(query), staleTime: LONG_STALE_TIME_MS },
   )
 }

@@ -6,8 +6,6 @@ import { hideToast } from "#components/Toast/toastStore.ts"
 import { invalidateEndpoints } from "#services/api/queryKeys.ts"
 import { useApiMutation } from "#services/api/useApiMutation.ts"
 import { useApiQuery } from "#services/api/useApiQuery.ts"
-import { useSocketEvent } from "#services/socket/useSocket.ts"
-import { useTrackers } from "./useTrackers.ts"
 
 type PendingCelebration = Milestones["pending_celebrations"][number]
 
@@ -17,12 +15,6 @@ const CelebrationWatcher = () => {
   const queryClient = useQueryClient()
   const { data: milestones, dataUpdatedAt } = useApiQuery("getMilestones", {})
   const claim = useApiMutation("claimCelebration", { isErrorHandled: true })
-  // Loads My jobs at launch, so that it opens offline even if its tab was never visited.
-  useTrackers()
-
-  useSocketEvent("tracker:update", () =>
-    invalidateEndpoints(queryClient, ["listTrackers", "getMilestones"]),
-  )
 
   const claimCelebration = useEffectEvent(
     ({ stage, tracker_id: trackerId }: PendingCelebration) => {

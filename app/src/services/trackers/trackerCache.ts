@@ -6,18 +6,16 @@ import {
   type TrackerChanges,
 } from "@sekka/contract"
 import type { QueryClient } from "@tanstack/react-query"
+import { patchQueryData } from "#services/api/cacheUpdates.ts"
 import { TRACKERS_KEY } from "./useTrackers.ts"
 
 /** Adds a tracker to the cached list, or replaces it there. */
-export const cacheTracker = (queryClient: QueryClient, tracker: Tracker) => {
-  queryClient.setQueryData(TRACKERS_KEY, (trackers) => {
-    if (!trackers) return undefined
-    const isCached = trackers.some(({ id }) => id === tracker.id)
-    return isCached
+export const cacheTracker = (queryClient: QueryClient, tracker: Tracker) =>
+  patchQueryData<Tracker[]>(queryClient, TRACKERS_KEY, (trackers) =>
+    trackers.some(({ id }) => id === tracker.id)
       ? trackers.map((cached) => (cached.id === tracker.id ? tracker : cached))
-      : [tracker, ...trackers]
-  })
-}
+      : [tracker, ...trackers],
+  )
 
 /** Changes a cached tracker, or removes it if `change` returns null. Returns it as it was. */
 export const changeCachedTracker = (
@@ -25,10 +23,9 @@ export const changeCachedTracker = (
   trackerId: string,
   change: (tracker: Tracker) => Tracker | null,
 ) => {
-  void queryClient.cancelQueries({ queryKey: TRACKERS_KEY })
   const previous = queryClient.getQueryData(TRACKERS_KEY)?.find(({ id }) => id === trackerId)
-  queryClient.setQueryData(TRACKERS_KEY, (trackers) =>
-    trackers?.flatMap((tracker) => (tracker.id === trackerId ? (change(tracker) ?? []) : tracker)),
+  patchQueryData<Tracker[]>(queryClient, TRACKERS_KEY, (trackers) =>
+    trackers.flatMap((tracker) => (tracker.id === trackerId ? (change(tracker) ?? []) : tracker)),
   )
   return previous
 }
@@ -44,7 +41,7 @@ export const mapSteps = (
   },
 })
 
-// These two predict the server's answer.
+// These two compute the optimistic result of a request.
 
 export const applyTrackerChanges = (tracker: Tracker, changes: TrackerChanges) =>
   mapSteps({ ...tracker, ...changes }, (step) =>

@@ -1,7 +1,9 @@
 import type { Tracker } from "@sekka/contract"
 import { useQueryClient } from "@tanstack/react-query"
 import type { ApiInput } from "#services/api/apiTypes.ts"
+import { markEndpointsStale } from "#services/api/queryKeys.ts"
 import { useApiMutation } from "#services/api/useApiMutation.ts"
+import { getQueuedChangesFilter, type QueuedEndpointName } from "./queuedChanges.ts"
 import {
   applyStepChanges,
   applyTrackerChanges,
@@ -9,25 +11,36 @@ import {
   changeCachedTracker,
   mapSteps,
 } from "./trackerCache.ts"
+import { TRACKERS_KEY } from "./useTrackers.ts"
 
-const AFFECTED_ENDPOINTS = ["listTrackers", "getMilestones"] as const
-
-type QueuedEndpointName = "updateTracker" | "deleteTracker" | "updatePlanStep" | "deletePlanStep"
-
-/** Shows `predict`'s result at once, sends the call when online, and rolls back on a refusal. */
+/** Updates the cache optimistically, sends the request when online, and rolls back on an error. */
 const useQueuedMutation = <Name extends QueuedEndpointName>(
   name: Name,
-  predict: (tracker: Tracker, input: ApiInput<Name>) => Tracker | null,
+  getOptimisticTracker: (tracker: Tracker, input: ApiInput<Name>) => Tracker | null,
 ) => {
   const queryClient = useQueryClient()
+
   return useApiMutation<Name, Tracker | undefined>(name, {
     isQueuedOffline: true,
-    invalidates: AFFECTED_ENDPOINTS,
+    invalidates: ["getMilestones"],
     onMutate: (input) => {
       const { params } = input as ApiInput<QueuedEndpointName>
-      return changeCachedTracker(queryClient, params.id, (tracker) => predict(tracker, input))
+      void queryClient.cancelQueries({ queryKey: TRACKERS_KEY })
+      return changeCachedTracker(queryClient, params.id, (tracker) =>
+        getOptimisticTracker(tracker, input),
+      )
     },
-    onError: (_error, _input, previous) => previous && cacheTracker(queryClient, previous),
+    onSuccess: (output) => {
+      if (name === "deleteTracker") return
+      const tracker = output as Tracker
+      // This mutation still counts as pending. Its response lacks the changes queued after it.
+      const isLastChange = queryClient.isMutating(getQueuedChangesFilter(tracker.id)) === 1
+      if (isLastChange) cacheTracker(queryClient, tracker)
+    },
+    onError: (_error, _input, previous) => {
+      if (previous) cacheTracker(queryClient, previous)
+      markEndpointsStale(queryClient, ["listTrackers"])
+    },
   })
 }
 
@@ -56,7 +69,7 @@ export const useAddStep = () => {
 export const useCreateTracker = () => {
   const queryClient = useQueryClient()
   return useApiMutation("createTracker", {
-    invalidates: AFFECTED_ENDPOINTS,
+    invalidates: ["getMilestones"],
     onSuccess: (tracker) => cacheTracker(queryClient, tracker),
   })
 }
@@ -64,7 +77,6 @@ export const useCreateTracker = () => {
 export const useCreatePlan = () => {
   const queryClient = useQueryClient()
   return useApiMutation("createPlan", {
-    invalidates: ["listTrackers"],
     onSuccess: (plan) =>
       void changeCachedTracker(queryClient, plan.tracker_id, (tracker) => ({ ...tracker, plan })),
   })

@@ -10,7 +10,9 @@ export const useOpenPlan = (job: Pick<Job, "id">) => {
   const trackerCreation = useCreateTracker()
   const planCreation = useCreatePlan()
 
-  const showPlan = (trackerId: string) => navigation.navigate("Plan", { trackerId }, { pop: true })
+  const showPlan = (trackerId: string) => {
+    if (navigation.isFocused()) navigation.navigate("Plan", { trackerId }, { pop: true })
+  }
   const createPlan = (trackerId: string) =>
     planCreation.mutate({ params: { id: trackerId } }, { onSuccess: () => showPlan(trackerId) })
 

@@ -1,12 +1,11 @@
 import { MAX_BROWSE_TEXT_LENGTH } from "@sekka/contract"
-import { hashKey } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import FreelancerCard from "#components/FreelancerCard/FreelancerCard.tsx"
 import FreelancerCardSkeleton from "#components/FreelancerCard/FreelancerCardSkeleton.tsx"
 import PagedList from "#components/PagedList/PagedList.tsx"
 import Screen from "#components/Screen/Screen.tsx"
-import SearchField from "#components/SearchField/SearchField.tsx"
+import DebouncedSearchField from "#components/SearchField/DebouncedSearchField.tsx"
 import { useBrowseResults } from "#services/freelancers/useBrowseResults.ts"
 import FilterChips from "./components/FilterChips.tsx"
 import NoResults from "./components/NoResults.tsx"
@@ -24,18 +23,17 @@ const BrowseScreen = () => {
   return (
     <Screen>
       <View className="gap-2 px-4 pt-1">
-        <SearchField
-          value={search.text}
-          onChangeText={search.setText}
+        <DebouncedSearchField
+          searchText={search.text}
+          onSearch={search.setText}
           placeholder={t("search_placeholder")}
           maxLength={MAX_BROWSE_TEXT_LENGTH}
         />
         <FilterChips search={search} recognized={firstPage?.recognized ?? []} />
       </View>
       <PagedList
-        // Each search starts at the top of its own list.
-        key={hashKey([search.filters])}
         query={results}
+        search={search.filters}
         keyExtractor={(freelancer) => freelancer.user_id}
         renderItem={(freelancer) => <FreelancerCard freelancer={freelancer} />}
         header={

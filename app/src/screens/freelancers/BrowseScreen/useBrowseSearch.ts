@@ -1,8 +1,5 @@
 import type { BrowseFilters, Concept } from "@sekka/contract"
 import { useState } from "react"
-import { useDebounce } from "use-debounce"
-
-const DEBOUNCE_MS = 300
 
 export interface FilterChoices extends Pick<
   BrowseFilters,
@@ -22,14 +19,14 @@ const EMPTY_SEARCH: SearchState = { text: "", choices: {} }
 export const useBrowseSearch = () => {
   const [state, setState] = useState(EMPTY_SEARCH)
   const { text, choices, area, sort } = state
-  const [settledText] = useDebounce(text.trim(), DEBOUNCE_MS)
+
   const updateState = (changes: Partial<SearchState>) =>
     setState((current) => ({ ...current, ...changes }))
 
   const filters: BrowseFilters = {
     ...choices,
     skill: choices.skill?.id,
-    q: settledText || undefined,
+    q: text || undefined,
     area,
     sort,
   }

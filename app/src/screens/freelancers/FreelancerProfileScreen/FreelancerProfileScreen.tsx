@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next"
 import EmptyState from "#components/EmptyState/EmptyState.tsx"
-import QueryView from "#components/QueryView/QueryView.tsx"
+import PendingScreen from "#components/PendingScreen/PendingScreen.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import type { StackScreenProps } from "#navigation/routes.ts"
@@ -29,13 +29,7 @@ const FreelancerProfileScreen = ({ route, navigation }: StackScreenProps<"Freela
     )
   }
   if (query.data) return <PublishedProfile profile={query.data} />
-  return (
-    <Screen header={<ScreenHeader />}>
-      <QueryView query={query} skeleton={<ProfileSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  )
+  return <PendingScreen query={query} skeleton={<ProfileSkeleton />} />
 }
 
 export default FreelancerProfileScreen

@@ -18,7 +18,7 @@ export const useDecisions = () => {
 
   // Navigating from an effect lets the list drop the card before the chat covers it.
   useEffect(() => {
-    if (decided?.status === "shortlisted" && decided.conversation_id)
+    if (decided?.status === "shortlisted" && decided.conversation_id && navigation.isFocused())
       navigation.navigate("Chat", { conversationId: decided.conversation_id })
   }, [decided, navigation])
 

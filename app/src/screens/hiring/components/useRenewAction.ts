@@ -14,7 +14,8 @@ export const useRenewAction = (post: JobPost) => {
   return {
     icon: RotateCw,
     label: post.status === "open" ? t("renew_post", { days }) : t("reopen_post"),
-    isLoading: renewal.isPending,
+    // A list recycles this hook's component for other posts while the request is pending.
+    isLoading: renewal.isPending && renewal.variables.params.id === post.id,
     onPress: () => renewal.mutate({ params: { id: post.id } }),
   }
 }

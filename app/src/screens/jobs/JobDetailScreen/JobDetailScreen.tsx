@@ -1,6 +1,9 @@
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import JobFacts from "#components/JobFacts/JobFacts.tsx"
 import JobFitSection from "#components/JobFitSection/JobFitSection.tsx"
+import JobQuestions from "#components/JobQuestions/JobQuestions.tsx"
+import JobTitleBlock from "#components/JobTitleBlock/JobTitleBlock.tsx"
 import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
 import QueryView from "#components/QueryView/QueryView.tsx"
 import ReviewsSection from "#components/ReviewsSection/ReviewsSection.tsx"
@@ -12,10 +15,8 @@ import type { StackScreenProps } from "#navigation/routes.ts"
 import { useJob } from "#services/jobs/useJob.ts"
 import { useCurrentUser } from "#services/session/useCurrentUser.ts"
 import JobActions from "./components/JobActions.tsx"
-import JobFacts from "./components/JobFacts.tsx"
 import JobHeaderActions from "./components/JobHeaderActions.tsx"
 import JobNotices from "./components/JobNotices.tsx"
-import JobTitleBlock from "./components/JobTitleBlock.tsx"
 
 const JobDetailScreen = ({ route }: StackScreenProps<"JobDetail">) => {
   const { t } = useTranslation("jobs")
@@ -45,6 +46,7 @@ const JobDetailScreen = ({ route }: StackScreenProps<"JobDetail">) => {
               <SectionHeader title={t("description")} />
               <Paragraphs text={job.description} />
             </View>
+            <JobQuestions job={job} />
             {job.source === "app" && job.hirer_id && (
               <ReviewsSection userId={job.hirer_id} role="hirer" />
             )}

@@ -1,8 +1,6 @@
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import QueryView from "#components/QueryView/QueryView.tsx"
-import Screen from "#components/Screen/Screen.tsx"
-import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
+import PendingScreen from "#components/PendingScreen/PendingScreen.tsx"
 import type { StackScreenProps } from "#navigation/routes.ts"
 import { usePractice } from "#services/practice/usePractice.ts"
 import FeedbackPage from "./components/FeedbackPage.tsx"
@@ -14,13 +12,7 @@ const PracticeScreen = ({ route }: StackScreenProps<"Practice">) => {
   const [chosenIndex, setChosenIndex] = useState<number | null>(null)
   const practice = query.data
 
-  if (!practice) {
-    return (
-      <Screen header={<ScreenHeader title={t("title")} />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    )
-  }
+  if (!practice) return <PendingScreen title={t("title")} query={query} />
   if (practice.feedback) return <FeedbackPage practice={practice} feedback={practice.feedback} />
 
   const index = chosenIndex ?? practice.answered.length

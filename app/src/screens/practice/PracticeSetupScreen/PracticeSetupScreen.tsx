@@ -26,7 +26,8 @@ const PracticeSetupScreen = ({ navigation, route }: StackScreenProps<"PracticeSe
     },
     onSubmit: async (body) => {
       const { thread_id: threadId } = await start.mutateAsync({ body })
-      navigation.replace("Practice", { threadId })
+      // After a slow response, `replace` would remove whichever screen the person has moved to.
+      if (navigation.isFocused()) navigation.replace("Practice", { threadId })
     },
   })
 

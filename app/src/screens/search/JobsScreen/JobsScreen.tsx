@@ -1,22 +1,21 @@
+import { MAX_SEARCH_TEXT_LENGTH } from "@sekka/contract"
 import { useState } from "react"
+import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import JobCard from "#components/JobCard/JobCard.tsx"
 import PagedList from "#components/PagedList/PagedList.tsx"
 import Screen from "#components/Screen/Screen.tsx"
+import DebouncedSearchField from "#components/SearchField/DebouncedSearchField.tsx"
 import ListSkeleton from "#components/Skeleton/ListSkeleton.tsx"
-import { useResultsKey } from "#hooks/useResultsKey.ts"
 import { useJobResults, type JobSearch } from "#services/search/useJobResults.ts"
 import JobFilterChips from "./components/JobFilterChips.tsx"
 import JobResultsHeader from "./components/JobResultsHeader.tsx"
-import JobSearchField from "./components/JobSearchField.tsx"
 import NoJobs from "./components/NoJobs.tsx"
 
 const JobsScreen = () => {
+  const { t } = useTranslation("search")
   const [search, setSearch] = useState<JobSearch>({})
-  // Changing the key resets the field, which keeps its own text.
-  const [fieldKey, setFieldKey] = useState(0)
   const results = useJobResults(search)
-  const listKey = useResultsKey(search, results.isPlaceholderData)
   const firstPage = results.data?.pages[0]
   const isFiltered = Object.values(search).some(Boolean)
   const canFollow = Boolean(
@@ -27,17 +26,17 @@ const JobsScreen = () => {
   const updateSearch = (changes: JobSearch) => setSearch((current) => ({ ...current, ...changes }))
 
   const handleSearch = (text: string) =>
-    updateSearch({ text: text.trim() || undefined, removedChipIds: undefined })
-
-  const handleReset = () => {
-    setSearch({})
-    setFieldKey(fieldKey + 1)
-  }
+    updateSearch({ text: text || undefined, removedChipIds: undefined })
 
   return (
     <Screen>
       <View className="gap-2 px-4 pt-1">
-        <JobSearchField key={fieldKey} onSearch={handleSearch} />
+        <DebouncedSearchField
+          searchText={search.text ?? ""}
+          onSearch={handleSearch}
+          placeholder={t("search_placeholder")}
+          maxLength={MAX_SEARCH_TEXT_LENGTH}
+        />
         <JobFilterChips
           search={search}
           typedChips={search.text ? (firstPage?.chips ?? []) : []}
@@ -45,8 +44,8 @@ const JobsScreen = () => {
         />
       </View>
       <PagedList
-        key={listKey}
         query={results}
+        search={search}
         keyExtractor={(job) => job.id}
         renderItem={(job) => <JobCard job={job} reason={job.reason} variant="compact" />}
         header={
@@ -67,7 +66,7 @@ const JobsScreen = () => {
               isFiltered={isFiltered}
               isFilteredByRate={search.fitsRate ?? false}
               followableQuery={followableQuery}
-              onReset={handleReset}
+              onReset={() => setSearch({})}
             />
           )
         }

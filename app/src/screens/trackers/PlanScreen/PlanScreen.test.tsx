@@ -23,6 +23,13 @@ describe("PlanScreen", () => {
     )
   })
 
+  it("shows the server's answer to a tick without refetching every tracker", async () => {
+    const { api } = await renderPlan({ updatePlanStep: { ...TRACKER, note: "From the server" } })
+    fireEvent.press(await screen.findByRole("checkbox", { name: "Put Excel first" }))
+    await screen.findByText("From the server")
+    expect(api.getCalls("listTrackers")).toHaveLength(1)
+  })
+
   it("moves the job to applied when its apply step is ticked offline", async () => {
     await renderPlan()
     const checkbox = await screen.findByRole("checkbox", { name: "Send your note" })

@@ -1,9 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import Banner from "#components/Banner/Banner.tsx"
-import QueryView from "#components/QueryView/QueryView.tsx"
-import Screen from "#components/Screen/Screen.tsx"
-import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
+import PendingScreen from "#components/PendingScreen/PendingScreen.tsx"
 import { showToast } from "#components/Toast/toastStore.ts"
 import { getQueryKey } from "#services/api/queryKeys.ts"
 import { useJobPost, usePostMutation } from "#services/hiring/posts.ts"
@@ -28,13 +26,7 @@ const EditPost = ({ jobId, onSaved }: EditPostProps) => {
     },
   })
 
-  if (!query.data) {
-    return (
-      <Screen header={<ScreenHeader title={t("edit_post")} />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    )
-  }
+  if (!query.data) return <PendingScreen title={t("edit_post")} query={query} />
 
   const hasApplications = Object.values(query.data.application_counts).some((count) => count > 0)
   return (

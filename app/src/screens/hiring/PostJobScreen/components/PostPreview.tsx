@@ -1,11 +1,9 @@
 import type { Concept, Job, JobPostInput, User } from "@sekka/contract"
-import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import QuestionList from "#components/ApplicationDetails/QuestionList.tsx"
+import JobFacts from "#components/JobFacts/JobFacts.tsx"
+import JobQuestions from "#components/JobQuestions/JobQuestions.tsx"
+import JobTitleBlock from "#components/JobTitleBlock/JobTitleBlock.tsx"
 import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
-import SectionHeader from "#components/SectionHeader/SectionHeader.tsx"
-import JobFacts from "#screens/jobs/JobDetailScreen/components/JobFacts.tsx"
-import JobTitleBlock from "#screens/jobs/JobDetailScreen/components/JobTitleBlock.tsx"
 import { useCurrentUser } from "#services/session/useCurrentUser.ts"
 
 interface PostPreviewProps {
@@ -39,7 +37,6 @@ const toJob = ({ post, concepts }: PostPreviewProps, hirer: User): Job => ({
 
 /** Draws the post with Job detail's own parts, so that the preview cannot differ from it. */
 const PostPreview = (props: PostPreviewProps) => {
-  const { t } = useTranslation("hiring")
   const job = toJob(props, useCurrentUser())
 
   return (
@@ -47,12 +44,7 @@ const PostPreview = (props: PostPreviewProps) => {
       <JobTitleBlock job={job} />
       <JobFacts job={job} />
       <Paragraphs text={job.description} />
-      {job.questions.length > 0 && (
-        <View className="gap-2">
-          <SectionHeader title={t("field_questions")} />
-          <QuestionList questions={job.questions} />
-        </View>
-      )}
+      <JobQuestions job={job} />
     </View>
   )
 }

@@ -1,25 +1,18 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import CalendarSheet from "#components/CalendarSheet/CalendarSheet.tsx"
+import DateField from "#components/DateField/DateField.tsx"
 import Field from "#components/Field/Field.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import GovernorateField from "#components/GovernoratePicker/GovernorateField.tsx"
 import SegmentedControl from "#components/SegmentedControl/SegmentedControl.tsx"
-import SelectField from "#components/SelectField/SelectField.tsx"
-import { useDisclosure } from "#hooks/useDisclosure.ts"
-import { useFormatters } from "#hooks/useFormatters.ts"
 import type { PostFormControl } from "#services/hiring/postForm.ts"
-import { getToday } from "#utils/formatDate.ts"
 
 const BUDGET_FIELDS = ["budget_min", "budget_max"] as const
 
 /** Where the work is done, for how much and by when. */
 const TermsFields = ({ control }: { control: PostFormControl }) => {
   const { t } = useTranslation("hiring")
-  const { formatLongDate } = useFormatters()
-  const calendar = useDisclosure()
   const { field: remote } = useController({ control, name: "remote" })
   const city = useController({ control, name: "city" })
   const neededBy = useController({ control, name: "needed_by" })
@@ -58,22 +51,12 @@ const TermsFields = ({ control }: { control: PostFormControl }) => {
           />
         ))}
       </View>
-      <SelectField
-        icon={CalendarDays}
+      <DateField
         label={t("field_needed_by")}
         placeholder={t("field_needed_by_placeholder")}
-        value={neededBy.field.value && formatLongDate(neededBy.field.value)}
-        error={neededBy.fieldState.error?.message}
-        onPress={calendar.open}
-      />
-      <CalendarSheet
-        isOpen={calendar.isOpen}
-        onClose={calendar.close}
-        title={t("field_needed_by")}
         value={neededBy.field.value}
-        minDate={getToday()}
-        onSelect={neededBy.field.onChange}
-        onClear={() => neededBy.field.onChange(null)}
+        onChange={neededBy.field.onChange}
+        error={neededBy.fieldState.error?.message}
       />
     </>
   )

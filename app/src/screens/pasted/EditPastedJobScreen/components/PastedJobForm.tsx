@@ -1,5 +1,4 @@
 import type { Job } from "@sekka/contract"
-import type { ReactNode } from "react"
 import { Controller } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import Button from "#components/Button/Button.tsx"
@@ -8,25 +7,25 @@ import Field from "#components/Field/Field.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import GovernorateField from "#components/GovernoratePicker/GovernorateField.tsx"
 import Screen from "#components/Screen/Screen.tsx"
+import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import SegmentedControl from "#components/SegmentedControl/SegmentedControl.tsx"
 import Text from "#components/Text/Text.tsx"
 import { usePastedJobForm } from "../usePastedJobForm.ts"
 import PayFields from "./PayFields.tsx"
 
 interface PastedJobFormProps {
-  header: ReactNode
   job: Job
   onSaved: () => void
 }
 
-const PastedJobForm = ({ header, job, onSaved }: PastedJobFormProps) => {
+const PastedJobForm = ({ job, onSaved }: PastedJobFormProps) => {
   const { t } = useTranslation("pasted")
   const { control, submit, isSaving } = usePastedJobForm(job, onSaved)
 
   return (
     <Screen
       isScrollable
-      header={header}
+      header={<ScreenHeader title={t("edit_title")} />}
       contentClassName="gap-5"
       footer={<Button label={t("save")} isLoading={isSaving} onPress={submit} />}
     >

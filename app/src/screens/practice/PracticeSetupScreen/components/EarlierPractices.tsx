@@ -10,7 +10,7 @@ import { usePractices } from "#services/practice/usePractice.ts"
 const EarlierPractices = ({ onOpen }: { onOpen: (threadId: string) => void }) => {
   const { t } = useTranslation("practice")
   const { formatTimeAgo } = useFormatters()
-  const { items, hasNextPage, isFetchingNextPage, loadMore } = usePractices()
+  const { items, hasNextPage, isFetchingNextPage, fetchNextPage } = usePractices()
   if (items.length === 0) return null
 
   return (
@@ -46,7 +46,7 @@ const EarlierPractices = ({ onOpen }: { onOpen: (threadId: string) => void }) =>
           size="medium"
           label={t("show_more")}
           isLoading={isFetchingNextPage}
-          onPress={loadMore}
+          onPress={fetchNextPage}
         />
       )}
     </View>

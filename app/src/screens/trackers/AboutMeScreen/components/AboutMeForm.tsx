@@ -1,13 +1,13 @@
 import { ABOUT_ME_LIMITS, type AboutMe } from "@sekka/contract"
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste"
 import Lock from "lucide-react-native/icons/lock"
-import type { ReactNode } from "react"
 import { Controller } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import Banner from "#components/Banner/Banner.tsx"
 import Button from "#components/Button/Button.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import Screen from "#components/Screen/Screen.tsx"
+import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import Sheet from "#components/Sheet/Sheet.tsx"
 import SkillsField from "#components/SkillPicker/SkillsField.tsx"
 import { useDisclosure } from "#hooks/useDisclosure.ts"
@@ -17,12 +17,11 @@ import CvReader from "./CvReader.tsx"
 import LanguagesField from "./LanguagesField.tsx"
 
 interface AboutMeFormProps {
-  header: ReactNode
   aboutMe: AboutMe
   onSaved: () => void
 }
 
-const AboutMeForm = ({ header, aboutMe, onSaved }: AboutMeFormProps) => {
+const AboutMeForm = ({ aboutMe, onSaved }: AboutMeFormProps) => {
   const { t } = useTranslation("trackers")
   const cvSheet = useDisclosure()
   const suggestedSkills = useSuggestedSkills()
@@ -36,7 +35,7 @@ const AboutMeForm = ({ header, aboutMe, onSaved }: AboutMeFormProps) => {
   return (
     <Screen
       isScrollable
-      header={header}
+      header={<ScreenHeader title={t("about_title")} />}
       contentClassName="gap-5"
       footer={<Button label={t("save")} isLoading={isSaving} onPress={submit} />}
     >

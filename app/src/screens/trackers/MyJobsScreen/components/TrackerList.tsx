@@ -1,11 +1,11 @@
 import type { Tracker } from "@sekka/contract"
-import { FlashList } from "@shopify/flash-list"
 import Archive from "lucide-react-native/icons/archive"
 import { useCallback, useMemo, useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
 import SectionHeader from "#components/SectionHeader/SectionHeader.tsx"
+import VirtualList from "#components/VirtualList/VirtualList.tsx"
 import { useRefreshControl } from "#hooks/useRefreshControl.tsx"
 import { useSheetGroup } from "#hooks/useSheetGroup.ts"
 import TrackerSheets from "#screens/trackers/components/TrackerSheets/TrackerSheets.tsx"
@@ -55,13 +55,12 @@ const TrackerList = ({ trackers, header, onRefresh }: TrackerListProps) => {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => <View className="px-4 pb-3">{renderRow(item)}</View>}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
       />
       {selectedTracker && <TrackerSheets tracker={selectedTracker} sheets={sheets} />}

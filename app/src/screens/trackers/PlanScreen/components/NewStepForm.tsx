@@ -1,17 +1,12 @@
 import { newStepSchema } from "@sekka/contract"
-import CalendarDays from "lucide-react-native/icons/calendar-days"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
-import CalendarSheet from "#components/CalendarSheet/CalendarSheet.tsx"
+import DateField from "#components/DateField/DateField.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
-import SelectField from "#components/SelectField/SelectField.tsx"
-import { useDisclosure } from "#hooks/useDisclosure.ts"
-import { useFormatters } from "#hooks/useFormatters.ts"
 import { useSchemaForm } from "#hooks/useSchemaForm.ts"
 import { useAddStep } from "#services/trackers/trackerMutations.ts"
-import { getToday } from "#utils/formatDate.ts"
 
 interface NewStepFormProps {
   trackerId: string
@@ -20,8 +15,6 @@ interface NewStepFormProps {
 
 const NewStepForm = ({ trackerId, onAdded }: NewStepFormProps) => {
   const { t } = useTranslation("trackers")
-  const { formatDay } = useFormatters()
-  const calendar = useDisclosure()
   const addition = useAddStep()
   const { form, submit } = useSchemaForm(newStepSchema, {
     defaultValues: { text: "", due: null },
@@ -29,7 +22,6 @@ const NewStepForm = ({ trackerId, onAdded }: NewStepFormProps) => {
     onSubmit: (body) => addition.mutateAsync({ params: { id: trackerId }, body }).then(onAdded),
   })
   const { field: dueField } = useController({ control: form.control, name: "due" })
-  const { value: due = null, onChange: setDue } = dueField
 
   return (
     <View className="gap-4">
@@ -39,23 +31,13 @@ const NewStepForm = ({ trackerId, onAdded }: NewStepFormProps) => {
         label={t("step_text")}
         placeholder={t("step_text_placeholder")}
       />
-      <SelectField
+      <DateField
         label={t("step_date")}
-        icon={CalendarDays}
-        value={due && formatDay(due)}
         placeholder={t("step_no_date")}
-        onPress={calendar.open}
+        value={dueField.value}
+        onChange={dueField.onChange}
       />
       <Button label={t("add")} isLoading={addition.isPending} onPress={submit} />
-      <CalendarSheet
-        isOpen={calendar.isOpen}
-        onClose={calendar.close}
-        title={t("step_date")}
-        value={due}
-        minDate={getToday()}
-        onSelect={setDue}
-        onClear={() => setDue(null)}
-      />
     </View>
   )
 }
