@@ -6,7 +6,7 @@ import { accountRoutes } from "./routes.ts"
 import { revokeAllSessions } from "./sessions.ts"
 import { CODE_LIFETIME_MINUTES } from "./signInCodes.ts"
 import { bannedIdentities, identities, sessions, signInCodes, users } from "./tables.ts"
-import { presentUser } from "./users.ts"
+import { getUser, presentUser } from "./users.ts"
 
 const ANONYMOUS_USER = {
   name: null,
@@ -39,8 +39,7 @@ export const accountsFeature: Feature = {
   sweeps: [expiredCredentialsSweep],
 
   async exportPersonalData(context, userId) {
-    const [user] = await context.db.select().from(users).where(eq(users.id, userId))
-    return { account: user && (await presentUser(context, user)) }
+    return { account: await presentUser(context, await getUser(context, userId)) }
   },
 
   async erasePersonalData(context, userId) {

@@ -20,6 +20,17 @@ interface NewUser {
   lang: Language
 }
 
+const selectUser = ({ db }: DataContext, userId: string) =>
+  db.select().from(users).where(eq(users.id, userId))
+
+/** For an id that is known to exist. Users are anonymized, never deleted. */
+export const getUser = async (context: DataContext, userId: string) =>
+  getOnlyRow(await selectUser(context, userId))
+
+/** Serializes one user's transactions where they have no other row to lock. */
+export const lockUser = async (context: DataContext, userId: string) =>
+  getOnlyRow(await selectUser(context, userId).for("no key update"))
+
 export const createUser = async (
   context: ServerContext,
   { identifier, birthDate, lang }: NewUser,

@@ -2,7 +2,7 @@ import { promisify } from "node:util"
 import { LIMITS } from "@sekka/contract"
 import express, { type Request, type Response } from "express"
 import multer from "multer"
-import { reviveStorableText } from "../database/storableText.ts"
+import { reviveStorableText, toStorableFields } from "../database/storableText.ts"
 import { ApiError, InvalidInputError } from "./apiErrors.ts"
 import { messages } from "./messages.ts"
 
@@ -28,6 +28,6 @@ export const readMultipartBody = async (
       : new ApiError(422, "malformed_request", messages.malformedRequest)
   })
   if (!request.file) throw new InvalidInputError({ [fileField]: messages.fileMissing })
-  request.body = JSON.parse(JSON.stringify(request.body), reviveStorableText) as unknown
+  request.body = toStorableFields(request.body)
   return request.file.buffer
 }

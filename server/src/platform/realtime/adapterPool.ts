@@ -2,7 +2,8 @@ import type pg from "pg"
 import type { Logger } from "pino"
 import { createPool } from "../database/connection.ts"
 
-const MAX_CONNECTIONS = 4
+/** One listens and one publishes. A second publisher would let events overtake each other. */
+const MAX_CONNECTIONS = 2
 
 /**
  * The adapter never releases its listening connection when the database drops it, so each outage

@@ -34,6 +34,12 @@ export const createRealtime = (databaseUrl: string, logger: Logger) => {
 
   const pendingHandlers = new Set<Promise<void>>()
 
+  const disconnectRoom = (room: string) => {
+    // The adapter acts on this process's sockets only after it has published to the others.
+    io.local.in(room).disconnectSockets(true)
+    io.in(room).disconnectSockets(true)
+  }
+
   return {
     io,
     /** Makes `close` wait for a socket event's handler, which must not reject. */
@@ -42,9 +48,8 @@ export const createRealtime = (databaseUrl: string, logger: Logger) => {
       void handler.then(() => pendingHandlers.delete(handler))
     },
     toUser: (userId: string) => io.to(getUserRoom(userId)),
-    disconnectUser: (userId: string) => io.in(getUserRoom(userId)).disconnectSockets(true),
-    disconnectSession: (sessionId: string) =>
-      io.in(getSessionRoom(sessionId)).disconnectSockets(true),
+    disconnectUser: (userId: string) => disconnectRoom(getUserRoom(userId)),
+    disconnectSession: (sessionId: string) => disconnectRoom(getSessionRoom(sessionId)),
     /** Also closes the attached HTTP server, after its open requests finish. */
     async close() {
       await io.close()
