@@ -1,17 +1,17 @@
-import { idSchema, PAGE_SIZE } from "@sekka/contract"
-import { and, count, desc, eq, gt, isNotNull, ne, or, sql } from "drizzle-orm"
-import { z } from "zod"
+import { PAGE_SIZE } from "@sekka/contract"
+import { and, count, eq, gt, isNotNull, ne, or, sql } from "drizzle-orm"
 import { users } from "#features/accounts/tables.ts"
 import { jobs } from "#features/jobs/tables.ts"
 import { foldText } from "#language/index.ts"
 import type { DataContext, ServerContext } from "#platform/context.ts"
+import { defineKeyset } from "#platform/database/keyset.ts"
 import { getOnlyRow } from "#platform/database/rows.ts"
-import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { toPage } from "#platform/http/cursor.ts"
 import { hasParticipant } from "./access.ts"
 import { loadConversations } from "./loadConversations.ts"
 import { conversations, participants } from "./tables.ts"
 
-const cursorSchema = z.tuple([cursorInstantSchema, idSchema])
+const keyset = defineKeyset([conversations.updatedAt, conversations.id])
 
 /** Message text is not searched, because matches would reveal a masked contact digit by digit. */
 const findMatchingIds = async ({ db }: DataContext, userId: string, searchText: string) => {
@@ -40,7 +40,6 @@ export const listConversations = async (
   userId: string,
   { q: searchText, cursor }: { q?: string; cursor?: string },
 ) => {
-  const position = decodeCursor(cursorSchema, cursor)
   const matchingIds = searchText ? await findMatchingIds(context, userId, searchText) : undefined
   const rows = await context.db
     .select({ id: conversations.id, updatedAt: conversations.updatedAt })
@@ -50,12 +49,10 @@ export const listConversations = async (
         hasParticipant(userId),
         or(gt(conversations.lastSequence, 0), isNotNull(conversations.jobId)),
         matchingIds && sql`${conversations.id} = any(${sql.param(matchingIds)})`,
-        position
-          ? sql`(${conversations.updatedAt}, ${conversations.id}) < (${position[0]}, ${position[1]})`
-          : undefined,
+        keyset.isAfter(cursor),
       ),
     )
-    .orderBy(desc(conversations.updatedAt), desc(conversations.id))
+    .orderBy(...keyset.ordering)
     .limit(PAGE_SIZE + 1)
 
   const page = toPage(rows, PAGE_SIZE, ({ updatedAt, id }) => [updatedAt, id])

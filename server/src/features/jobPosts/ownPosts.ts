@@ -1,16 +1,20 @@
 import { idSchema, jobSchema, PAGE_SIZE } from "@sekka/contract"
-import { and, desc, eq, sql } from "drizzle-orm"
+import { and, eq } from "drizzle-orm"
 import { z } from "zod"
 import type { UserRow } from "#features/accounts/tables.ts"
 import { loadApplicationSummaries } from "#features/applications/loadApplicationSummaries.ts"
 import { presentJob } from "#features/jobs/presentJob.ts"
 import { jobs, type JobRow } from "#features/jobs/tables.ts"
 import type { DataContext, ServerContext } from "#platform/context.ts"
+import { defineKeyset } from "#platform/database/keyset.ts"
 import { getOnlyRow } from "#platform/database/rows.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
-import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { cursorInstantSchema, toPage } from "#platform/http/cursor.ts"
 
-const cursorSchema = z.tuple([jobSchema.shape.status, cursorInstantSchema, idSchema])
+const keyset = defineKeyset(
+  [jobs.status, jobs.postedAt, jobs.id],
+  z.tuple([jobSchema.shape.status, cursorInstantSchema, idSchema]),
+)
 
 export const isPostedBy = (hirerId: string) =>
   and(eq(jobs.source, "app"), eq(jobs.ownerId, hirerId))
@@ -48,15 +52,11 @@ export const presentPost = async (context: ServerContext, hirer: UserRow, post: 
 
 /** Open posts come first, because "open" sorts after "closed"; within each, the newest. */
 export const listOwnPosts = async (context: ServerContext, hirer: UserRow, cursor?: string) => {
-  const position = decodeCursor(cursorSchema, cursor)
-  const isAfterCursor = position
-    ? sql`(${jobs.status}, ${jobs.postedAt}, ${jobs.id}) < (${position[0]}, ${position[1]}, ${position[2]})`
-    : undefined
   const rows = await context.db
     .select()
     .from(jobs)
-    .where(and(isPostedBy(hirer.id), isAfterCursor))
-    .orderBy(desc(jobs.status), desc(jobs.postedAt), desc(jobs.id))
+    .where(and(isPostedBy(hirer.id), keyset.isAfter(cursor)))
+    .orderBy(...keyset.ordering)
     .limit(PAGE_SIZE + 1)
   const page = toPage(rows, PAGE_SIZE, (post) => [post.status, post.postedAt, post.id])
   return { ...page, items: await presentPosts(context, hirer, page.items) }

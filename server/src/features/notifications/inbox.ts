@@ -1,12 +1,16 @@
 import { PAGE_SIZE, type Language } from "@sekka/contract"
-import { and, desc, eq, isNull, or, sql } from "drizzle-orm"
+import { and, eq, isNull, or, sql } from "drizzle-orm"
 import { z } from "zod"
 import { isUserVisibleTo } from "#features/blocks/visibility.ts"
 import type { DataContext } from "#platform/context.ts"
-import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { defineKeyset } from "#platform/database/keyset.ts"
+import { cursorInstantSchema, toPage } from "#platform/http/cursor.ts"
 import { notifications, type NotificationRow } from "./tables.ts"
 
-const NEWEST_FIRST = [desc(notifications.createdAt), desc(notifications.sequence)]
+const keyset = defineKeyset(
+  [notifications.createdAt, notifications.sequence],
+  z.tuple([cursorInstantSchema, z.int()]),
+)
 
 const isInInboxOf = (userId: string) =>
   and(
@@ -30,19 +34,11 @@ export const listNotifications = async (
   language: Language,
   cursor: string | undefined,
 ) => {
-  const position = decodeCursor(z.tuple([cursorInstantSchema, z.int()]), cursor)
   const rows = await db
     .select()
     .from(notifications)
-    .where(
-      and(
-        isInInboxOf(userId),
-        position
-          ? sql`(${notifications.createdAt}, ${notifications.sequence}) < ${position}`
-          : undefined,
-      ),
-    )
-    .orderBy(...NEWEST_FIRST)
+    .where(and(isInInboxOf(userId), keyset.isAfter(cursor)))
+    .orderBy(...keyset.ordering)
     .limit(PAGE_SIZE + 1)
   const page = toPage(rows, PAGE_SIZE, (row) => [row.createdAt, row.sequence])
   return { ...page, items: page.items.map((row) => presentNotification(row, language)) }
@@ -53,7 +49,7 @@ export const summarizeUnread = async ({ db }: DataContext, userId: string, langu
     .select({ newest: notifications, count: sql`count(*) over ()`.mapWith(Number) })
     .from(notifications)
     .where(and(isInInboxOf(userId), isNull(notifications.readAt)))
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(...keyset.ordering)
     .limit(1)
   if (!row) return { count: 0, newest: null }
   return { count: row.count, newest: presentNotification(row.newest, language) }
@@ -70,4 +66,4 @@ export const exportNotifications = ({ db }: DataContext, userId: string) =>
     })
     .from(notifications)
     .where(isInInboxOf(userId))
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(...keyset.ordering)

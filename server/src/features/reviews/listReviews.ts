@@ -1,15 +1,15 @@
-import { idSchema, PAGE_SIZE } from "@sekka/contract"
-import { and, desc, getTableColumns, sql } from "drizzle-orm"
-import { z } from "zod"
+import { PAGE_SIZE } from "@sekka/contract"
+import { and, getTableColumns } from "drizzle-orm"
 import { isUserVisibleTo } from "#features/blocks/visibility.ts"
 import { loadPeople } from "#features/freelancers/loadPeople.ts"
 import type { ServerContext } from "#platform/context.ts"
-import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { defineKeyset } from "#platform/database/keyset.ts"
+import { toPage } from "#platform/http/cursor.ts"
 import { presentReview } from "./presentReview.ts"
 import { isVisibleReviewOf, type ReviewSubject } from "./reputation.ts"
 import { reviews } from "./tables.ts"
 
-const cursorSchema = z.tuple([cursorInstantSchema, idSchema])
+const keyset = defineKeyset([reviews.createdAt, reviews.id])
 
 export const listReviews = async (
   context: ServerContext,
@@ -17,22 +17,14 @@ export const listReviews = async (
   subject: ReviewSubject,
   cursor: string | undefined,
 ) => {
-  const position = decodeCursor(cursorSchema, cursor)
   const rows = await context.db
     .select({
       ...getTableColumns(reviews),
       isAuthorVisible: isUserVisibleTo(viewerId, reviews.authorId),
     })
     .from(reviews)
-    .where(
-      and(
-        isVisibleReviewOf(subject),
-        position
-          ? sql`(${reviews.createdAt}, ${reviews.id}) < (${position[0]}, ${position[1]})`
-          : undefined,
-      ),
-    )
-    .orderBy(desc(reviews.createdAt), desc(reviews.id))
+    .where(and(isVisibleReviewOf(subject), keyset.isAfter(cursor)))
+    .orderBy(...keyset.ordering)
     .limit(PAGE_SIZE + 1)
 
   const page = toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id])

@@ -1,12 +1,12 @@
-import { idSchema, PAGE_SIZE, type ThreadKind } from "@sekka/contract"
-import { and, desc, eq, inArray, sql } from "drizzle-orm"
-import { z } from "zod"
+import { PAGE_SIZE, type ThreadKind } from "@sekka/contract"
+import { and, eq, inArray } from "drizzle-orm"
 import type { DataContext } from "#platform/context.ts"
+import { defineKeyset } from "#platform/database/keyset.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
-import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { toPage } from "#platform/http/cursor.ts"
 import { threads, type ThreadRow } from "./tables.ts"
 
-const cursorSchema = z.tuple([cursorInstantSchema, idSchema])
+const keyset = defineKeyset([threads.updatedAt, threads.id])
 
 const isOwnThread = (userId: string, threadId: string) =>
   and(eq(threads.id, threadId), eq(threads.userId, userId))
@@ -48,20 +48,11 @@ export const listOwnThreadRows = async (
   kinds: ThreadKind[],
   cursor?: string,
 ) => {
-  const position = decodeCursor(cursorSchema, cursor)
   const rows = await db
     .select()
     .from(threads)
-    .where(
-      and(
-        eq(threads.userId, userId),
-        inArray(threads.kind, kinds),
-        position
-          ? sql`(${threads.updatedAt}, ${threads.id}) < (${position[0]}, ${position[1]})`
-          : undefined,
-      ),
-    )
-    .orderBy(desc(threads.updatedAt), desc(threads.id))
+    .where(and(eq(threads.userId, userId), inArray(threads.kind, kinds), keyset.isAfter(cursor)))
+    .orderBy(...keyset.ordering)
     .limit(PAGE_SIZE + 1)
   return toPage(rows, PAGE_SIZE, (thread) => [thread.updatedAt, thread.id])
 }

@@ -1,20 +1,24 @@
-import { idSchema, listNextSteps, type Language, type Tracker } from "@sekka/contract"
-import { and, desc, eq, sql, type SQL } from "drizzle-orm"
-import { z } from "zod"
+import { type Language, type Tracker } from "@sekka/contract"
+import { and, eq, type SQL } from "drizzle-orm"
 import { loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
 import { loadPlans, type PlanReadContext } from "#features/plans/loadPlans.ts"
+import { defineKeyset } from "#platform/database/keyset.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
-import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
+import { toPage } from "#platform/http/cursor.ts"
 import { isOwnTracker, type TrackerKey } from "./ownTracker.ts"
 import { trackers, type TrackerRow } from "./tables.ts"
 
 /** Large, because the app reads every page to have all of My jobs offline. */
 const TRACKER_PAGE_SIZE = 100
 
-const cursorSchema = z.tuple([cursorInstantSchema, idSchema])
+const keyset = defineKeyset([trackers.createdAt, trackers.id])
 
 const selectTrackers = ({ db }: PlanReadContext, condition: SQL | undefined) =>
-  db.select().from(trackers).where(condition).orderBy(desc(trackers.createdAt), desc(trackers.id))
+  db
+    .select()
+    .from(trackers)
+    .where(condition)
+    .orderBy(...keyset.ordering)
 
 /** Adds each tracker's job and plan, and leaves out those whose job is hidden from the user. */
 const presentTrackers = async (
@@ -73,13 +77,10 @@ export const loadTrackerPage = async (
   language: Language,
   cursor?: string,
 ) => {
-  const position = decodeCursor(cursorSchema, cursor)
-  const isAfterCursor = position
-    ? sql`(${trackers.createdAt}, ${trackers.id}) < (${position[0]}, ${position[1]})`
-    : undefined
-  const rows = await selectTrackers(context, and(eq(trackers.userId, userId), isAfterCursor)).limit(
-    TRACKER_PAGE_SIZE + 1,
-  )
+  const rows = await selectTrackers(
+    context,
+    and(eq(trackers.userId, userId), keyset.isAfter(cursor)),
+  ).limit(TRACKER_PAGE_SIZE + 1)
   const page = toPage(rows, TRACKER_PAGE_SIZE, ({ createdAt, id }) => [createdAt, id])
   return { ...page, items: await presentTrackers(context, userId, page.items, language) }
 }
@@ -95,7 +96,3 @@ export const loadAllTrackers = async (
     await selectTrackers(context, eq(trackers.userId, userId)),
     language,
   )
-
-/** Returns the next step of each of the user's jobs, the earliest due first. */
-export const loadNextSteps = async (context: PlanReadContext, userId: string, language: Language) =>
-  listNextSteps(await loadAllTrackers(context, userId, language))
