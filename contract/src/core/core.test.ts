@@ -24,7 +24,7 @@ describe("prices", () => {
     expect(priceSchema.parse(input)).toBe(expected)
   })
 
-  it.each(["", "0", "1.5", "15,00", "-5", "1000001", 2.5, 1e21])("refuses %s", (input) => {
+  it.each(["", "0", "1.5", "0.500", "15,00", "-5", "1000001", 2.5, 1e21])("refuses %s", (input) => {
     expect(priceSchema.safeParse(input).success).toBe(false)
   })
 

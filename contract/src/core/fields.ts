@@ -4,7 +4,8 @@ import { LIMITS } from "./limits.ts"
 import { formatNumber, parseWholeNumber, stripDirectionMarks } from "./numbers.ts"
 import { withMessage } from "./validationMessages.ts"
 
-export const idSchema = z.uuid()
+/** Lower-cased, because PostgreSQL ignores an id's case and `===` does not. */
+export const idSchema = z.uuid().toLowerCase()
 export const idParamsSchema = z.object({ id: idSchema })
 export const emptyOutputSchema = z.object({})
 

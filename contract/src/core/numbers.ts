@@ -1,6 +1,6 @@
 const ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g
 const DIRECTION_MARK = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g
-const WHOLE_NUMBER = /^(\d+|\d{1,3}([,.٬،'\s]\d{3})+)$/
+const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}([,.٬،'\s]\d{3})+)$/
 
 /** Converts Arabic-Indic and Persian digits. In both blocks the low four bits are the value. */
 export const toLatinDigits = (text: string) =>

@@ -59,6 +59,17 @@ describe("starting", () => {
     expect((await start(await server.signUp(), await server.signUp())).status).toBe(404)
   })
 
+  it("refuses one's own id in upper case", async () => {
+    const { freelancer } = await startChat(server)
+    expect((await start(freelancer, { id: freelancer.id.toUpperCase() })).status).toBe(422)
+  })
+
+  it("returns the pair's conversation to the freelancer, though the hirer has no profile", async () => {
+    const chat = await startChat(server)
+    const { body } = await start(chat.freelancer, chat.hirer)
+    expect(body).toMatchObject({ id: chat.id, role: "freelancer" })
+  })
+
   it("refuses a blocked person", async () => {
     const { hirer, freelancer } = await startChat(server)
     await freelancer.call("blockUser", { body: { user_id: hirer.id } })

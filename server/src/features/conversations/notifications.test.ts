@@ -1,6 +1,7 @@
 import { expect, it } from "vitest"
 import { sendText, startChat } from "../../../../test/server/conversations.ts"
 import { setUpTestServer } from "../../../../test/server/testServer.ts"
+import { sendMessage } from "./sendMessage.ts"
 
 const server = setUpTestServer()
 
@@ -19,6 +20,20 @@ it("notifies someone who is not looking, without the message's text", async () =
   const { items } = await chat.freelancer.call("listNotifications")
   expect(items).toMatchObject([{ kind: "message", target: { conversation_id: chat.id } }])
   expect(JSON.stringify(items)).not.toContain("secret")
+})
+
+it("notifies on a resend when the server stopped just after storing the message", async () => {
+  const chat = await startChat(server)
+  const outgoing = { conversation_id: chat.id, body: "Hello", client_id: "first" }
+  const afterCommit = () => {
+    throw new Error("Stopped")
+  }
+  const interruptedSend = sendMessage({ ...server.context, afterCommit }, chat.hirer.id, outgoing)
+  await expect(interruptedSend).rejects.toThrow("Stopped")
+
+  await sendMessage(server.context, chat.hirer.id, outgoing)
+
+  expect(await countUnread(chat)).toBe(1)
 })
 
 it("notifies once per run of unread messages", async () => {

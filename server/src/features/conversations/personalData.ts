@@ -1,5 +1,6 @@
 import { findContacts, maskContacts, mergeContactRanges } from "@sekka/contract"
-import { and, eq, inArray, sql } from "drizzle-orm"
+import { and, eq, inArray, isNull, sql } from "drizzle-orm"
+import { groupBy } from "es-toolkit"
 import { users } from "#features/accounts/tables.ts"
 import type { DataContext, ServerContext } from "#platform/context.ts"
 import { hasParticipant } from "./access.ts"
@@ -17,6 +18,7 @@ const listSentMessages = (context: DataContext, userId: string) =>
       and(
         inArray(chatMessages.conversationId, selectConversationIds(context, userId)),
         eq(chatMessages.senderId, userId),
+        isNull(chatMessages.dealEvent),
       ),
     )
     .orderBy(chatMessages.sequence)
@@ -25,7 +27,10 @@ const listSentMessages = (context: DataContext, userId: string) =>
 export const exportConversations = async (context: ServerContext, userId: string) => {
   const conversationIds = (await selectConversationIds(context, userId)).map(({ id }) => id)
   const ownConversations = await loadConversations(context, userId, conversationIds)
-  const sentMessages = await listSentMessages(context, userId)
+  const sentMessages = groupBy(
+    await listSentMessages(context, userId),
+    (message) => message.conversationId,
+  )
   return {
     conversations: ownConversations
       .filter(({ last_message }) => last_message !== null)
@@ -35,9 +40,10 @@ export const exportConversations = async (context: ServerContext, userId: string
         job_title,
         deal,
         deal_state,
-        sent_messages: sentMessages
-          .filter(({ conversationId, dealEvent }) => conversationId === id && !dealEvent)
-          .map(({ body, sentAt }) => ({ body, sent_at: sentAt })),
+        sent_messages: (sentMessages[id] ?? []).map(({ body, sentAt }) => ({
+          body,
+          sent_at: sentAt,
+        })),
       })),
   }
 }

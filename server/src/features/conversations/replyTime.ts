@@ -41,7 +41,11 @@ export const recordReplyTime = async (
 
   if (senderId === conversation.hirerId) {
     if (!conversation.inquiredAt) await setOnce("inquiredAt")
-  } else if (conversation.inquiredAt && !conversation.repliedAt) {
+  } else if (
+    conversation.inquiredAt &&
+    conversation.inquiredAt <= sentAt &&
+    !conversation.repliedAt
+  ) {
     await setOnce("repliedAt")
     await refreshReplyTime(context, senderId)
   }

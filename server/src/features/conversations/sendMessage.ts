@@ -20,7 +20,7 @@ import { announceMessage } from "./broadcasts.ts"
 import { isNotificationDue, notifyOfUnreadMessages } from "./notifications.ts"
 import { presentMessage } from "./presentMessage.ts"
 import { recordReplyTime } from "./replyTime.ts"
-import { chatMessages, conversations, participants } from "./tables.ts"
+import { chatMessages, conversations, participants, type ChatMessageRow } from "./tables.ts"
 
 // Enough for a mobile number sent one digit at a time, with an answer after each.
 const LOOKBACK_MESSAGE_COUNT = 22
@@ -74,14 +74,31 @@ const getSendState = async (
   return requireFound(state)
 }
 
+type SendState = Awaited<ReturnType<typeof getSendState>>
+
+/** Idempotent, so that a resent message completes what a crash interrupted after storing it. */
+const completeSend = async (context: ServerContext, state: SendState, message: ChatMessageRow) => {
+  const { conversation } = state
+  if (state.isNotificationDue)
+    await notifyOfUnreadMessages(context, {
+      conversationId: conversation.id,
+      userId: getPeerId(conversation, message.senderId),
+    })
+  await recordReplyTime(context, conversation, message)
+}
+
 /** Stores a message and delivers it. A repeated `client_id` returns the stored message unchanged. */
 export const sendMessage = async (
   context: ServerContext,
   senderId: string,
   outgoing: OutgoingMessage,
 ): Promise<ChatMessage> => {
-  const { conversation, duplicate, ...state } = await getSendState(context, senderId, outgoing)
-  if (duplicate) return presentMessage(duplicate, conversation.dealState)
+  const state = await getSendState(context, senderId, outgoing)
+  const { conversation, duplicate } = state
+  if (duplicate) {
+    await completeSend(context, state, duplicate)
+    return presentMessage(duplicate, conversation.dealState)
+  }
   if (conversation.isReadOnly) throw new ReadOnlyError()
 
   const { body, client_id: clientId = null } = outgoing
@@ -99,11 +116,6 @@ export const sendMessage = async (
 
   const message = presentMessage(row, conversation.dealState)
   announceMessage(context, conversation, message)
-  if (state.isNotificationDue)
-    await notifyOfUnreadMessages(context, {
-      conversationId: conversation.id,
-      userId: getPeerId(conversation, senderId),
-    })
-  await recordReplyTime(context, conversation, row)
+  await completeSend(context, state, row)
   return message
 }

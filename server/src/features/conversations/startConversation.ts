@@ -1,5 +1,6 @@
 import type { RequestedService, Service } from "@sekka/contract"
 import { and, eq } from "drizzle-orm"
+import { canSeeUser } from "#features/blocks/visibility.ts"
 import { listVisibleProfiles } from "#features/freelancers/visibleProfiles.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { ApiError, InvalidInputError, requireFound } from "#platform/http/apiErrors.ts"
@@ -20,18 +21,20 @@ const getRequestedService = (services: Service[], serviceName: string): Requeste
   return { name: service.name, price_egp: service.price_egp }
 }
 
-/** Opens or finds the conversation with a published freelancer, and returns its id. */
+/** Returns the id of the pair's conversation. Opening a new one needs a published profile. */
 export const startConversation = async (
   context: ServerContext,
   { hirerId, freelancerId, serviceName }: Inquiry,
 ) => {
   if (hirerId === freelancerId) throw new InvalidInputError({ user_id: messages.ownProfile })
-  const [visibleProfile] = await listVisibleProfiles(context, hirerId, [freelancerId])
-  const { services } = requireFound(visibleProfile).profile
-  const service = serviceName ? getRequestedService(services, serviceName) : null
-
   const key = { hirerId, freelancerId, jobId: null }
   const existing = await findUnfinishedConversation(context, key)
+  const [visibleProfile] = await listVisibleProfiles(context, hirerId, [freelancerId])
+  if (!visibleProfile && existing && (await canSeeUser(context, hirerId, freelancerId)))
+    return existing.id
+
+  const { services } = requireFound(visibleProfile).profile
+  const service = serviceName ? getRequestedService(services, serviceName) : null
   if (!existing) await context.rateLimiter.consume("newConversations", hirerId)
   const conversationId = existing?.id ?? (await openConversation(context, key))
 
