@@ -6,6 +6,8 @@ import pg from "pg"
 
 const DEBIAN_SOCKET_DIRECTORY = "/var/run/postgresql"
 const INVALID_CATALOG_NAME = "3D000"
+/** duplicate_database and unique_violation. */
+const CONCURRENT_CREATION_CODES = new Set<unknown>(["42P04", "23505"])
 
 /** DATABASE_URL, or sekka_dev on the local server as the current system user. */
 export const getDevDatabaseUrl = () => {
@@ -56,7 +58,9 @@ export const createDatabaseIfMissing = (databaseUrl: string) =>
       if (error.code !== INVALID_CATALOG_NAME) throw error
       return createDatabase(databaseUrl)
     })
-    .catch(explainConnectionFailure)
+    .catch((error: NodeJS.ErrnoException) => {
+      if (!CONCURRENT_CREATION_CODES.has(error.code)) explainConnectionFailure(error)
+    })
 
 /** Creates a uniquely named database beside the dev one, empty or copied from `templateUrl`. */
 export const createScratchDatabase = async (templateUrl?: string) => {

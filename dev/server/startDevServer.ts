@@ -87,5 +87,3 @@ export const startDevServer = async (options: DevServerOptions) => {
 
   return { origin, context, inbox, clock, stop }
 }
-
-export type DevServer = Awaited<ReturnType<typeof startDevServer>>

@@ -1,7 +1,6 @@
 import { detectMainScript } from "@sekka/contract"
 import { identities } from "@sekka/server/features/accounts/tables.ts"
 import type { ServerContext } from "@sekka/server/platform/context.ts"
-import { noop } from "es-toolkit"
 import { SAMPLE_CHATS } from "../../samples/conversations/chats.ts"
 import { SAMPLE_CLIENTS } from "../../samples/conversations/clients.ts"
 import { SAMPLE_FREELANCERS } from "../../samples/freelancers/index.ts"
@@ -44,11 +43,9 @@ export const seedConversations: Seeder = async (context) => {
     id: getUserId(sample.identifier),
   }))
   await seedPastDeals(context, freelancers, clients)
-  // No client is connected yet, so socket events are dropped.
-  const silentContext = { ...context, afterCommit: noop }
   for (const chat of SAMPLE_CHATS) {
     await playChat(
-      silentContext,
+      context,
       chat,
       getUserId(toIdentifier(chat.hirer)),
       getUserId(toIdentifier(chat.freelancer)),

@@ -5,7 +5,6 @@ import { createApplication } from "@sekka/server/features/applications/createApp
 import { findProfile } from "@sekka/server/features/freelancers/profiles.ts"
 import { closePost } from "@sekka/server/features/jobPosts/postLifecycle.ts"
 import { createPost } from "@sekka/server/features/jobPosts/writePosts.ts"
-import { claimCelebration } from "@sekka/server/features/trackers/milestones.ts"
 import type { ServerContext } from "@sekka/server/platform/context.ts"
 import { requireFound } from "@sekka/server/platform/http/apiErrors.ts"
 import { CAFE_POSTS } from "../../samples/hiring/cafePosts.ts"
@@ -23,14 +22,12 @@ const seedApplication = async (
 ) => {
   const applicant = requireFound(await findUserByIdentifier(context, sample.identifier))
   const { portfolioIds } = requireFound(await findProfile(context, applicant.id))
-  const applicationId = await createApplication(context, applicant, jobId, {
+  return createApplication(context, applicant, jobId, {
     price_egp: sample.priceEgp,
     note: sample.note,
     portfolio_ids: portfolioIds.slice(0, APPLICATION_LIMITS.sampleCount),
     answers: sample.answers,
   })
-  await claimCelebration(context, applicant.id, "applied")
-  return applicationId
 }
 
 const seedPost = async (context: ServerContext, hirerId: string, sample: SamplePost) => {

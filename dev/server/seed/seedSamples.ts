@@ -1,6 +1,7 @@
 import { findUserByIdentifier } from "@sekka/server/features/accounts/identities.ts"
 import type { ServerContext } from "@sekka/server/platform/context.ts"
 import { withTransaction } from "@sekka/server/platform/database/transaction.ts"
+import { sql } from "drizzle-orm"
 import { TEST_LOGINS } from "../testLogins.ts"
 import { seedTestUsers } from "./sampleAccounts.ts"
 import { seedConversations } from "./seedConversations.ts"
@@ -23,11 +24,13 @@ const SEEDERS = [
 
 /** Adds the sample data once. One transaction means that an interrupted run leaves nothing. */
 export const seedSamples = async (context: ServerContext) => {
-  if (await findUserByIdentifier(context, TEST_LOGINS.seeker.identifier)) return
   const rateLimiter = { ...context.rateLimiter, consume: () => Promise.resolve() }
   // No socket is connected yet, so the events that follow a commit have nobody to reach.
   const afterCommit = () => {}
   await withTransaction({ ...context, rateLimiter, afterCommit }, async (transactionContext) => {
+    // Servers that start together take turns, and the later ones find the samples there.
+    await transactionContext.db.execute(sql`select pg_advisory_xact_lock(hashtext('sekka:seed'))`)
+    if (await findUserByIdentifier(transactionContext, TEST_LOGINS.seeker.identifier)) return
     const testUsers = await seedTestUsers(transactionContext)
     for (const seed of SEEDERS) await seed(transactionContext, testUsers)
   })
