@@ -83,7 +83,7 @@ CREATE TABLE "checkins" (
 	"tracker_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"triggered_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "checkins_tracker_id_kind_triggered_at_pk" PRIMARY KEY("tracker_id","kind","triggered_at")
+	CONSTRAINT "checkins_tracker_id_kind_pk" PRIMARY KEY("tracker_id","kind")
 );
 --> statement-breakpoint
 CREATE TABLE "chat_messages" (

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs"
 import { createRequire } from "node:module"
-import { expect, it, onTestFinished } from "vitest"
+import { expect, inject, it, onTestFinished } from "vitest"
 import { createScratchDatabase, dropDatabase } from "../../dev/server/localDatabase.ts"
 import { createLogger } from "@sekka/server/platform/monitoring/logger.ts"
 import { createPool } from "@sekka/server/platform/database/connection.ts"
@@ -41,4 +41,17 @@ it("has a migration for every change to the tables", async () => {
   )
 
   expect(await generateMigration(committed, current)).toEqual([])
+})
+
+it("indexes every foreign key whose target rows can be deleted", async () => {
+  const databaseUrl = await createScratchDatabase(inject("templateDatabaseUrl"))
+  const pool = createPool(databaseUrl, createLogger("silent"), 1)
+  onTestFinished(() => pool.end().then(() => dropDatabase(databaseUrl)))
+
+  const { rows } = await pool.query(`
+    select conname from pg_constraint
+    where contype = 'f' and connamespace = 'public'::regnamespace and confrelid <> 'users'::regclass
+      and not exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1])`)
+
+  expect(rows).toEqual([])
 })

@@ -54,7 +54,6 @@ export const dealTermsSchema = z.object({
   delivery_date: dateSchema.nullable().default(null),
 })
 export type DealTerms = z.output<typeof dealTermsSchema>
-export type DealTermsInput = z.input<typeof dealTermsSchema>
 
 export const dealSchema = z
   .object({

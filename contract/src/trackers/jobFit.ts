@@ -8,7 +8,6 @@ export const requirementKindSchema = z.enum([
   "language",
   "condition",
 ])
-export type RequirementKind = z.infer<typeof requirementKindSchema>
 
 /** "unknown" means that About me says nothing on the subject. */
 export const fitStatusSchema = z.enum(["met", "missing", "unknown"])

@@ -1,6 +1,5 @@
 import { mergeAboutMe, type AboutMe } from "@sekka/contract"
-import { eq } from "drizzle-orm"
-import { users } from "#features/accounts/tables.ts"
+import { lockUser } from "#features/accounts/users.ts"
 import { refreshUnsentPlans } from "#features/plans/syncPlan.ts"
 import type { DataContext } from "#platform/context.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
@@ -13,11 +12,7 @@ const changeAboutMe = (
 ) =>
   withTransaction(outerContext, async (context) => {
     // The About me row may not exist yet, so concurrent changes queue on the user's row.
-    await context.db
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for("no key update")
+    await lockUser(context, userId)
     const aboutMe = change(await loadAboutMe(context, userId))
     await storeAboutMe(context, userId, aboutMe)
     await refreshUnsentPlans(context, userId)

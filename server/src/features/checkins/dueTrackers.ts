@@ -71,7 +71,8 @@ export const claimTrackers = async (
     from jsonb_to_recordset(${JSON.stringify(dueTrackers)}) as due (id uuid, "triggeredAt" timestamptz)
     join ${trackers} on ${trackers.id} = due.id and ${TRIGGER_COLUMNS[kind]} = due."triggeredAt"
     order by due.id
-    on conflict do nothing
+    on conflict (tracker_id, kind) do update set triggered_at = excluded.triggered_at
+      where ${checkins.triggeredAt} <> excluded.triggered_at
     returning tracker_id`)
   const claimedIds = new Set(rows.map((row) => row.tracker_id))
   return dueTrackers.filter(({ id }) => claimedIds.has(id))

@@ -1,3 +1,4 @@
+import { eq } from "drizzle-orm"
 import { range } from "es-toolkit"
 import { beforeEach, describe, expect, it } from "vitest"
 import { closeJobs } from "#features/jobs/writeJobs.ts"
@@ -10,6 +11,7 @@ import {
 } from "../../../../test/server/digests.ts"
 import { setUpTestServer } from "../../../../test/server/testServer.ts"
 import { sendDueCheckins } from "./sendDueCheckins.ts"
+import { checkins } from "./tables.ts"
 
 const server = setUpTestServer()
 
@@ -96,6 +98,15 @@ describe("the idle check-in", () => {
 
     expect(await listCheckinsAfter({ days: 4 })).toHaveLength(1)
     expect(await listCheckinsAfter({ days: 1 })).toHaveLength(2)
+  })
+
+  it("keeps one record however often a job goes idle", async () => {
+    const tracker = await trackJob("saved")
+    await listCheckinsAfter({ days: 5 })
+    await updateTracker(tracker, { stage: "applied" })
+    await listCheckinsAfter({ days: 5 })
+
+    expect(await server.context.db.$count(checkins, eq(checkins.trackerId, tracker.id))).toBe(1)
   })
 
   it("covers jobs that went idle hours apart, and opens the one at the furthest stage", async () => {

@@ -4,7 +4,7 @@ import { instantColumn } from "#platform/database/columns.ts"
 
 export type CheckinKind = "interview" | "idle"
 
-/** The check-ins sent so far. The primary key makes each happen once. */
+/** Each tracker's latest check-in of each kind. */
 export const checkins = pgTable(
   "checkins",
   {
@@ -15,5 +15,5 @@ export const checkins = pgTable(
     /** When the tracker reached the interview stage, or last changed. */
     triggeredAt: instantColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.trackerId, table.kind, table.triggeredAt] })],
+  (table) => [primaryKey({ columns: [table.trackerId, table.kind] })],
 )

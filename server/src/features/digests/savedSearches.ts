@@ -6,7 +6,7 @@ import {
   type SavedSearchInput,
 } from "@sekka/contract"
 import { and, desc, eq } from "drizzle-orm"
-import { users } from "#features/accounts/tables.ts"
+import { lockUser } from "#features/accounts/users.ts"
 import { listQueryChips, normalizeJobQuery, parseJobQuery } from "#language/index.ts"
 import type { DataContext } from "#platform/context.ts"
 import { getOnlyRow } from "#platform/database/rows.ts"
@@ -51,7 +51,7 @@ export const createSavedSearch = (context: DataContext, userId: string, input: S
     const queryKey = computeHash(toSavedSearchKey(query))
 
     // The lock keeps racing requests within MAX_SAVED_SEARCHES.
-    await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update")
+    await lockUser(transactionContext, userId)
     const existingRows = await listSavedSearches(transactionContext, userId)
     const duplicate = existingRows.find((row) => row.queryKey === queryKey)
     if (duplicate) return duplicate

@@ -1,6 +1,5 @@
 import { eq } from "drizzle-orm"
-import { users } from "#features/accounts/tables.ts"
-import { getOnlyRow } from "#platform/database/rows.ts"
+import { getUser } from "#features/accounts/users.ts"
 import type { Feature } from "#platform/feature.ts"
 import { presentOwnProfile } from "./presentProfile.ts"
 import { findProfile } from "./profiles.ts"
@@ -15,7 +14,7 @@ export const freelancersFeature: Feature = {
 
   async exportPersonalData(context, userId) {
     const profile = await findProfile(context, userId)
-    const owner = getOnlyRow(await context.db.select().from(users).where(eq(users.id, userId)))
+    const owner = await getUser(context, userId)
     return { freelancer_profile: profile ? await presentOwnProfile(context, profile, owner) : null }
   },
 

@@ -122,3 +122,11 @@ describe("the application draft", () => {
     )
   })
 })
+
+it("plans for an ad whose quoted requirement is cut inside an emoji", async () => {
+  const description = `Requirements\n• Excel${"🔥".repeat(100)}`
+  await user.call("replaceAboutMe", { body: { skills: ["logo-design"] } })
+  const tracker = await trackJob(server, user, { ...ACCOUNTANT_JOB, description })
+
+  expect(findStep(await tracker.createPlan(), "close_gap").detail).toContain("Excel🔥")
+})

@@ -94,6 +94,6 @@ export const refreshUnsentPlans = async (context: DataContext, userId: string) =
     )
     .orderBy(desc(trackers.updatedAt))
     .limit(REFRESHED_PLAN_COUNT)
-    .for("update", { of: trackers })
+    .for("no key update", { of: trackers })
   for (const { tracker } of rows) await syncPlan(context, tracker)
 }

@@ -35,6 +35,7 @@ const CLAUSE_BREAK = new RegExp(
 )
 
 const LEADING_MARKER = /^(?:[^\p{L}\p{N}(.]|\.(?!net)|\d{1,2}(?:[.)]|-(?! ?\d))(?!\d))+/iu
+const SPLIT_SURROGATE_PAIR = /\p{Surrogate}$/u
 
 /** Splits an ad or a CV into its sentences and list items, each a verbatim part of `text`. */
 export const splitClauses = (text: string) =>
@@ -52,5 +53,6 @@ export const excerptClause = (clause: string, focusIndex: number, maxLength: num
   if (excerpt.length <= maxLength) return excerpt
   return excerpt
     .slice(0, excerpt.lastIndexOf(" "))
+    .replace(SPLIT_SURROGATE_PAIR, "")
     .replace(/(?:[,،(]| and| or| to| of| the| in| with)+$/, "")
 }

@@ -1,6 +1,5 @@
 import { eq } from "drizzle-orm"
-import { users } from "#features/accounts/tables.ts"
-import { getOnlyRow } from "#platform/database/rows.ts"
+import { getUser } from "#features/accounts/users.ts"
 import type { Feature } from "#platform/feature.ts"
 import { loadAllTrackers } from "./loadTrackers.ts"
 import { loadMilestones } from "./milestones.ts"
@@ -11,9 +10,7 @@ export const trackersFeature: Feature = {
   routes: trackerRoutes,
 
   async exportPersonalData(context, userId) {
-    const { lang } = getOnlyRow(
-      await context.db.select({ lang: users.lang }).from(users).where(eq(users.id, userId)),
-    )
+    const { lang } = await getUser(context, userId)
     return {
       trackers: await loadAllTrackers(context, userId, lang),
       milestones: await loadMilestones(context, userId),

@@ -3,12 +3,15 @@ import type { ServerContext } from "../context.ts"
 import { createPool } from "../database/connection.ts"
 import { redactError } from "../monitoring/redactError.ts"
 import { reportError } from "../monitoring/reportError.ts"
+import { failedTasksSweep } from "./failedTasksSweep.ts"
 
 const CONCURRENCY = 4
 const MAX_CONNECTIONS = 3
 
-export const listSweeps = ({ features }: ServerContext) =>
-  features.flatMap((feature) => feature.sweeps ?? [])
+export const listSweeps = ({ features }: ServerContext) => [
+  ...features.flatMap((feature) => feature.sweeps ?? []),
+  failedTasksSweep,
+]
 
 const createTaskList = (context: ServerContext) => {
   const handleFailure = (error: unknown) => {

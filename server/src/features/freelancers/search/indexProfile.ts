@@ -1,9 +1,8 @@
 import { eq, gt, inArray, lt, or } from "drizzle-orm"
-import { users } from "#features/accounts/tables.ts"
+import { getUser } from "#features/accounts/users.ts"
 import { images } from "#features/images/tables.ts"
 import { VOCABULARY_VERSION } from "#language/index.ts"
 import type { DataContext } from "#platform/context.ts"
-import { getOnlyRow } from "#platform/database/rows.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
 import { freelancerProfiles, freelancerTerms, type ProfileRow } from "../tables.ts"
 import { buildIndexEntry } from "./buildIndexEntry.ts"
@@ -14,9 +13,10 @@ export const INDEX_VERSION = `1:${VOCABULARY_VERSION}`
 const REINDEX_BATCH_SIZE = 2_000
 
 /** Rewrites what search derives from `profile`, whose row the transaction must have locked. */
-export const indexProfile = async ({ db }: DataContext, profile: ProfileRow) => {
+export const indexProfile = async (context: DataContext, profile: ProfileRow) => {
+  const { db } = context
   const { userId, portfolioIds } = profile
-  const user = getOnlyRow(await db.select().from(users).where(eq(users.id, userId)))
+  const user = await getUser(context, userId)
   const samples = await db.select().from(images).where(inArray(images.id, portfolioIds))
   const captionsByImageId = Object.fromEntries(samples.map(({ id, caption }) => [id, caption]))
   const { workTags, termRows } = buildIndexEntry(profile, user, captionsByImageId)
