@@ -4,12 +4,12 @@ import type { RootParams } from "./routes.ts"
 import { STACK_SCREENS } from "./stackScreens.ts"
 import { TABS } from "./tabs.ts"
 
-let isLaunchUrlTaken = false
+let isLaunchUrlConsumed = false
 
 /** The link that launched the app opens once, not again for the next account or after a crash. */
-const takeLaunchUrl = () => {
-  if (isLaunchUrlTaken) return null
-  isLaunchUrlTaken = true
+const consumeLaunchUrl = () => {
+  if (isLaunchUrlConsumed) return null
+  isLaunchUrlConsumed = true
   return Linking.getInitialURL()
 }
 
@@ -18,7 +18,7 @@ const mapNamesToPaths = (screens: { name: string; path?: string }[]) =>
 
 export const LINKING: LinkingOptions<RootParams> = {
   prefixes: ["sekka://"],
-  getInitialURL: takeLaunchUrl,
+  getInitialURL: consumeLaunchUrl,
   config: {
     // Puts the tabs under a linked screen, so that going back stays in the app.
     initialRouteName: "Tabs",

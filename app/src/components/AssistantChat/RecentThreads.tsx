@@ -1,21 +1,23 @@
-import type { ThreadSummary } from "@sekka/contract"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import ListRow from "#components/ListRow/ListRow.tsx"
 import SectionHeader from "#components/SectionHeader/SectionHeader.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
+import type { AssistantName } from "#services/assistant/assistants.ts"
+import { useActiveThread, useThreads } from "#services/assistant/useThreads.ts"
 
 const RECENT_THREAD_COUNT = 2
 
 interface RecentThreadsProps {
-  threads: readonly ThreadSummary[]
-  onOpen: (threadId: string) => void
+  assistant: AssistantName
   onOpenHistory: () => void
 }
 
-const RecentThreads = ({ threads, onOpen, onOpenHistory }: RecentThreadsProps) => {
+const RecentThreads = ({ assistant, onOpenHistory }: RecentThreadsProps) => {
   const { t } = useTranslation("coach")
   const { formatTimeAgo } = useFormatters()
+  const { items: threads } = useThreads(assistant)
+  const { openThread } = useActiveThread(assistant)
   if (threads.length === 0) return null
 
   return (
@@ -29,7 +31,7 @@ const RecentThreads = ({ threads, onOpen, onOpenHistory }: RecentThreadsProps) =
           key={id}
           label={title}
           description={formatTimeAgo(updatedAt)}
-          onPress={() => onOpen(id)}
+          onPress={() => openThread(id)}
         />
       ))}
     </View>

@@ -1,36 +1,42 @@
 import type { ThreadSummary } from "@sekka/contract"
 import Trash2 from "lucide-react-native/icons/trash-2"
-import { useState, type ComponentProps, type ReactElement } from "react"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import ConfirmSheet from "#components/ConfirmSheet/ConfirmSheet.tsx"
+import EmptyState from "#components/EmptyState/EmptyState.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
 import ListRow from "#components/ListRow/ListRow.tsx"
 import PagedList from "#components/PagedList/PagedList.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
-import { useApiMutation } from "#services/api/useApiMutation.ts"
+import type { AssistantName } from "#services/assistant/assistants.ts"
+import { useActiveThread, useDeleteThread, useThreads } from "#services/assistant/useThreads.ts"
+
+const NAMESPACES = { coach: "coach", hire: "hiring" } as const
 
 interface ThreadHistoryProps {
-  query: ComponentProps<typeof PagedList<ThreadSummary>>["query"]
-  empty: ReactElement
-  onOpen: (threadId: string) => void
-  onDeleted: (threadId: string) => void
+  assistant: AssistantName
+  /** Navigates to the assistant's tab. */
+  onOpenAssistant: () => void
 }
 
 /** A screen of an assistant's earlier threads, to reopen or delete. */
-const ThreadHistory = ({ query, empty, onOpen, onDeleted }: ThreadHistoryProps) => {
-  const { t } = useTranslation("coach")
+const ThreadHistory = ({ assistant, onOpenAssistant }: ThreadHistoryProps) => {
+  const { t } = useTranslation(["coach", "hiring"])
+  const namespace = NAMESPACES[assistant]
   const { formatTimeAgo } = useFormatters()
   const [threadToDelete, setThreadToDelete] = useState<ThreadSummary | null>(null)
-  const deletion = useApiMutation("deleteCoachThread", {
-    onSuccess: async (_output, { params }) => {
-      onDeleted(params.id)
-      await query.refetch()
-      setThreadToDelete(null)
-    },
-  })
+  const query = useThreads(assistant)
+  const { openThread } = useActiveThread(assistant)
+  const deletion = useDeleteThread(assistant)
+  const closeConfirmation = () => setThreadToDelete(null)
+
+  const handleThreadPress = (threadId: string) => {
+    openThread(threadId)
+    onOpenAssistant()
+  }
 
   const renderThread = (thread: ThreadSummary) => (
     <View className="flex-row items-center">
@@ -39,7 +45,7 @@ const ThreadHistory = ({ query, empty, onOpen, onDeleted }: ThreadHistoryProps) 
           label={thread.title}
           description={formatTimeAgo(thread.updated_at)}
           hasChevron={false}
-          onPress={() => onOpen(thread.id)}
+          onPress={() => handleThreadPress(thread.id)}
         />
       </View>
       <IconButton
@@ -59,16 +65,26 @@ const ThreadHistory = ({ query, empty, onOpen, onDeleted }: ThreadHistoryProps) 
         variant="row"
         keyExtractor={({ id }) => id}
         renderItem={renderThread}
-        empty={empty}
+        empty={
+          <EmptyState
+            illustration="chat"
+            title={t(`${namespace}:history_empty_title`)}
+            message={t(`${namespace}:history_empty_message`)}
+            action={{ label: t(`${namespace}:history_empty_action`), onPress: onOpenAssistant }}
+          />
+        }
       />
       <ConfirmSheet
         isOpen={threadToDelete !== null}
-        onClose={() => setThreadToDelete(null)}
+        onClose={closeConfirmation}
         title={t("delete_title")}
         message={t("delete_message")}
         confirmLabel={t("delete")}
         isLoading={deletion.isPending}
-        onConfirm={() => threadToDelete && deletion.mutate({ params: { id: threadToDelete.id } })}
+        onConfirm={() =>
+          threadToDelete &&
+          deletion.mutate({ params: { id: threadToDelete.id } }, { onSuccess: closeConfirmation })
+        }
       />
     </Screen>
   )

@@ -4,23 +4,24 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, View, type LayoutChangeEvent } from "react-native"
 import Button from "#components/Button/Button.tsx"
 import MessageBubble from "#components/MessageBubble/MessageBubble.tsx"
+import type { UserMessage } from "#services/assistant/assistants.ts"
 import WorkingIndicator from "./WorkingIndicator.tsx"
 
 /** Replies hold many cards, so a long thread is mounted a few messages at a time. */
 const MESSAGE_BATCH_SIZE = 10
 
-interface TranscriptProps<Message> {
-  messages: readonly Message[]
+interface TranscriptProps<Reply> {
+  messages: readonly (Reply | UserMessage)[]
   /** A message that is being answered. */
   pendingText?: string
-  renderReply: (message: Message, isLatest: boolean) => ReactNode
+  renderReply: (reply: Reply, isLatest: boolean) => ReactNode
 }
 
-const Transcript = <Message extends ThreadMessage>({
+const Transcript = <Reply extends ThreadMessage>({
   messages,
   pendingText,
   renderReply,
-}: TranscriptProps<Message>) => {
+}: TranscriptProps<Reply>) => {
   const { t } = useTranslation("coach")
   const scrollView = useRef<ScrollView>(null)
   const [visibleCount, setVisibleCount] = useState(MESSAGE_BATCH_SIZE)
@@ -39,7 +40,7 @@ const Transcript = <Message extends ThreadMessage>({
     requestAnimationFrame(() => scrollView.current?.scrollTo({ y, animated: false }))
   }
 
-  const renderMessage = (message: Message) => (
+  const renderMessage = (message: Reply | UserMessage) => (
     <View key={message.id}>
       {message.role === "user" ? (
         <MessageBubble isOwn text={message.text} />

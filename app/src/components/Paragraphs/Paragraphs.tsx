@@ -19,9 +19,9 @@ interface ParagraphsProps {
 const Paragraph = ({ text, textLanguage }: ParagraphsProps) => {
   const { language } = useLanguage()
   const script = textLanguage ?? detectMainScript(text) ?? language
-  const isAgainstLayout = script !== language
+  const isOppositeDirection = script !== language
   const textProps: TextProps = {
-    align: isAgainstLayout ? "end" : "start",
+    align: isOppositeDirection ? "end" : "start",
     style: { writingDirection: script === "ar" ? "rtl" : "ltr" },
   }
   const lines = text.split("\n")
@@ -32,7 +32,7 @@ const Paragraph = ({ text, textLanguage }: ParagraphsProps) => {
         line.startsWith(BULLET) ? (
           <View
             key={index}
-            className={clsx("gap-2", isAgainstLayout ? "flex-row-reverse" : "flex-row")}
+            className={clsx("gap-2", isOppositeDirection ? "flex-row-reverse" : "flex-row")}
           >
             <Text aria-hidden color="brand" weight="bold">
               •

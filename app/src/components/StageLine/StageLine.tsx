@@ -8,15 +8,15 @@ import { colors } from "#theme/tokens.ts"
 const PALETTES = {
   light: {
     reached: colors.brand,
-    ahead: colors.hairline,
-    ground: colors.white,
+    upcoming: colors.hairline,
+    background: colors.white,
     currentLabel: "ink",
     label: "muted",
   },
   inverse: {
     reached: colors.white,
-    ahead: colors.brandSoft,
-    ground: colors.brand,
+    upcoming: colors.brandSoft,
+    background: colors.brand,
     currentLabel: "white",
     label: "white",
   },
@@ -35,10 +35,10 @@ const StageLine = ({ stage, isInverse = false, className }: StageLineProps) => {
   const palette = PALETTES[isInverse ? "inverse" : "light"]
   const currentIndex = STAGES.indexOf(stage)
 
-  /** The colour of the track that leads into the station at `index`. */
-  const getTrackColor = (index: number) => {
+  /** The colour of the connector that leads into the marker at `index`. */
+  const getConnectorColor = (index: number) => {
     if (index === 0 || index === STAGES.length) return colors.transparent
-    return index <= currentIndex ? palette.reached : palette.ahead
+    return index <= currentIndex ? palette.reached : palette.upcoming
   }
 
   return (
@@ -52,14 +52,14 @@ const StageLine = ({ stage, isInverse = false, className }: StageLineProps) => {
       })}
       className={clsx("flex-row", className)}
     >
-      {STAGES.map((station, index) => {
+      {STAGES.map((markerStage, index) => {
         const isCurrent = index === currentIndex
         return (
-          <View key={station} className="flex-1 gap-1">
+          <View key={markerStage} className="flex-1 gap-1">
             <View className="h-[18px] flex-row items-center">
               <View
                 className="-me-px h-1 flex-1"
-                style={{ backgroundColor: getTrackColor(index) }}
+                style={{ backgroundColor: getConnectorColor(index) }}
               />
               <View
                 className={clsx(
@@ -67,16 +67,16 @@ const StageLine = ({ stage, isInverse = false, className }: StageLineProps) => {
                   isCurrent ? "h-[18px] w-[18px] border-4" : "h-3 w-3 border-[3px]",
                 )}
                 style={{
-                  borderColor: index <= currentIndex ? palette.reached : palette.ahead,
-                  backgroundColor: index < currentIndex ? palette.reached : palette.ground,
+                  borderColor: index <= currentIndex ? palette.reached : palette.upcoming,
+                  backgroundColor: index < currentIndex ? palette.reached : palette.background,
                 }}
               />
               <View
                 className="-ms-px h-1 flex-1"
-                style={{ backgroundColor: getTrackColor(index + 1) }}
+                style={{ backgroundColor: getConnectorColor(index + 1) }}
               />
             </View>
-            {/* On a narrow phone a label is wider than its station's column. */}
+            {/* On a narrow phone a label is wider than its marker's column. */}
             <View className="-mx-3">
               <Text
                 variant="caption"
@@ -85,7 +85,7 @@ const StageLine = ({ stage, isInverse = false, className }: StageLineProps) => {
                 align="center"
                 allowFontScaling={false}
               >
-                {t(`stage_${station}`)}
+                {t(`stage_${markerStage}`)}
               </Text>
             </View>
           </View>

@@ -1,14 +1,14 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import Info from "lucide-react-native/icons/info"
-import { useEffect, useSyncExternalStore } from "react"
+import { useEffect } from "react"
 import { Pressable, StyleSheet, View } from "react-native"
 import Animated, { FadeInUp } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Icon from "#components/Icon/Icon.tsx"
 import Text from "#components/Text/Text.tsx"
 import { shadows, spacing } from "#theme/tokens.ts"
-import { getToast, hideToast, subscribeToToast } from "./toastStore.ts"
+import { hideToast, useToast } from "./toastStore.ts"
 
 const DURATION_MS = 3_500
 const LONG_DURATION_MS = 6_000
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 
 /** Shows the current toast under the header, clear of the keyboard, sheets and pinned actions. */
 const ToastHost = () => {
-  const toast = useSyncExternalStore(subscribeToToast, getToast)
+  const toast = useToast()
   const insets = useSafeAreaInsets()
 
   useEffect(() => {

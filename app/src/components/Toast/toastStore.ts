@@ -1,4 +1,6 @@
+import { useSyncExternalStore } from "react"
 import { AccessibilityInfo } from "react-native"
+import { createExternalStore } from "#utils/createExternalStore.ts"
 
 export interface Toast {
   message: string
@@ -6,22 +8,9 @@ export interface Toast {
   action?: { label: string; onPress: () => void }
 }
 
-let currentToast: Toast | null = null
-const listeners = new Set<() => void>()
+const { getValue, setValue: setToast, subscribe } = createExternalStore<Toast | null>(null)
 
-const setToast = (toast: Toast | null) => {
-  currentToast = toast
-  listeners.forEach((listener) => listener())
-}
-
-export const getToast = () => currentToast
-
-export const subscribeToToast = (listener: () => void) => {
-  listeners.add(listener)
-  return () => {
-    listeners.delete(listener)
-  }
-}
+export const useToast = () => useSyncExternalStore(subscribe, getValue)
 
 /** Shows a short notice in place of the current one. Callable outside React. */
 export const showToast = (message: string, options: Omit<Toast, "message"> = {}) => {

@@ -4,7 +4,7 @@ import AssistantHistoryScreen from "#screens/hiring/AssistantHistoryScreen/Assis
 import AssistantScreen from "#screens/hiring/AssistantScreen/AssistantScreen.tsx"
 import MyPostsScreen from "#screens/hiring/MyPostsScreen/MyPostsScreen.tsx"
 import PostJobScreen from "#screens/hiring/PostJobScreen/PostJobScreen.tsx"
-import HiringWatcher from "#services/hiring/HiringWatcher.tsx"
+import HiringSync from "#services/hiring/HiringSync.ts"
 import { useNewApplicationCount } from "#services/hiring/posts.ts"
 import type { Area } from "../Area.ts"
 
@@ -31,5 +31,5 @@ export const hiringArea: Area = {
     Assistant: { component: AssistantScreen },
     MyPosts: { component: MyPostsScreen, useBadgeCount: useNewApplicationCount },
   },
-  effects: [HiringWatcher],
+  effects: [HiringSync],
 }

@@ -1,6 +1,7 @@
 import { nanoid } from "@reduxjs/toolkit"
 import type { PickedImage } from "#ports/AppPorts.ts"
 import { ApiError } from "#services/api/ApiError.ts"
+import { createExternalStore } from "#utils/createExternalStore.ts"
 
 export interface QueuedUpload {
   /** Sent with every attempt, so that the server stores the image once. */
@@ -14,24 +15,24 @@ type SendUpload = (upload: QueuedUpload, onProgress: (fraction: number) => void)
 
 /** Sends uploads one at a time, which keeps their order and suits a slow connection. */
 export const createUploadQueue = (sendUpload: SendUpload) => {
-  const listeners = new Set<() => void>()
-  let uploads: QueuedUpload[] = []
+  const { getValue: getUploads, setValue, subscribe } = createExternalStore<QueuedUpload[]>([])
   let isSending = false
 
   const setUploads = (nextUploads: QueuedUpload[]) => {
-    uploads = nextUploads
-    listeners.forEach((listener) => listener())
+    setValue(nextUploads)
     void sendNextUpload()
   }
   const updateUpload = (clientId: string, changes: Partial<QueuedUpload>) =>
     setUploads(
-      uploads.map((upload) => (upload.clientId === clientId ? { ...upload, ...changes } : upload)),
+      getUploads().map((upload) =>
+        upload.clientId === clientId ? { ...upload, ...changes } : upload,
+      ),
     )
   const removeUpload = (clientId: string) =>
-    setUploads(uploads.filter((upload) => upload.clientId !== clientId))
+    setUploads(getUploads().filter((upload) => upload.clientId !== clientId))
 
   const sendNextUpload = async () => {
-    const upload = uploads.find(({ error }) => error === null)
+    const upload = getUploads().find(({ error }) => error === null)
     if (isSending || !upload) return
     isSending = true
     try {
@@ -47,14 +48,11 @@ export const createUploadQueue = (sendUpload: SendUpload) => {
   }
 
   return {
-    getUploads: () => uploads,
-    subscribe: (listener: () => void) => {
-      listeners.add(listener)
-      return () => void listeners.delete(listener)
-    },
+    getUploads,
+    subscribe,
     addImages: (images: PickedImage[]) =>
       setUploads([
-        ...uploads,
+        ...getUploads(),
         ...images.map((image) => ({ clientId: nanoid(), image, progress: 0, error: null })),
       ]),
     retryUpload: (clientId: string) => updateUpload(clientId, { progress: 0, error: null }),

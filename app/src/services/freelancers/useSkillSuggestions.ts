@@ -9,18 +9,18 @@ const DEBOUNCE_MS = 400
 const TARGET_SKILL_COUNT = 5
 
 /** Returns skills that suit a headline and are not chosen yet. */
-export const useSkillSuggestions = (headline: string, chosenSkills: Concept[]) => {
-  const [settledHeadline] = useDebounce(
+export const useSkillSuggestions = (headline: string, selectedSkills: Concept[]) => {
+  const [debouncedHeadline] = useDebounce(
     headline.trim().slice(0, PROFILE_LIMITS.headlineLength),
     DEBOUNCE_MS,
   )
-  const missingCount = TARGET_SKILL_COUNT - chosenSkills.length
-  const isEnabled = settledHeadline !== "" && missingCount > 0
+  const missingCount = TARGET_SKILL_COUNT - selectedSkills.length
+  const isEnabled = debouncedHeadline !== "" && missingCount > 0
   const { data } = useApiQuery(
     "suggestProfileSkills",
-    { query: { headline: settledHeadline } },
+    { query: { headline: debouncedHeadline } },
     { enabled: isEnabled, placeholderData: keepPreviousData, staleTime: Infinity },
   )
   if (!isEnabled || !data) return []
-  return differenceBy(data.items, chosenSkills, ({ id }) => id).slice(0, missingCount)
+  return differenceBy(data.items, selectedSkills, ({ id }) => id).slice(0, missingCount)
 }

@@ -2,7 +2,7 @@ import { isTransientError, type ApiError } from "#services/api/ApiError.ts"
 
 const MAX_SERVER_FAILURES = 8
 
-const isWorthRetrying = (error: ApiError) => isTransientError(error) || error.status === 429
+const isRetryable = (error: ApiError) => isTransientError(error) || error.status === 429
 
 /**
  * The options of a mutation that waits for a connection. Sharing a scope keeps such mutations in
@@ -12,5 +12,5 @@ export const OFFLINE_QUEUE_OPTIONS = {
   networkMode: "online",
   scope: { id: "offline-queue" },
   retry: (failureCount: number, error: ApiError) =>
-    error.status === null || (isWorthRetrying(error) && failureCount < MAX_SERVER_FAILURES),
+    error.status === null || (isRetryable(error) && failureCount < MAX_SERVER_FAILURES),
 } as const

@@ -17,13 +17,13 @@ export const persistQueryClient = (queryClient: QueryClient, store: AppStore, ca
   // A query's `meta` is that of its latest observer, so a request to persist it is remembered here.
   const persistedHashes = new Set<string>()
 
-  const save = () => {
+  const saveSnapshot = () => {
     const snapshot = createOfflineSnapshot(queryClient, ({ queryHash }) =>
       persistedHashes.has(queryHash),
     )
     store.dispatch(offlineCacheChanged(snapshot))
   }
-  const saveThrottled = throttle(save, SAVE_INTERVAL_MS)
+  const saveThrottled = throttle(saveSnapshot, SAVE_INTERVAL_MS)
 
   const { offlineCache } = store.getState()
   for (const { queryHash } of offlineCache.queries) persistedHashes.add(queryHash)
@@ -49,7 +49,7 @@ export const persistQueryClient = (queryClient: QueryClient, store: AppStore, ca
     if (isNewlyPersisted || hasNewData || event.type === "removed") saveThrottled()
   })
   const unsubscribeFromMutations = queryClient.getMutationCache().subscribe((event) => {
-    if (event.type === "updated" && event.mutation.meta?.isQueuedOffline) save()
+    if (event.type === "updated" && event.mutation.meta?.isQueuedOffline) saveSnapshot()
   })
   void queryClient.resumePausedMutations()
 

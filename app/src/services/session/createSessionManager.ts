@@ -4,22 +4,22 @@ import { Image } from "expo-image"
 import { hideToast, showToast } from "#components/Toast/toastStore.ts"
 import { getQueryKey } from "#services/api/queryKeys.ts"
 import { accountDataCleared } from "#store/accountDataCleared.ts"
-import { openSession, type DeviceServices } from "./openSession.ts"
+import { createExternalStore } from "#utils/createExternalStore.ts"
+import { openSession, type DeviceServices, type Session } from "./openSession.ts"
 
 /** Holds the current session, and replaces it at sign-in, at sign-out and on a 401. */
 export const createSessionManager = (device: DeviceServices, savedToken: string | null) => {
   const { ports, store, i18n } = device
-  const listeners = new Set<() => void>()
 
   const replaceSession = (token: string | null, user?: User) => {
-    session.close()
+    sessionStore.getValue().close()
     store.dispatch(accountDataCleared())
-    session = openSession(device, token, handleUnauthorized)
+    const session = openSession(device, token, handleUnauthorized)
     session.queryClient.setQueryData(getQueryKey("getMe", {}), user)
-    for (const listener of listeners) listener()
+    sessionStore.setValue(session)
   }
 
-  const wipeAccount = () => {
+  const clearAccountData = () => {
     replaceSession(null)
     hideToast()
     Promise.all([
@@ -30,7 +30,7 @@ export const createSessionManager = (device: DeviceServices, savedToken: string 
   }
 
   const handleUnauthorized = () => {
-    wipeAccount()
+    clearAccountData()
     showToast(i18n.t("shell:session_ended"), { tone: "error" })
   }
 
@@ -38,22 +38,21 @@ export const createSessionManager = (device: DeviceServices, savedToken: string 
   if (!savedToken && store.getState().offlineCache.queries.length > 0) {
     store.dispatch(accountDataCleared())
   }
-  let session = openSession(device, savedToken, handleUnauthorized)
+  const sessionStore = createExternalStore<Session>(
+    openSession(device, savedToken, handleUnauthorized),
+  )
 
   return {
-    getSession: () => session,
-    subscribe: (listener: () => void) => {
-      listeners.add(listener)
-      return () => void listeners.delete(listener)
-    },
+    getSession: sessionStore.getValue,
+    subscribe: sessionStore.subscribe,
     signIn: async (token: string, user: User) => {
       await ports.tokenStore.saveToken(token)
       replaceSession(token, user)
     },
     /** Works offline too: the token is revoked if the server is reachable, and always deleted. */
     signOut: () => {
-      session.callApi("deleteSession", {}).catch(noop)
-      wipeAccount()
+      sessionStore.getValue().callApi("deleteSession", {}).catch(noop)
+      clearAccountData()
     },
   }
 }

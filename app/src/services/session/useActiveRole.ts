@@ -9,13 +9,13 @@ export const useActiveRole = () => {
   const dispatch = useAppDispatch()
   const { mutate: updateMe } = useUpdateMe({ isQueuedOffline: true })
   const accountRoles = useCurrentUser().role_flags.filter((role) => role !== "moderator")
-  const chosenRole = useAppSelector((state) => state.preferences.activeRole)
+  const selectedRole = useAppSelector((state) => state.preferences.activeRole)
 
   const switchRole = (role: SelectableRole) => {
     dispatch(activeRoleChanged(role))
     if (!accountRoles.includes(role)) updateMe({ body: { role_flags: [...accountRoles, role] } })
   }
 
-  const activeRole: SelectableRole = chosenRole ?? accountRoles[0] ?? "seeker"
+  const activeRole: SelectableRole = selectedRole ?? accountRoles[0] ?? "seeker"
   return { activeRole, switchRole }
 }

@@ -1,5 +1,6 @@
 import { EMPTY_ABOUT_ME } from "@sekka/contract"
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import TrackerSync from "#services/trackers/TrackerSync.ts"
 import { failWithNetworkError, refuseWith } from "../../../../../test/app/inMemoryApi.ts"
 import { renderScreen } from "../../../../../test/app/renderScreen.tsx"
 import CoachScreen from "./CoachScreen.tsx"
@@ -75,6 +76,26 @@ it("adds to About me only after the person confirms", async () => {
   await waitFor(() =>
     expect(api.getCalls("addToAboutMe")).toMatchObject([{ body: { skills: ["excel"] } }]),
   )
+})
+
+it("refetches the trackers after a reply that may have changed one", async () => {
+  const CoachWithSync = (props) => (
+    <>
+      <CoachScreen {...props} />
+      <TrackerSync />
+    </>
+  )
+  const { api } = await renderScreen(CoachWithSync, {
+    handlers: {
+      listTrackers: EMPTY_PAGE,
+      sendCoachMessage: createReply({ text: "Your plan is ready" }),
+    },
+  })
+  await waitFor(() => expect(api.getCalls("listTrackers")).toHaveLength(1))
+
+  sendText("make a plan for the first one")
+
+  await waitFor(() => expect(api.getCalls("listTrackers")).toHaveLength(2))
 })
 
 it("starts one check-in when a notification opens it", async () => {

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native"
-import type { CoachCommand, Suggestion } from "@sekka/contract"
+import type { Suggestion } from "@sekka/contract"
+import type { SendMessage } from "#services/assistant/assistants.ts"
 
-export type SendMessage = (text: string, command?: CoachCommand) => void
-
-export const useRunSuggestion = (sendMessage: SendMessage) => {
+export const useRunSuggestion = (sendMessage: SendMessage<"coach">) => {
   const navigation = useNavigation()
 
   return ({ label, action }: Suggestion) => {
     switch (action.type) {
       case "send":
-        return sendMessage(label, action.command)
+        return sendMessage(label, { command: action.command })
       case "open_job":
         return navigation.navigate("JobDetail", { jobId: action.job_id })
       case "open_plan":

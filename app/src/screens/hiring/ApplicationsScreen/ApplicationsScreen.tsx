@@ -29,7 +29,7 @@ const ApplicationsScreen = ({ route }: StackScreenProps<"Applications">) => {
     params: { id: jobId },
     query: { status, sort },
   })
-  const { decide, getPendingDecision } = useDecisions()
+  const { submitDecision, getPendingDecision } = useDecisions()
 
   const renderHeader = (post: JobPost) => (
     <View className="gap-3 pb-3">
@@ -79,7 +79,7 @@ const ApplicationsScreen = ({ route }: StackScreenProps<"Applications">) => {
                 application={application}
                 post={post}
                 pendingDecision={getPendingDecision(application)}
-                onDecide={(decision) => decide(application, decision)}
+                onDecide={(decision) => submitDecision(application, decision)}
               />
             )}
             empty={<NoApplications post={post} status={status} onChangeStatus={setStatus} />}

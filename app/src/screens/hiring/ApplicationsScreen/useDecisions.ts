@@ -22,7 +22,7 @@ export const useDecisions = () => {
       navigation.navigate("Chat", { conversationId: decided.conversation_id })
   }, [decided, navigation])
 
-  const decide = ({ id, status: previousStatus }: Application, decision: Decision) => {
+  const submitDecision = ({ id, status: previousStatus }: Application, decision: Decision) => {
     const undoAction = {
       label: t("undo"),
       onPress: () => undoing.mutate({ params: { id }, body: { status: previousStatus } }),
@@ -37,5 +37,5 @@ export const useDecisions = () => {
   const getPendingDecision = ({ id }: Application) =>
     isPending && variables.params.id === id ? variables.body.status : null
 
-  return { decide, getPendingDecision }
+  return { submitDecision, getPendingDecision }
 }

@@ -23,8 +23,8 @@ const StepLine = ({ step }: StepLineProps) => {
       aria-label={t("step_progress", { position: currentIndex + 1, total: STEPS.length })}
       className="flex-row items-center px-4"
     >
-      {STEPS.map((station, index) => (
-        <Fragment key={station}>
+      {STEPS.map((stepName, index) => (
+        <Fragment key={stepName}>
           {index > 0 && (
             <View
               className={clsx(

@@ -9,15 +9,15 @@ import QuestionPage from "./components/QuestionPage.tsx"
 const PracticeScreen = ({ route }: StackScreenProps<"Practice">) => {
   const { t } = useTranslation("practice")
   const query = usePractice(route.params.threadId)
-  const [chosenIndex, setChosenIndex] = useState<number | null>(null)
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null)
   const practice = query.data
 
   if (!practice) return <PendingScreen title={t("title")} query={query} />
   if (practice.feedback) return <FeedbackPage practice={practice} feedback={practice.feedback} />
 
-  const index = chosenIndex ?? practice.answered.length
+  const index = selectedIndex ?? practice.answered.length
   return (
-    <QuestionPage key={index} practice={practice} index={index} onChangeIndex={setChosenIndex} />
+    <QuestionPage key={index} practice={practice} index={index} onChangeIndex={setSelectedIndex} />
   )
 }
 

@@ -6,15 +6,12 @@ import { useTranslation } from "react-i18next"
 import AssistantWelcome from "#components/AssistantChat/AssistantWelcome.tsx"
 import QuickAction from "#components/AssistantChat/QuickAction.tsx"
 import RecentThreads from "#components/AssistantChat/RecentThreads.tsx"
-import { useActiveCoachThread, useCoachThreads } from "#services/coach/useCoachThreads.ts"
-import type { SendMessage } from "../useRunSuggestion.ts"
+import type { SendMessage } from "#services/assistant/assistants.ts"
 import NextStepCard from "./NextStepCard.tsx"
 
-const CoachHome = ({ onSend }: { onSend: SendMessage }) => {
+const CoachHome = ({ onSend }: { onSend: SendMessage<"coach"> }) => {
   const { t } = useTranslation("coach")
   const navigation = useNavigation()
-  const { items: threads } = useCoachThreads()
-  const { openThread } = useActiveCoachThread()
 
   return (
     <AssistantWelcome prompt={t("prompt")}>
@@ -23,7 +20,7 @@ const CoachHome = ({ onSend }: { onSend: SendMessage }) => {
         icon={Search}
         title={t("find_jobs")}
         description={t("find_jobs_description")}
-        onPress={() => onSend(t("find_jobs"), { type: "start_search" })}
+        onPress={() => onSend(t("find_jobs"), { command: { type: "start_search" } })}
       />
       <QuickAction
         icon={ClipboardPaste}
@@ -37,11 +34,7 @@ const CoachHome = ({ onSend }: { onSend: SendMessage }) => {
         description={t("practise_description")}
         onPress={() => navigation.navigate("PracticeSetup")}
       />
-      <RecentThreads
-        threads={threads}
-        onOpen={openThread}
-        onOpenHistory={() => navigation.navigate("CoachHistory")}
-      />
+      <RecentThreads assistant="coach" onOpenHistory={() => navigation.navigate("CoachHistory")} />
     </AssistantWelcome>
   )
 }

@@ -7,7 +7,7 @@ import FollowSearchButton from "#components/FollowSearchButton/FollowSearchButto
 import JobCard from "#components/JobCard/JobCard.tsx"
 import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
 import { useLanguage } from "#hooks/useLanguage.ts"
-import type { SendMessage } from "../useRunSuggestion.ts"
+import type { SendMessage } from "#services/assistant/assistants.ts"
 import AboutMeProposal from "./AboutMeProposal.tsx"
 
 /** The About me question sits after the best cards: seen, without pushing them off the screen. */
@@ -16,7 +16,7 @@ const LEADING_CARD_COUNT = 2
 interface CoachReplyProps {
   message: CoachMessage
   isLatest: boolean
-  onSend: SendMessage
+  onSend: SendMessage<"coach">
 }
 
 const CoachReply = ({ message, isLatest, onSend }: CoachReplyProps) => {
@@ -36,9 +36,7 @@ const CoachReply = ({ message, isLatest, onSend }: CoachReplyProps) => {
               label={label[language]}
               onRemove={() =>
                 onSend(t("without_chip", { label: label[language] }), {
-                  type: "search",
-                  query,
-                  without_chip_id: id,
+                  command: { type: "search", query, without_chip_id: id },
                 })
               }
             />

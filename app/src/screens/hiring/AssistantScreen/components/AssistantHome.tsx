@@ -12,11 +12,7 @@ import RecentThreads from "#components/AssistantChat/RecentThreads.tsx"
 import Card from "#components/Card/Card.tsx"
 import Icon from "#components/Icon/Icon.tsx"
 import Text from "#components/Text/Text.tsx"
-import {
-  useActiveHireThread,
-  useHireThreads,
-  type SendHireMessage,
-} from "#services/hiring/useHireConversation.ts"
+import type { SendMessage } from "#services/assistant/assistants.ts"
 
 const EXAMPLES = [
   { key: "example_logo", icon: PenTool },
@@ -25,11 +21,9 @@ const EXAMPLES = [
   { key: "example_repair", icon: Wrench },
 ] as const
 
-const AssistantHome = ({ onSend }: { onSend: SendHireMessage }) => {
+const AssistantHome = ({ onSend }: { onSend: SendMessage<"hire"> }) => {
   const { t } = useTranslation("hiring")
   const navigation = useNavigation()
-  const { items: threads } = useHireThreads()
-  const { openThread } = useActiveHireThread()
 
   return (
     <AssistantWelcome prompt={t("prompt")}>
@@ -56,8 +50,7 @@ const AssistantHome = ({ onSend }: { onSend: SendHireMessage }) => {
         onPress={() => navigation.navigate("PostJob")}
       />
       <RecentThreads
-        threads={threads}
-        onOpen={openThread}
+        assistant="hire"
         onOpenHistory={() => navigation.navigate("AssistantHistory")}
       />
     </AssistantWelcome>

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import Chip from "#components/Chip/Chip.tsx"
 import ChipRow from "#components/ChipRow/ChipRow.tsx"
 import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
-import type { SendHireMessage } from "#services/hiring/useHireConversation.ts"
+import type { SendMessage } from "#services/assistant/assistants.ts"
 import NeedSection from "./NeedSection.tsx"
 
 /** Cards are tall, so a reply starts with few enough to keep every need within a short scroll. */
@@ -13,7 +13,7 @@ const INITIAL_CARD_COUNT = 4
 interface AssistantReplyProps {
   message: HireMessage
   isLatest: boolean
-  onSend: SendHireMessage
+  onSend: SendMessage<"hire">
 }
 
 const AssistantReply = ({ message, isLatest, onSend }: AssistantReplyProps) => {
@@ -27,7 +27,7 @@ const AssistantReply = ({ message, isLatest, onSend }: AssistantReplyProps) => {
             <Chip
               key={id}
               label={label}
-              onRemove={() => onSend(t("without_chip", { label }), id)}
+              onRemove={() => onSend(t("without_chip", { label }), { removed_filter: id })}
             />
           ))}
         </ChipRow>

@@ -19,8 +19,8 @@ const NeedSection = ({ group, initialCardCount, ...draftSource }: NeedSectionPro
   const { t } = useTranslation("hiring")
   const expansion = useDisclosure()
   const { title, note, usual_price: usualPrice, freelancers } = group
-  const shownFreelancers = expansion.isOpen ? freelancers : freelancers.slice(0, initialCardCount)
-  const hiddenCount = freelancers.length - shownFreelancers.length
+  const visibleFreelancers = expansion.isOpen ? freelancers : freelancers.slice(0, initialCardCount)
+  const hiddenCount = freelancers.length - visibleFreelancers.length
 
   return (
     <View testID="need-section" className="gap-3">
@@ -41,7 +41,7 @@ const NeedSection = ({ group, initialCardCount, ...draftSource }: NeedSectionPro
           </Text>
         )}
       </View>
-      {shownFreelancers.map((freelancer) => (
+      {visibleFreelancers.map((freelancer) => (
         <FreelancerCard
           key={freelancer.user_id}
           freelancer={freelancer}

@@ -25,12 +25,12 @@ const QuestionPage = ({ practice, index, onChangeIndex }: QuestionPageProps) => 
   const { t } = useTranslation("practice")
   const navigation = useNavigation()
   const answering = useAnswerQuestion()
-  const earlier = practice.answered[index]
+  const savedAnswer = practice.answered[index]
   const position = t("position", { position: index + 1, total: practice.total })
   const isLast = index === practice.total - 1
 
   const { form, submit } = useSchemaForm(endpoints.answerPracticeQuestion.body, {
-    defaultValues: { text: earlier?.answer ?? "", index },
+    defaultValues: { text: savedAnswer?.answer ?? "", index },
     draftKey: `practice:${practice.thread_id}:${index}`,
     onSubmit: async (body) => {
       await answering.mutateAsync({ params: { id: practice.thread_id }, body })
@@ -70,7 +70,7 @@ const QuestionPage = ({ practice, index, onChangeIndex }: QuestionPageProps) => 
           {position}
         </Text>
         <Text testID="practice-question" role="heading" variant="title" isUserText>
-          {earlier?.question ?? practice.question}
+          {savedAnswer?.question ?? practice.question}
         </Text>
       </View>
       <FormTextField

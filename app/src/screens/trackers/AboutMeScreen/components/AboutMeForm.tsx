@@ -27,9 +27,9 @@ const AboutMeForm = ({ aboutMe, onSaved }: AboutMeFormProps) => {
   const suggestedSkills = useSuggestedSkills()
   const { control, submit, addToForm, isSaving } = useAboutMeForm(aboutMe, onSaved)
 
-  const handleCvConfirm = (found: AboutMe) => {
+  const handleCvConfirm = (extracted: AboutMe) => {
     cvSheet.close()
-    addToForm(found)
+    addToForm(extracted)
   }
 
   return (

@@ -12,8 +12,8 @@ import { useExtractAboutMe } from "#services/trackers/useAboutMe.ts"
 
 const CV_FIELD_HEIGHT = 180
 
-/** Takes a pasted CV, shows what was read from it, and hands that over once it is confirmed. */
-const CvReader = ({ onConfirm }: { onConfirm: (found: AboutMe) => void }) => {
+/** Takes a pasted CV, shows what was read from it, and passes that to `onConfirm` once it is confirmed. */
+const CvReader = ({ onConfirm }: { onConfirm: (extracted: AboutMe) => void }) => {
   const { t } = useTranslation("trackers")
   const extraction = useExtractAboutMe()
   const { form, submit } = useSchemaForm(endpoints.extractAboutMe.body, {
@@ -21,16 +21,16 @@ const CvReader = ({ onConfirm }: { onConfirm: (found: AboutMe) => void }) => {
     draftKey: "pasted-cv",
     onSubmit: (body) => extraction.mutateAsync({ body }),
   })
-  const found = extraction.data
+  const extracted = extraction.data
 
-  if (found && !isAboutMeEmpty(found)) {
+  if (extracted && !isAboutMeEmpty(extracted)) {
     return (
       <View className="gap-3">
         <Text color="muted">{t("cv_found")}</Text>
         <Card variant="wash">
-          <AboutMeSummary aboutMe={found} />
+          <AboutMeSummary aboutMe={extracted} />
         </Card>
-        <Button label={t("cv_use")} onPress={() => onConfirm(found)} />
+        <Button label={t("cv_use")} onPress={() => onConfirm(extracted)} />
         <Button variant="text" size="medium" label={t("cv_back")} onPress={extraction.reset} />
       </View>
     )
@@ -49,7 +49,7 @@ const CvReader = ({ onConfirm }: { onConfirm: (found: AboutMe) => void }) => {
         minHeight={CV_FIELD_HEIGHT}
         counterLimit={LIMITS.pastedTextLength}
       />
-      {found && <Banner tone="warning" message={t("cv_nothing_found")} />}
+      {extracted && <Banner tone="warning" message={t("cv_nothing_found")} />}
       {extraction.error && <Banner tone="error" message={extraction.error.message} />}
       <Button label={t("cv_read")} isLoading={extraction.isPending} onPress={submit} />
     </View>

@@ -3,18 +3,18 @@ import Card from "#components/Card/Card.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useDisclosure } from "#hooks/useDisclosure.ts"
 
-const MAX_UNFOLDED_LENGTH = 260
-const FOLDED_LINE_COUNT = 4
+const MAX_UNCOLLAPSED_LENGTH = 260
+const COLLAPSED_LINE_COUNT = 4
 
-/** A long draft starts folded, so that the steps after it stay in view. */
+/** A long draft starts collapsed, so that the steps after it stay in view. */
 const DraftPreview = ({ draft }: { draft: string }) => {
   const { t } = useTranslation("trackers")
   const fullText = useDisclosure()
 
-  if (!fullText.isOpen && draft.length > MAX_UNFOLDED_LENGTH) {
+  if (!fullText.isOpen && draft.length > MAX_UNCOLLAPSED_LENGTH) {
     return (
       <Card variant="wash" padding="compact" className="gap-1" onPress={fullText.open}>
-        <Text variant="small" isUserText numberOfLines={FOLDED_LINE_COUNT}>
+        <Text variant="small" isUserText numberOfLines={COLLAPSED_LINE_COUNT}>
           {draft.replace(/\s+/g, " ")}
         </Text>
         <Text variant="caption" weight="semibold" color="brand">

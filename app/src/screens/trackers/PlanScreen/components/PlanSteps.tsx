@@ -17,13 +17,13 @@ import { useSheetGroup } from "#hooks/useSheetGroup.ts"
 import StepCheckbox from "#screens/trackers/components/StepCheckbox.tsx"
 import { useUpdateStep } from "#services/trackers/trackerMutations.ts"
 import NewStepForm from "./NewStepForm.tsx"
-import StationRow from "./StationRow.tsx"
+import StepRow from "./StepRow.tsx"
 import StepCard from "./StepCard.tsx"
 import StepSheets, { type StepSheetName } from "./StepSheets.tsx"
 import StepSummary from "./StepSummary.tsx"
 
 /** From the interview on, past stages' steps would push the next step off the screen. */
-const isFoldable = (step: PlanStep, { stage }: Tracker) =>
+const isCollapsible = (step: PlanStep, { stage }: Tracker) =>
   hasReachedStage(stage, "interview") && step.stage !== null && !hasReachedStage(step.stage, stage)
 
 const PlanSteps = ({ tracker, plan }: { tracker: Tracker; plan: Plan }) => {
@@ -32,31 +32,31 @@ const PlanSteps = ({ tracker, plan }: { tracker: Tracker; plan: Plan }) => {
   const sheets = useSheetGroup<StepSheetName>()
   const newStepSheet = useDisclosure()
   const earlierSteps = useDisclosure()
-  const [chosenStepId, setChosenStepId] = useState<string>()
+  const [selectedStepId, setSelectedStepId] = useState<string>()
 
-  const steps = plan.steps.filter((step) => earlierSteps.isOpen || !isFoldable(step, tracker))
-  const foldedCount = plan.steps.length - steps.length
+  const steps = plan.steps.filter((step) => earlierSteps.isOpen || !isCollapsible(step, tracker))
+  const collapsedCount = plan.steps.length - steps.length
   const nextStep = findNextStep(tracker)?.step
-  const openStep = steps.find(({ id }) => id === chosenStepId) ?? nextStep
+  const expandedStep = steps.find(({ id }) => id === selectedStepId) ?? nextStep
 
   const setStepDone = (step: PlanStep, done: boolean) => {
-    setChosenStepId(undefined)
+    setSelectedStepId(undefined)
     update.mutate({ params: { id: tracker.id, step_id: step.id }, body: { done } })
   }
 
   // Pinning the step keeps a refetch from pointing an open sheet at a different one.
   const openSheet = (step: PlanStep, name: StepSheetName) => {
-    setChosenStepId(step.id)
+    setSelectedStepId(step.id)
     sheets.open(name)
   }
 
   const renderStep = (step: PlanStep) => {
-    const track = step.done ? "done" : "ahead"
+    const connector = step.done ? "done" : "pending"
     return (
-      <StationRow
+      <StepRow
         key={step.id}
-        track={step === steps.at(-1) ? "none" : track}
-        station={
+        connector={step === steps.at(-1) ? "none" : connector}
+        checkbox={
           <StepCheckbox
             label={step.text}
             isChecked={step.done}
@@ -65,7 +65,7 @@ const PlanSteps = ({ tracker, plan }: { tracker: Tracker; plan: Plan }) => {
           />
         }
       >
-        {step === openStep ? (
+        {step === expandedStep ? (
           <StepCard
             tracker={tracker}
             step={step}
@@ -77,21 +77,21 @@ const PlanSteps = ({ tracker, plan }: { tracker: Tracker; plan: Plan }) => {
           <StepSummary
             step={step}
             trackerStage={tracker.stage}
-            onPress={() => setChosenStepId(step.id)}
+            onPress={() => setSelectedStepId(step.id)}
           />
         )}
-      </StationRow>
+      </StepRow>
     )
   }
 
   return (
     <View>
-      {foldedCount > 0 && (
+      {collapsedCount > 0 && (
         <Button
           variant="quiet"
           size="medium"
           icon={ChevronsUpDown}
-          label={t("earlier_steps", { count: foldedCount })}
+          label={t("earlier_steps", { count: collapsedCount })}
           onPress={earlierSteps.open}
           className="-ms-2 -mt-2 mb-1 self-start"
         />
@@ -105,7 +105,7 @@ const PlanSteps = ({ tracker, plan }: { tracker: Tracker; plan: Plan }) => {
         onPress={newStepSheet.open}
         className="-ms-2 mt-1 self-start"
       />
-      {openStep && <StepSheets plan={plan} step={openStep} sheets={sheets} />}
+      {expandedStep && <StepSheets plan={plan} step={expandedStep} sheets={sheets} />}
       <Sheet isOpen={newStepSheet.isOpen} onClose={newStepSheet.close} title={t("step_add")}>
         <NewStepForm trackerId={tracker.id} onAdded={newStepSheet.close} />
       </Sheet>
