@@ -38,6 +38,6 @@ export const signInCodeSchema = z
   .transform(
     parseOrReport(parseSignInCode, {
       en: "Enter the 6-digit code",
-      ar: "اكتب الكود اللي من 6 أرقام",
+      ar: "اكتب الكود كامل، 6 أرقام",
     }),
   )

@@ -5,7 +5,7 @@ import { findContacts } from "./findContacts.ts"
 // The isolate keeps the groups of a number in order inside the Arabic sentence.
 const describeContact = (quote: string): LocalizedText => ({
   en: `Remove “${quote}”. Contacts show once you both agree a deal`,
-  ar: `لازم «\u2068${quote}\u2069» يتشال. وسايل التواصل بتظهر بعد الاتفاق`,
+  ar: `شيل «\u2068${quote}\u2069». بيانات التواصل بتظهر بعد الاتفاق`,
 })
 
 /** Text that strangers read and that may be empty. A contact in it is an error that quotes it. */

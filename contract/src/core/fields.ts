@@ -38,7 +38,7 @@ export const createWholeNumberSchema = (min: number, max: number) => {
   return z.union([z.number(), z.string()]).transform(
     parseOrReport(parseInRange, {
       en: `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}`,
-      ar: `اكتب رقم صحيح من ${formatNumber(min)} لحد ${formatNumber(max)}`,
+      ar: `اكتب رقم من ${formatNumber(min)} لحد ${formatNumber(max)}، من غير كسور`,
     }),
   )
 }

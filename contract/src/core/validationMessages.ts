@@ -3,7 +3,7 @@ import { localizedTextSchema, type Language, type LocalizedText } from "./langua
 import { formatNumber } from "./numbers.ts"
 
 const REQUIRED: LocalizedText = { en: "This is required", ar: "الخانة دي مطلوبة" }
-const INVALID: LocalizedText = { en: "This doesn't look right", ar: "القيمة دي مش مظبوطة" }
+const INVALID: LocalizedText = { en: "This doesn't look right", ar: "المكتوب هنا مش مظبوط" }
 
 /** Options for `refine` or `addIssue` that attach a rule's own message in both languages. */
 export const withMessage = (message: LocalizedText) => ({ params: { message } })

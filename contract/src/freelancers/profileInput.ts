@@ -16,12 +16,12 @@ export const PROFILE_LIMITS = {
 } as const
 
 const PUBLISHING_MESSAGES = {
-  headline: { en: "Write a headline to publish", ar: "محتاجين سطر عن شغلك عشان ننشر البروفايل" },
+  headline: { en: "Write a headline to publish", ar: "اكتب سطر عن شغلك عشان ننشر البروفايل" },
   skills: {
     en: "Add at least one skill to publish",
-    ar: "محتاجين مهارة واحدة على الأقل عشان ننشر",
+    ar: "ضيف مهارة واحدة على الأقل عشان ننشر",
   },
-  rate_egp: { en: "Set your rate to publish", ar: "محتاجين سعرك عشان ننشر البروفايل" },
+  rate_egp: { en: "Set your rate to publish", ar: "حدّد سعرك عشان ننشر البروفايل" },
 }
 
 export const captionSchema = createOptionalPublicTextSchema(PROFILE_LIMITS.captionLength)

@@ -19,11 +19,11 @@ export const POST_LIMITS = {
 
 const PLACE_REQUIRED = {
   en: "Choose a governorate, or make the job remote",
-  ar: "محتاجين المحافظة، أو خلّي الشغل من البيت",
+  ar: "اختار المحافظة، أو خلّي الشغل من البيت",
 }
 const BUDGET_REVERSED = {
-  en: "The top of the budget is below its start",
-  ar: "آخر الميزانية أقل من أولها",
+  en: "This can't be less than the first amount",
+  ar: "المبلغ ده مينفعش يقل عن المبلغ الأول",
 }
 
 export const jobPostInputSchema = z

@@ -1,9 +1,9 @@
 import type { LocalizedText } from "@sekka/contract"
 
 export const messages = {
-  signedOut: { en: "Sign in to continue", ar: "محتاجين تسجيل دخول عشان نكمّل" },
+  signedOut: { en: "Sign in to continue", ar: "سجّل دخولك عشان نكمّل" },
   suspended: { en: "This account is suspended", ar: "الحساب ده موقوف" },
-  deletionPending: { en: "This account is waiting to be deleted", ar: "الحساب ده مطلوب مسحه" },
+  deletionPending: { en: "This account is waiting to be deleted", ar: "الحساب ده عليه طلب مسح" },
   moderatorsOnly: { en: "Only moderators can do this", ar: "دي للمشرفين بس" },
   wrongCode: {
     en: "That code isn't right. Check it and try again",
@@ -19,7 +19,7 @@ export const messages = {
   },
   smsUnavailable: {
     en: "We can't send text messages right now. Use your e-mail instead",
-    ar: "مش قادرين نبعت رسايل موبايل دلوقتي. جرّب بالإيميل",
+    ar: "مش قادرين نبعت الكود على الموبايل دلوقتي. جرّب بالإيميل",
   },
   deliveryFailed: {
     en: "We couldn't send the code. Try again",
@@ -29,6 +29,6 @@ export const messages = {
   codeSubject: { en: "Your Sekka code", ar: "كود الدخول لسِكّة" },
   codeText: (code: string, lifetimeMinutes: number): LocalizedText => ({
     en: `${code} is your Sekka code. It works for ${lifetimeMinutes} minutes. Don't share it.`,
-    ar: `${code} كود دخولك لسكة. صالح ${lifetimeMinutes} دقايق، وما يتقالش لحد.`,
+    ar: `${code} كود دخولك لسكة. صالح ${lifetimeMinutes} دقايق، ما تقولوش لحد.`,
   }),
 }

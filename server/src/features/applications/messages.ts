@@ -3,26 +3,26 @@ import { formatNumber, type LocalizedText } from "@sekka/contract"
 export const messages = {
   notPostedInApp: {
     en: "This job is from another site. Open the original to apply",
-    ar: "الوظيفة دي من موقع تاني، والتقديم من الإعلان الأصلي",
+    ar: "الوظيفة دي من موقع تاني. افتح الإعلان وقدّم من هناك",
   },
-  ownJob: { en: "You can't apply to your own post", ar: "ده إعلانك، مينفعش التقديم عليه" },
+  ownJob: { en: "You can't apply to your own post", ar: "ده إعلانك، مينفعش تقدّم عليه" },
   jobClosed: { en: "This job no longer takes applications", ar: "التقديم على الشغلانة دي خلص" },
   alreadyApplied: {
     en: "You already applied to this job",
-    ar: "تقديمك على الشغلانة دي وصل قبل كده",
+    ar: "قدّمت على الشغلانة دي قبل كده",
   },
   questionsChanged: {
     en: "The hirer changed the questions. Check your answers and send again",
-    ar: "الأسئلة اتغيّرت. محتاجين مراجعة سريعة للإجابات قبل ما نبعت",
+    ar: "الأسئلة اتغيّرت. راجع إجاباتك وابعت تاني",
   },
   answerCount: { en: "Give one answer to each question", ar: "كل سؤال محتاج إجابة واحدة" },
   hirerOnly: {
     en: "Only the hirer can decide on an application",
-    ar: "القرار في التقديم لصاحب الإعلان بس",
+    ar: "صاحب الشغل بس اللي يقدر يرد على التقديم",
   },
   applicantOnly: {
     en: "Only the applicant can withdraw an application",
-    ar: "صاحب التقديم بس اللي يقدر يسحبه",
+    ar: "محدش يقدر يسحب التقديم غير اللي قدّمه",
   },
   withdrawn: { en: "This application was withdrawn", ar: "التقديم ده اتسحب" },
   dealAgreed: {
@@ -54,14 +54,14 @@ export const notificationTexts = {
     title: { en: "You're on the shortlist", ar: "اسمك بقى في الترشيحات" },
     body: {
       en: `The hirer for “${jobTitle}” wants to talk.`,
-      ar: `المحادثة على «${jobTitle}» اتفتحت.`,
+      ar: `تقدروا تتكلموا دلوقتي في تفاصيل «${jobTitle}».`,
     },
   }),
   rejected: ({ jobTitle }: NotificationFacts) => ({
     title: { en: "Not this time", ar: "محصلش نصيب المرة دي" },
     body: {
       en: `Your application for “${jobTitle}” wasn't chosen.`,
-      ar: `الاختيار موقعش على تقديمك في «${jobTitle}».`,
+      ar: `تقديمك على «${jobTitle}» ما اتقبلش.`,
     },
   }),
   submitted: ({ jobTitle }: NotificationFacts) => ({

@@ -1,3 +1,3 @@
 export const messages = {
-  cannotBlockSelf: { en: "You can't block yourself", ar: "مينفعش تعمل حظر لنفسك" },
+  cannotBlockSelf: { en: "You can't block yourself", ar: "مينفعش تحظر نفسك" },
 }

@@ -31,7 +31,7 @@ export const messages = {
     title:
       stage === "saved"
         ? { en: "Still interested in this one?", ar: "لسه الوظيفة دي في بالك؟" }
-        : { en: "Any news?", ar: "في أخبار جديدة؟" },
+        : { en: "Any news?", ar: "فيه أي جديد؟" },
     body: {
       en: `It's been a few days since “${jobTitle}” last moved. Pick up where you left off.`,
       ar: `وظيفة «${jobTitle}» واقفة بقالها كام يوم. يلا نكمّل من مكان ما وقفنا.`,
@@ -47,5 +47,5 @@ export const messages = {
       },
     }
   },
-  openCoach: { en: "Talk to Coach", ar: "افتح الكوتش" },
+  openCoach: { en: "Talk to Coach", ar: "كلّم الكوتش" },
 }

@@ -4,15 +4,15 @@ import { formatCount } from "#platform/plurals.ts"
 export const messages = {
   searchNotUnderstood: {
     en: "Say what work to look for, like “accountant in Mansoura”",
-    ar: "محتاجين نعرف الشغل المطلوب، زي «محاسب في المنصورة»",
+    ar: "اكتب الشغل اللي بتدوّر عليه، زي «محاسب في المنصورة»",
   },
   searchTooLong: {
     en: "That search is too long to follow. Use fewer words",
-    ar: "البحث ده طويل على المتابعة. كلمات أقل تكفي",
+    ar: "البحث ده طويل أوي. اختصره شوية",
   },
   tooManySearches: {
     en: `You can follow up to ${MAX_SAVED_SEARCHES} searches. Stop following one first`,
-    ar: `المتابعة لحد ${MAX_SAVED_SEARCHES} بحث. لازم واحد يتشال الأول`,
+    ar: `متابعاتك آخرها ${MAX_SAVED_SEARCHES}. وقّف واحدة الأول`,
   },
 
   anyWork: { en: "Any work", ar: "أي شغل" },
@@ -38,14 +38,14 @@ export const messages = {
   otherSearchCount: (searchCount: number) =>
     formatCount(searchCount, {
       en: { one: "and 1 other search", other: "and # other searches" },
-      ar: { one: "وبحث كمان", two: "وبحثين كمان", few: "و# عمليات بحث كمان", other: "و# بحث كمان" },
+      ar: { one: "وحاجة كمان", two: "وحاجتين كمان", few: "و# حاجات كمان", other: "و# حاجة كمان" },
     }),
   becauseFollowing: { en: "Because you follow", ar: "عشان متابع" },
   becauseProfile: {
     en: "Because of the skills on your profile",
-    ar: "عشان المهارات اللي في بروفايلك",
+    ar: "على حسب المهارات اللي في بروفايلك",
   },
-  alsoProfile: { en: ", and for your profile's skills", ar: "، وعشان مهارات بروفايلك" },
+  alsoProfile: { en: ", and for your profile's skills", ar: "، وعلى حسب مهارات بروفايلك" },
   matchesSearch: { en: "Matches your search for", ar: "مناسبة لبحثك عن" },
   matchesProfile: { en: "In your line of work", ar: "في مجال شغلك" },
 

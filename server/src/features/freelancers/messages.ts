@@ -3,15 +3,15 @@ import { PROFILE_LIMITS } from "@sekka/contract"
 export const messages = {
   takenDown: {
     en: "A moderator took your profile down, so it can't be published. Once you've fixed it, contact support from Account",
-    ar: "المشرفين شالوا بروفايلك، فمينفعش يتنشر. بعد ما يتعدّل، الدعم موجود في «حسابي»",
+    ar: "المشرفين شالوا بروفايلك، فمينفعش يتنشر. عدّله وبعدين كلّم الدعم من «حسابي»",
   },
-  unknownSkill: { en: "Choose skills from the list", ar: "المهارات لازم تكون من القايمة" },
+  unknownSkill: { en: "Choose skills from the list", ar: "اختار المهارات من القايمة" },
   portfolioFull: {
-    en: `A portfolio holds ${PROFILE_LIMITS.portfolioSize} images. Remove one to add another`,
-    ar: `معرض شغلك بيشيل ${PROFILE_LIMITS.portfolioSize} صورة بس. لازم صورة تتشال عشان نضيف غيرها`,
+    en: `A portfolio holds ${PROFILE_LIMITS.portfolioSize} pictures. Remove one to add another`,
+    ar: `البروفايل آخره ${PROFILE_LIMITS.portfolioSize} صورة. شيل واحدة عشان تضيف غيرها`,
   },
   unknownSample: {
     en: "Choose samples that are in your portfolio",
-    ar: "الصور لازم تكون من معرض شغلك",
+    ar: "اختار من صور شغلك اللي في البروفايل",
   },
 }

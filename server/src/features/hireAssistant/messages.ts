@@ -9,7 +9,7 @@ const arabicDayFormat = new Intl.DateTimeFormat("ar-EG-u-nu-latn", DAY_FORMAT)
 export const replies = {
   greeting: {
     en: "Hello! Tell me what you need done, and your budget and deadline if you have them. I'll find people and show their work and prices.",
-    ar: "أهلاً! إيه الشغل المطلوب؟ ولو فيه ميزانية أو ميعاد يبقى أحسن. هرشّح لك ناس بشغلهم وأسعارهم.",
+    ar: "أهلًا! قولّي إيه الشغل اللي عندك، ولو فيه ميزانية أو ميعاد يبقى أحسن. هجيب لك ناس وأورّيك شغلهم وأسعارهم.",
   },
   thanks: {
     en: "Any time. Tell me when you need someone else.",
@@ -17,27 +17,27 @@ export const replies = {
   },
   help: {
     en: "Message a freelancer or post a job, both for free. You agree the price in chat, then you see each other's contacts and you pay them directly. Sekka takes no fee.",
-    ar: "الرسايل والإعلانات ببلاش. بتتفقوا على السعر في المحادثة، وبعدها الأرقام بتظهر والدفع بينكم مباشرة. سِكّة مش بتاخد عمولة.",
+    ar: "الرسايل والإعلانات ببلاش. بتتفقوا على السعر في المحادثة، وبعدها بيانات التواصل بتظهر والدفع بينكم مباشرة. سِكّة مش بتاخد عمولة.",
   },
   delegation: {
     en: "I never message or hire anyone for you. Tap Message on the card of the person you like, and agree the deal together.",
-    ar: "أنا مش ببعت ولا بتفق مع حد بدالك. زرار «ابعت» على الكارت بيفتح المحادثة، والاتفاق بينكم.",
+    ar: "أنا مش ببعت ولا بتفق مع حد بدالك. دوس «ابعت» على كارت اللي يعجبك، واتفقوا مع بعض.",
   },
   draft: {
     en: "I can write the draft. You check it and post it yourself, for free.",
-    ar: "هجهّز لك الإعلان، والمراجعة والنشر عندك، وببلاش.",
+    ar: "أقدر أجهّز لك الإعلان، وانت تراجعه وتنشره ببلاش.",
   },
   unclear: {
     en: "What work do you need done? For example: a logo for a café, a plumber in Maadi, or a maths tutor.",
-    ar: "إيه الشغل المطلوب بالظبط؟ مثلاً: لوجو لكافيه، سباك في المعادي، أو مدرس رياضيات.",
+    ar: "إيه الشغل المطلوب بالظبط؟ مثلًا: لوجو لكافيه، سباك في المعادي، أو مدرس رياضيات.",
   },
   unclearFollowUp: {
     en: "I didn't catch that. You can give a budget, a place or a deadline, ask for cheaper or top rated, or name other work.",
-    ar: "دي مفهمتهاش. ممكن ميزانية أو مكان أو ميعاد، أو «أرخص» أو «الأعلى تقييم»، أو شغلانة تانية.",
+    ar: "معلش، ما فهمتش. قولّي ميزانية أو مكان أو ميعاد، أو اكتب «أرخص» أو «الأعلى تقييم»، أو اطلب شغلانة تانية.",
   },
   bestFits: { en: "These fit what you need best:", ar: "دول أنسب ناس لطلبك:" },
-  onlyFit: { en: "I found one person for this:", ar: "لقيت لك اختيار واحد:" },
-  closestFits: { en: "This is the closest I found:", ar: "ده أقرب حاجة لقيتها:" },
+  onlyFit: { en: "I found one person for this:", ar: "لقيت لك شخص واحد مناسب:" },
+  closestFits: { en: "This is the closest I found:", ar: "دي أقرب حاجة لقيتها:" },
   severalNeeds: {
     en: "These are separate jobs, so I searched for each one:",
     ar: "طلبك فيه أكتر من شغلانة، فدوّرت لكل واحدة لوحدها:",
@@ -50,18 +50,18 @@ export const replies = {
   },
   nobody: {
     en: "I found nobody who fits yet. Post the job for free, and freelancers will send you their prices.",
-    ar: "ملقيتش حد مناسب دلوقتي. إعلان ببلاش يخلّي الفريلانسرز يبعتولك أسعارهم.",
+    ar: "ما لقيتش حد مناسب دلوقتي. انشر إعلان ببلاش، والفريلانسرز يبعتوا لك أسعارهم.",
   },
   nobodyElse: {
     en: "That was everyone who fits. Post the job for free to reach more people.",
-    ar: "دول كانوا كل المناسبين. إعلان ببلاش يوصّل طلبك لناس أكتر.",
+    ar: "دول كانوا كل المناسبين. انشر إعلان ببلاش عشان توصل لناس أكتر.",
   },
 }
 
 export const notes = {
   guess: {
     en: "This is my best guess at what you mean. If it's wrong, say it another way.",
-    ar: "ده اللي فهمته من طلبك. لو غلط، محتاجه بكلام تاني.",
+    ar: "ده اللي فهمته من طلبك. لو فهمت غلط، قوله بطريقة تانية.",
   },
   remote: {
     en: "This can be done remotely, so I looked across Egypt.",
@@ -86,11 +86,11 @@ export const notes = {
   nobody: { en: "Nobody fits this yet.", ar: "لسه مفيش حد مناسب للشغل ده." },
   overBudget: (budgetEgp: number) => ({
     en: `Nobody lists this for EGP ${formatNumber(budgetEgp)} or less. A post may bring lower offers.`,
-    ar: `مفيش سعر في حدود ${formatNumber(budgetEgp)} ج.م. الإعلان ممكن يجيب عروض أقل.`,
+    ar: `مفيش سعر في حدود ${formatNumber(budgetEgp)} ج.م. لو نشرت إعلان، ممكن تجيلك أسعار أقل.`,
   }),
   approximate: {
     en: "Nobody lists exactly this, so ask before you agree.",
-    ar: "محدش كاتب الشغل ده بالظبط في بروفايله، فالأحسن السؤال قبل الاتفاق.",
+    ar: "محدش كاتب الشغل ده بالظبط في بروفايله، فاسأل قبل ما تتفق.",
   },
 }
 

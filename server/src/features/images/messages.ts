@@ -5,14 +5,14 @@ const MAX_MEGAPIXELS = LIMITS.imagePixels / 1_000_000
 export const messages = {
   unsupportedImage: {
     en: "That file isn't a picture we can use. Choose a JPEG, PNG or WebP image",
-    ar: "الملف ده مش صورة نقدر نستخدمها. محتاجين صورة JPEG أو PNG أو WebP",
+    ar: "الملف ده مش صورة نقدر نستخدمها. اختار صورة JPEG أو PNG أو WebP",
   },
   damagedImage: {
-    en: "That image is damaged or incomplete. Choose another",
-    ar: "الصورة دي بايظة أو ناقصة. محتاجين صورة تانية",
+    en: "That picture is damaged or incomplete. Choose another",
+    ar: "الصورة دي بايظة أو ناقصة. اختار صورة تانية",
   },
   tooManyPixels: {
-    en: `That image is too large. The limit is ${MAX_MEGAPIXELS} megapixels`,
+    en: `That picture is too large. The limit is ${MAX_MEGAPIXELS} megapixels`,
     ar: `الصورة دي كبيرة. الحد الأقصى ${MAX_MEGAPIXELS} ميجابكسل`,
   },
 }

@@ -1,8 +1,8 @@
 import type { LocalizedText } from "@sekka/contract"
 
 export const messages = {
-  targetRequired: { en: "Choose who or what to report", ar: "لازم نعرف البلاغ عن مين أو عن إيه" },
-  cannotReportSelf: { en: "You can't report yourself", ar: "مينفعش البلاغ يكون عن حسابك" },
+  targetRequired: { en: "Choose who or what to report", ar: "اختار هتبلّغ عن مين أو عن إيه" },
+  cannotReportSelf: { en: "You can't report yourself", ar: "مينفعش تبلّغ عن نفسك" },
   alreadyResolved: { en: "This report is already resolved", ar: "البلاغ ده اتقفل خلاص" },
   actionUnavailable: {
     en: "That action doesn't apply to this report",
@@ -37,21 +37,21 @@ export const notificationTexts = {
     title: REVIEWED_TITLE,
     body: {
       en: "It broke our rules, and we took action. Thank you for telling us.",
-      ar: "طلع فيه مخالفة للقواعد وأخدنا إجراء. شكرًا على البلاغ.",
+      ar: "طلع فيه مخالفة للقواعد واتصرّفنا. شكرًا على البلاغ.",
     },
   },
   reportDismissed: {
     title: REVIEWED_TITLE,
     body: {
       en: "We found nothing against our rules this time. If more happens, report it again.",
-      ar: "ملقيناش مخالفة للقواعد المرة دي. لو حصلت حاجة تانية، مستنيين بلاغك.",
+      ar: "ما لقيناش مخالفة للقواعد المرة دي. لو حصلت حاجة تانية، بلّغنا.",
     },
   },
   coachReplyReviewed: {
     title: REVIEWED_TITLE,
     body: {
       en: "A moderator has read the reply you sent us. Thank you for telling us.",
-      ar: "مشرف قرا الرد اللي وصلنا منك. شكرًا على البلاغ.",
+      ar: "حد من المشرفين قرا الرد اللي بلّغت عنه. شكرًا على البلاغ.",
     },
   },
   warned: (note: string) => ({

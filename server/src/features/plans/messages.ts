@@ -8,6 +8,6 @@ export const messages = {
   coachBusy: { en: "Coach is busy, try again", ar: "الكوتش مشغول، جرّب تاني" },
   draftNotImproved: {
     en: "Coach couldn't improve this without adding things you haven't said",
-    ar: "الكوتش معرفش يحسّنها من غير ما يزوّد كلام ما قلتوش",
+    ar: "الكوتش معرفش يحسّنها من غير ما يزوّد حاجة من عنده",
   },
 }

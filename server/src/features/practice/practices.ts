@@ -17,7 +17,7 @@ import { chooseQuestions } from "./questions/chooseQuestions.ts"
 
 const STALE_QUESTION = {
   en: "This practice has moved on. Open it again to continue",
-  ar: "التمرين ده اتحرّك. افتحه تاني عشان تكمّل",
+  ar: "السؤال ده عدّى خلاص. افتح التمرين تاني عشان تكمّل",
 }
 
 export const getPractice = async (context: DataContext, userId: string, threadId: string) =>

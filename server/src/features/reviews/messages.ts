@@ -4,11 +4,11 @@ import { formatCount } from "#platform/plurals.ts"
 export const messages = {
   dealNotFinished: {
     en: "You can leave a review once the deal is marked finished",
-    ar: "التقييم بيتفتح بعد ما الشغلانة تخلص",
+    ar: "التقييم بيتفتح بعد تأكيد التسليم",
   },
   alreadyReviewed: {
     en: "You've already reviewed this deal",
-    ar: "تقييمك للشغلانة دي وصل قبل كده",
+    ar: "قيّمت الشغلانة دي قبل كده",
   },
   reviewReceived: (stars: number): LocalizedText =>
     formatCount(stars, {
@@ -16,8 +16,8 @@ export const messages = {
       ar: {
         one: "جالك تقييم بنجمة واحدة",
         two: "جالك تقييم بنجمتين",
-        few: "جالك تقييم بـ # نجوم",
-        other: "جالك تقييم بـ # نجمة",
+        few: "جالك تقييم بـ# نجوم",
+        other: "جالك تقييم بـ# نجمة",
       },
     }),
 }

@@ -17,21 +17,21 @@ const formatDelay = (seconds: number) =>
       })
 
 export const messages = {
-  notFound: { en: "We couldn't find that", ar: "مش لاقيين الحاجة دي" },
+  notFound: { en: "We couldn't find that", ar: "مش لاقيين اللي بتدوّر عليه" },
   malformedRequest: { en: "We couldn't read that request", ar: "معرفناش نقرا الطلب ده" },
   invalidCursor: {
     en: "This list is out of date. Refresh it",
-    ar: "القايمة دي قديمة، محتاجة تحديث",
+    ar: "القايمة دي بقت قديمة. حدّثها",
   },
   bodyTooLarge: {
     en: `That's too much to send at once. The limit is ${MAX_BODY_KILOBYTES} kB`,
     ar: `الكلام ده كتير على مرة واحدة. الحد الأقصى ${MAX_BODY_KILOBYTES} كيلوبايت`,
   },
   fileTooLarge: {
-    en: `That image is too large. The limit is ${MAX_IMAGE_MEGABYTES} MB`,
+    en: `That picture is too large. The limit is ${MAX_IMAGE_MEGABYTES} MB`,
     ar: `الصورة دي كبيرة. الحد الأقصى ${MAX_IMAGE_MEGABYTES} ميجا`,
   },
-  fileMissing: { en: "Choose an image", ar: "اختار صورة" },
+  fileMissing: { en: "Choose a picture", ar: "اختار صورة" },
   serverError: {
     en: "Something went wrong on our side. Try again",
     ar: "حصلت مشكلة عندنا. جرّب تاني",

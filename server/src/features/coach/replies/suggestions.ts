@@ -34,7 +34,7 @@ export const PASTE_JOB = suggestAction(
   { type: "paste_job" },
 )
 export const OPEN_MY_JOBS = suggestAction(
-  { en: "Open My jobs", ar: "افتح وظايفي" },
+  { en: "Open My jobs", ar: "افتح «وظايفي»" },
   { type: "open_my_jobs" },
 )
 export const OPEN_ABOUT_ME = suggestAction(
@@ -59,7 +59,7 @@ export const suggestAdvice = (topic: AdviceTopic) =>
   suggestCommand(ADVICE[topic].label, { type: "advice", topic })
 
 export const suggestPlan = (jobId: string) =>
-  suggestCommand({ en: "Plan this job", ar: "خطّط للوظيفة دي" }, { type: "plan", job_id: jobId })
+  suggestCommand({ en: "Plan this job", ar: "اعمل لها خطة" }, { type: "plan", job_id: jobId })
 
 export const suggestFit = (jobId: string) =>
   suggestCommand({ en: "Do I fit this?", ar: "أنفع للوظيفة دي؟" }, { type: "fit", job_id: jobId })
@@ -71,11 +71,14 @@ export const suggestFirstFit = (jobId: string) =>
   )
 
 export const suggestOpenJob = (jobId: string) =>
-  suggestAction({ en: "Read the full ad", ar: "الإعلان كامل" }, { type: "open_job", job_id: jobId })
+  suggestAction(
+    { en: "Read the full ad", ar: "شوف الإعلان كامل" },
+    { type: "open_job", job_id: jobId },
+  )
 
 export const suggestCorrection = (jobId: string) =>
   suggestAction(
-    { en: "Correct the details", ar: "صحّح البيانات" },
+    { en: "Correct the details", ar: "عدّل التفاصيل" },
     { type: "edit_pasted_job", job_id: jobId },
   )
 

@@ -10,15 +10,15 @@ const formatSteps = (count: number) =>
 export const jobMessages = {
   missingJob: {
     en: "Which job do you mean? Search for one or paste its ad, then ask me again.",
-    ar: "أنهي وظيفة بالظبط؟ ندوّر عليها الأول أو الزق إعلانها، وبعدين اسألني تاني.",
+    ar: "أنهي وظيفة بالظبط؟ دوّر عليها الأول أو الزق إعلانها، وبعدين اسألني تاني.",
   },
   saved: (job: LocalizedText): LocalizedText => ({
     en: `Saved ${job.en} to My jobs.`,
-    ar: `حفظت لك ${job.ar} في وظايفي.`,
+    ar: `حفظت لك ${job.ar} في «وظايفي».`,
   }),
   planReady: (job: LocalizedText, stepCount: number): LocalizedText => ({
     en: `Your plan for ${job.en} has ${formatSteps(stepCount).en}, and it's in My jobs.`,
-    ar: `خطتك ل${job.ar} فيها ${formatSteps(stepCount).ar}، وموجودة في وظايفي.`,
+    ar: `خطتك ل${job.ar} فيها ${formatSteps(stepCount).ar}، وهتلاقيها في «وظايفي».`,
   }),
   nextStep: (step: string): LocalizedText => ({
     en: `Next step: ${step}.`,
@@ -30,7 +30,7 @@ export const jobMessages = {
   }),
   hasNoRequirements: (job: LocalizedText): LocalizedText => ({
     en: `The ad for ${job.en} lists no specific requirements. If the work suits you, it's worth applying.`,
-    ar: `إعلان ${job.ar} مفيهوش شروط محددة. لو الشغل عاجبك يبقى يستاهل التقديم.`,
+    ar: `إعلان ${job.ar} مفيهوش شروط محددة. لو الشغل عاجبك يبقى يستاهل تقدّم.`,
   }),
   adSays: (job: LocalizedText): LocalizedText => ({
     en: `The ad for ${job.en} says:`,
@@ -38,7 +38,7 @@ export const jobMessages = {
   }),
   adOmits: (job: LocalizedText): LocalizedText => ({
     en: `The ad for ${job.en} doesn't say. It's a good question for the first call.`,
-    ar: `إعلان ${job.ar} مش موضّح ده. سؤال حلو لأول مكالمة.`,
+    ar: `إعلان ${job.ar} مش موضّح ده. اسألهم عنه في أول مكالمة.`,
   }),
   isRemote: (job: LocalizedText): LocalizedText => ({
     en: `${job.en} is remote.`,
@@ -50,9 +50,9 @@ export const jobMessages = {
   }),
   noScamSigns: {
     en: "I see none of the scam signs I know in this ad. That's no guarantee: look the firm up, and never pay to get a job.",
-    ar: "مش شايف في الإعلان ده أي علامة نصب أعرفها. بس ده مش ضمان: سؤال عن الشركة الأول، ومفيش فلوس تتدفع عشان وظيفة.",
+    ar: "مش شايف في الإعلان ده أي علامة نصب أعرفها. بس ده مش ضمان: اسأل عن الشركة الأول، وما تدفعش أبدًا عشان وظيفة.",
   },
-  bestFit: { en: "Of these, I'd start with this one.", ar: "من دول، أنا أبدأ بالوظيفة دي." },
+  bestFit: { en: "Of these, I'd start with this one.", ar: "لو أنا مكانك، أبدأ بالوظيفة دي." },
   askForBackground: {
     en: "To compare, tell me what you studied, your years of experience and your skills, or paste your CV.",
     ar: "عشان أقارن، محتاج أعرف دراستك وسنين خبرتك ومهاراتك، أو الزق الـCV هنا.",
@@ -64,40 +64,40 @@ export const jobMessages = {
   fitHeadings: {
     met: { en: "You have:", ar: "عندك:" },
     missing: { en: "Missing:", ar: "ناقصك:" },
-    unknown: { en: "Check for yourself:", ar: "محتاجة تأكيد منك:" },
+    unknown: { en: "Check for yourself:", ar: "راجع دول بنفسك:" },
   },
   strongFit: {
     en: "That's enough to apply. Lead with what you have.",
-    ar: "ده كفاية للتقديم، واللي عندك مكانه أول الـCV.",
+    ar: "ده كفاية عشان تقدّم. حط اللي عندك في أول الـCV.",
   },
   weakFit: {
     en: "It's a stretch, but ads ask for more than they get. A plan shows which gap to close first.",
-    ar: "محتاجة شوية شغل، بس الإعلانات دايمًا بتطلب زيادة. الخطة هتقولك تبدأ بإيه.",
+    ar: "محتاجة شوية شغل، بس الإعلانات دايمًا بتطلب زيادة. الخطة هتقول لك تبدأ بإيه.",
   },
   tapIsYours: {
     en: "I never apply or send anything in your name: that tap is yours. I can write the note and the plan, so applying takes you two minutes.",
-    ar: "أنا مش بقدّم ولا ببعت حاجة باسمك، الضغطة دي بتاعتك. بس أقدر أجهّز لك الرسالة والخطة، والتقديم ياخد منك دقيقتين.",
+    ar: "أنا مش بقدّم ولا ببعت حاجة باسمك، دي بإيدك انت. بس أقدر أجهّز لك الرسالة والخطة، والتقديم ياخد منك دقيقتين.",
   },
   practiceOffer: {
     en: "Let's practise. I ask one question at a time, then tell you what worked and what to improve.",
-    ar: "يلا نتمرّن. هسألك سؤال بسؤال، وفي الآخر أقولك إيه اللي كان حلو وإيه اللي يتحسّن.",
+    ar: "يلا نتمرّن. هسألك سؤال بسؤال، وفي الآخر أقول لك إيه اللي كان حلو وإيه اللي محتاج يتحسّن.",
   },
   pastedJobs: (count: number) =>
     formatCount(count, {
       en: {
         one: "I read the ad. Only you can see it. Check the details, then let's plan it:",
-        other: "That post has # jobs. Only you can see them:",
+        other: "That ad has # jobs. Only you can see them:",
       },
       ar: {
-        one: "قريت الإعلان، ومحدش هيشوفه غيرك. بصّة على البيانات ونعمل له خطة:",
-        two: "البوست ده فيه وظيفتين، ومحدش هيشوفهم غيرك:",
-        few: "البوست ده فيه # وظايف، ومحدش هيشوفهم غيرك:",
-        other: "البوست ده فيه # وظيفة، ومحدش هيشوفهم غيرك:",
+        one: "قريت الإعلان، ومحدش هيشوفه غيرك. بصّ على التفاصيل ونعمل له خطة:",
+        two: "الإعلان ده فيه وظيفتين، ومحدش هيشوفهم غيرك:",
+        few: "الإعلان ده فيه # وظايف، ومحدش هيشوفهم غيرك:",
+        other: "الإعلان ده فيه # وظيفة، ومحدش هيشوفهم غيرك:",
       },
     }),
   scamWarning: (quote: string): LocalizedText => ({
     en: `Careful: “${quote}” is a known sign of a scam. Don't pay or hand over any papers.`,
-    ar: `خلّي بالك: «${quote}» من علامات النصب المعروفة. بلاش أي فلوس أو ورق.`,
+    ar: `خلّي بالك: «${quote}» من علامات النصب المعروفة. ما تدفعش فلوس وما تسلّمش أي ورق.`,
   }),
   cvRead: {
     en: "I read your CV. Save what's right, and I'll use it in your plans and drafts.",

@@ -33,7 +33,7 @@ export const searchMessages = {
   },
   foundNewest: {
     en: "These are the newest. Tell me the kind of work and I'll narrow them down.",
-    ar: "دول أحدث الوظايف. قولّي نوع الشغل وأنا أنقّيلك منهم.",
+    ar: "دول أحدث الوظايف. قولّي نوع الشغل وأنا أنقّي لك منهم.",
   },
   foundFew: (count: number): LocalizedText => ({
     en: `I found only ${formatOpenJobs(count).en} for exactly that.`,
@@ -41,17 +41,17 @@ export const searchMessages = {
   }),
   foundNone: {
     en: "I found no open jobs for exactly that right now.",
-    ar: "ملقتش وظايف مفتوحة بالمواصفات دي دلوقتي.",
+    ar: "ما لقيتش وظايف مفتوحة بالمواصفات دي دلوقتي.",
   },
-  relatedFollows: { en: "I added related work below.", ar: "ضفت لك شغل قريب منها." },
+  relatedFollows: { en: "I added related work below.", ar: "ضفت لك تحت وظايف قريبة من طلبك." },
   canWiden: {
     en: "A wider search finds more: pick one below.",
-    ar: "لو وسّعنا البحث هنلاقي أكتر، والاختيارات تحت.",
+    ar: "لو وسّعنا البحث هنلاقي أكتر. اختار من اللي تحت.",
   },
-  canFollow: { en: "I can tell you when new ones appear.", ar: "أقدر أبلّغك أول ما ينزل جديد." },
+  canFollow: { en: "I can tell you when new ones appear.", ar: "أقدر أبلّغك لما ينزل جديد." },
   offerToFollow: {
     en: "Tap below and I'll send you new matches for this search, once a day at most.",
-    ar: "ضغطة على الزرار اللي تحت، وهبعت لك الجديد في البحث ده مرة واحدة في اليوم بالكتير.",
+    ar: "دوس على الزرار اللي تحت، وهبعت لك الجديد في البحث ده مرة واحدة في اليوم بالكتير.",
   },
   moreResults: { en: "Here are the next ones:", ar: "ودول اللي بعدهم:" },
   noMoreResults: {
@@ -69,16 +69,16 @@ export const searchMessages = {
   }),
   learnOneSkill: {
     en: "Learn the first one you lack, and make a small sample with it to show.",
-    ar: "البداية بأول حاجة ناقصاك، ونموذج شغل صغير بيها يتعرض.",
+    ar: "اتعلّم أول حاجة ناقصاك منهم، واعمل بيها نموذج صغير تورّيه لهم.",
   },
 
   adStatesPay: {
     en: "This ad states its pay: it's on the card below.",
-    ar: "الإعلان ده كاتب الفلوس، وهي في الكارت اللي تحت.",
+    ar: "الإعلان ده كاتب بيدفعوا كام، وهتلاقيه في الكارت اللي تحت.",
   },
   adOmitsPay: {
     en: "This ad doesn't state its pay, so ask in the first call.",
-    ar: "الإعلان ده مش كاتب المرتب، فده سؤال لأول مكالمة.",
+    ar: "الإعلان ده مش كاتب المرتب، فاسأل عنه في أول مكالمة.",
   },
   askForPaySubject: {
     en: "Which job's pay would you like to know?",
@@ -98,7 +98,7 @@ export const searchMessages = {
   },
   payIsUnknown: (work: LocalizedText, minimumCount: number): LocalizedText => ({
     en: `${work.en}: fewer than ${minimumCount} open ads state a monthly salary, so any figure from me would be a guess. Ask the employer for their range, and someone who does the job.`,
-    ar: `${work.ar}: الإعلانات اللي مكتوب فيها مرتب شهري أقل من ${minimumCount}، وأي رقم أقوله هيبقى تخمين. الأضمن سؤال الشركة عن الرينج، وحد شغال في المجال.`,
+    ar: `${work.ar}: الإعلانات اللي مكتوب فيها مرتب شهري أقل من ${minimumCount}، وأي رقم أقوله هيبقى تخمين. الأضمن تسأل الشركة عن الرينج، وتسأل حد شغال في المجال.`,
   }),
 }
 

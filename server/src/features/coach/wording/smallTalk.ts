@@ -17,7 +17,7 @@ export const SMALL_TALK: Record<SmallTalkTopic, LocalizedText> = {
   },
   discouraged: {
     en: "Looking for work is tiring, and feeling this way doesn't mean you're failing. Talk to someone close to you about it. For today, one small step is enough, and I'll take it with you.",
-    ar: "التدوير على شغل بيتعب بجد، والإحساس ده مش معناه فشل. الكلام مع حد قريب منك بيفرق. والنهارده خطوة واحدة صغيرة كفاية، وأنا معاك فيها.",
+    ar: "التدوير على شغل بيتعب بجد، وإحساسك ده مش معناه إنك فشلت. اتكلم مع حد قريب منك، هتفرق. والنهارده كفاية خطوة واحدة صغيرة، وأنا معاك فيها.",
   },
   cost: {
     en: "Sekka is free, and takes no cut of your pay. Anyone who asks you for a fee is not us.",
@@ -25,7 +25,7 @@ export const SMALL_TALK: Record<SmallTalkTopic, LocalizedText> = {
   },
   abroad: {
     en: "I only show work you can do from Egypt, which includes remote jobs with foreign firms. For a move abroad, use a licensed agency and never pay for a visa up front.",
-    ar: "أنا بعرض بس الشغل اللي ينفع من مصر، ومنه شغل من البيت مع شركات بره. السفر يبقى عن طريق شركة إلحاق مرخّصة، ومن غير أي فلوس مقدّم للتأشيرة.",
+    ar: "أنا بعرض بس الشغل اللي ينفع من مصر، ومنه شغل من البيت مع شركات بره. لو هتسافر، روح لشركة إلحاق عمالة مرخّصة، وما تدفعش حاجة مقدّم عشان تأشيرة.",
   },
   unsupportedFilter: {
     en: "I can't filter by that. I can narrow by place, remote, level, job type and pay. Or ask about one job, like “what are the first one's hours?”",
@@ -33,7 +33,7 @@ export const SMALL_TALK: Record<SmallTalkTopic, LocalizedText> = {
   },
   hiring: {
     en: "For hiring, the assistant on the Hire side finds freelancers and drafts your post.",
-    ar: "للتوظيف، المساعد في «بوظّف» بيلاقي لك فريلانسرز وبيكتب لك الإعلان.",
+    ar: "لو بتدوّر على حد يشتغل معاك، المساعد في «بوظّف» بيلاقي لك فريلانسرز وبيكتب لك الإعلان.",
   },
 }
 

@@ -41,7 +41,7 @@ const describeWork: DescribeFact = (card, { conceptIds: [conceptId = ""] }) => {
   }
   if (card.matching_service) return { en: "offers this service", ar: "الخدمة دي في البروفايل" }
   const skill = formatSkillName(findListedSkillId(card, conceptId) ?? "")
-  if (skill) return { en: `lists ${skill.en} as a skill`, ar: `«${skill.ar}» ضمن المهارات` }
+  if (skill) return { en: `lists ${skill.en} as a skill`, ar: `«${skill.ar}» في مهارات البروفايل` }
   return { en: `works as “${card.headline}”`, ar: `المجال «${card.headline}»` }
 }
 
@@ -60,7 +60,7 @@ const describePrice: DescribeFact = ({ matching_service: service }, { budget }) 
 
 const describeDelivery: DescribeFact = (card, { askedOn, neededBy }) => {
   if (card.availability === "booked")
-    return { en: "fully booked for now", ar: "المواعيد مليانة حالياً" }
+    return { en: "fully booked for now", ar: "المواعيد مليانة حاليًا" }
   const dayCount = card.matching_service?.delivery_days
   if (!dayCount) return null
   const days = formatCount(dayCount, {

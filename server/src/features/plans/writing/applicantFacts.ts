@@ -39,7 +39,7 @@ const describeEducation = (brief: PlanBrief): LocalizedText | null => {
   const name = findStudyFields(education).at(-1)?.name
   if (!name) return null
   return isStillStudying(education)
-    ? { en: `I'm studying ${name.en}.`, ar: `أدرس ${name.ar}.` }
+    ? { en: `I'm studying ${name.en}.`, ar: `بدرس ${name.ar}.` }
     : { en: `I studied ${name.en}.`, ar: `درست ${name.ar}.` }
 }
 

@@ -31,7 +31,7 @@ const describeInterest = (brief: PlanBrief): LocalizedText => {
 const CLOSINGS: Record<string, LocalizedText> = {
   portfolio: {
     en: "I've included my CV and samples of my work, and I'd be glad to talk.",
-    ar: "مرفق السيرة الذاتية ونماذج من شغلي، ويسعدني نتكلم في الوقت اللي يناسبكم.",
+    ar: "مرفق الـCV ونماذج من شغلي، ويسعدني نتكلم في الوقت اللي يناسبكم.",
   },
   practical: {
     en: "I'd be glad to come in for an interview or a trial.",
@@ -40,7 +40,7 @@ const CLOSINGS: Record<string, LocalizedText> = {
 }
 const CV_CLOSING = {
   en: "My CV is attached, and I'd be glad to talk whenever suits you.",
-  ar: "مرفق السيرة الذاتية، ويسعدني أحضر مقابلة في الوقت اللي يناسبكم.",
+  ar: "مرفق الـCV، ويسعدني أحضر مقابلة في الوقت اللي يناسبكم.",
 }
 
 const writeProposal = (brief: PlanBrief) => {

@@ -6,7 +6,7 @@ export const writePriceStep = ({ job }: PlanBrief): StepContent => ({
   text: { en: "Work out your price and delivery time", ar: "احسب سعرك ومدة التسليم" },
   detail: joinSentences(describeStatedPay(job), {
     en: "Count your hours, add two rounds of changes, and name one figure.",
-    ar: "احسب ساعات شغلك، زوّد جولتين تعديلات، وقول رقم واحد.",
+    ar: "احسب ساعات شغلك، اعمل حساب تعديلين، وقول رقم واحد.",
   }),
 })
 
@@ -31,7 +31,7 @@ export const writeBriefingStep = (): StepContent => ({
 
 export const writeScopeStep = ({ job }: PlanBrief): StepContent => ({
   kind: "review_offer",
-  text: { en: "Agree the price and scope in writing", ar: "اتفقوا على السعر والمطلوب كتابةً" },
+  text: { en: "Agree the price and scope in writing", ar: "اتفقوا على السعر والمطلوب واكتبوهم" },
   detail: joinSentences(
     {
       en: "Include the delivery date and the number of changes.",
@@ -39,7 +39,7 @@ export const writeScopeStep = ({ job }: PlanBrief): StepContent => ({
     },
     job.source === "app" && {
       en: "Use “Agree deal” in your chat.",
-      ar: "سجّلوا الاتفاق من جوه المحادثة.",
+      ar: "دوس «اعمل اتفاق» في المحادثة.",
     },
   ),
 })

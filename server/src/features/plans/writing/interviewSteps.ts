@@ -44,7 +44,7 @@ const REMOTE_INTERVIEW_ADVICE: LocalizedText = {
 
 const ON_SITE_INTERVIEW_ADVICE: LocalizedText = {
   en: "Check the route the night before. Take your ID and two copies of your CV, and arrive 15 minutes early.",
-  ar: "شوف الطريق من بالليل. خد البطاقة ونسختين من الـCV، واوصل قبل ميعادك بربع ساعة.",
+  ar: "شوف الطريق من الليلة اللي قبلها. خد البطاقة ونسختين من الـCV، واوصل قبل ميعادك بربع ساعة.",
 }
 
 export const writeInterviewStep = ({ job }: PlanBrief): StepContent => ({
@@ -67,7 +67,7 @@ export const writeThankYouStep = (brief: PlanBrief): StepContent => {
     draft: composeLetter(brief, [
       {
         en: `It was good to talk with you about ${job.en}. I'm even more interested now, and I look forward to the next step.`,
-        ar: `سعدت بالمقابلة بخصوص ${job.ar}. اهتمامي بالفرصة زاد بعد كلامنا، وفي انتظار الخطوة الجاية.`,
+        ar: `اتشرفت بمقابلتكم بخصوص ${job.ar}. اهتمامي بالفرصة زاد بعد كلامنا، وفي انتظار الخطوة الجاية.`,
       },
     ]),
   }

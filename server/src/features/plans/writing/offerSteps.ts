@@ -14,7 +14,7 @@ export const writeReviewOfferStep = (brief: PlanBrief): StepContent => {
     draft: composeLetter(brief, [
       {
         en: `I was very glad to get your offer for ${job.en}. Could you send it in writing, with the net pay, hours, insurance and start date?`,
-        ar: `سعدت جدًا بعرضكم بخصوص ${job.ar}. ممكن تبعتوه مكتوب، وفيه صافي المرتب والمواعيد والتأمينات وتاريخ البداية؟`,
+        ar: `فرحت جدًا بعرضكم بخصوص ${job.ar}. ممكن تبعتوه مكتوب، وفيه صافي المرتب والمواعيد والتأمينات وتاريخ البداية؟`,
       },
     ]),
   }
@@ -42,7 +42,7 @@ export const writeNegotiateStep = (brief: PlanBrief): StepContent => ({
   draft: composeLetter(brief, [
     {
       en: "I appreciate the offer and I'd like to join you. Before I confirm, is there room to improve the pay, or to review it after probation?",
-      ar: "العرض محل تقدير ويسعدني أنضم لكم. قبل ما أأكد، فيه مجال لتحسين المرتب أو مراجعته بعد فترة الاختبار؟",
+      ar: "شكرًا على العرض، ويسعدني أنضم لكم. قبل ما أأكد، فيه مجال لتحسين المرتب أو مراجعته بعد فترة الاختبار؟",
     },
   ]),
 })

@@ -35,5 +35,5 @@ export const describeStatedPay = ({
   const [low, high] = [formatNumber(min), formatNumber(max)]
   return min === max
     ? { en: `The ad says EGP ${low}.`, ar: `الإعلان كاتب ${low} جنيه.` }
-    : { en: `The ad says EGP ${low} to ${high}.`, ar: `الإعلان كاتب من ${low} لـ ${high} جنيه.` }
+    : { en: `The ad says EGP ${low} to ${high}.`, ar: `الإعلان كاتب من ${low} لحد ${high} جنيه.` }
 }

@@ -52,7 +52,7 @@ const describeText = (brief: PlanBrief) => {
 
 const GIG_ADVICE = {
   en: "Clients decide from the first sample, so lead with the one most like their request.",
-  ar: "العميل بيقرر من أول عينة، فابدأ بأقرب واحدة لطلبه.",
+  ar: "العميل بيقرر من أول نموذج يشوفه، فابدأ بأقرب واحد لطلبه.",
 }
 
 /** What to put in front of this employer first. */

@@ -38,7 +38,7 @@ export const writeFollowUpStep = (brief: PlanBrief): StepContent => {
     text: { en: "Follow up if there is no reply", ar: "تابع معاهم لو محدش رد" },
     detail: {
       en: "Send it in the morning, the same way you applied.",
-      ar: "ابعتها الصبح، من نفس الطريق اللي قدّمت منه.",
+      ar: "ابعتها الصبح، بنفس الطريقة اللي قدّمت بيها.",
     },
     draft: composeLetter(brief, [
       {
@@ -56,12 +56,12 @@ export const writeLastFollowUpStep = (brief: PlanBrief): StepContent => {
     text: { en: "Follow up once more, then move on", ar: "تابع مرة أخيرة وكمّل طريقك" },
     detail: {
       en: "Silence is common and says little about you. If nothing comes, archive this job and pick the next.",
-      ar: "عدم الرد بيحصل كتير ومش عيب فيك. لو مفيش جديد، أرشف الوظيفة وشوف اللي بعدها.",
+      ar: "شركات كتير مش بترد، وده مش عيب فيك. لو مفيش جديد، ودّي الوظيفة الأرشيف وشوف اللي بعدها.",
     },
     draft: composeLetter(brief, [
       {
         en: `I'm checking one last time about ${job.en}. If you've chosen someone else, please keep me in mind for similar work.`,
-        ar: `بتابع لآخر مرة بخصوص ${job.ar}. لو الاختيار تم، يسعدني تفتكروني في أي فرصة مشابهة.`,
+        ar: `بتابع لآخر مرة بخصوص ${job.ar}. لو اخترتوا حد تاني، يسعدني تفتكروني في أي فرصة مشابهة.`,
       },
     ]),
   }

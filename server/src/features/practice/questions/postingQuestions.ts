@@ -21,7 +21,7 @@ export const listSkillQuestions = (skillId: string): Question[] => {
   if (!skill) return []
   const tip = {
     en: `Name exactly what you did with ${skill.en}. A course project counts, if you say that it was one.`,
-    ar: `إيه اللي اتعمل بالظبط في ${skill.ar}. ومشروع الكورس يتحسب، طالما اتقال إنه كورس.`,
+    ar: `قول عملت إيه بالظبط في ${skill.ar}. مشروع الكورس بيتحسب، بس قول إنه كورس.`,
   }
   return SKILL_QUESTION_TEXTS.map((createText) => ({
     style: "story",
@@ -49,6 +49,6 @@ export const listDutyQuestions = (job: Job, language: Language): Question[] =>
       },
       tip: {
         en: "Name the tools you would use, and how you would know that it was done right.",
-        ar: "الأدوات اللي هتستخدمها، وإزاي تعرف إنها اتعملت صح.",
+        ar: "وضّح الأدوات اللي هتستخدمها، وإزاي تعرف إنها اتعملت صح.",
       },
     }))
