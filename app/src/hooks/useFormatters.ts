@@ -7,6 +7,7 @@ import {
   formatLongDate,
   formatShortDate,
   formatTimeAgo,
+  formatTimeOfDay,
 } from "#utils/formatDate.ts"
 import { formatMoney, formatPay, type Pay } from "#utils/formatMoney.ts"
 
@@ -23,6 +24,7 @@ export const useFormatters = () => {
       formatDaysAgo: (value: string) => formatDaysAgo(t, value),
       formatTimeAgo: (instant: string) => formatTimeAgo(t, instant),
       formatClockTime: (instant: string) => formatClockTime(t, instant),
+      formatHour: (hour: number) => formatTimeOfDay(t, hour),
     }),
     [t],
   )

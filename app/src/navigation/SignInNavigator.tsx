@@ -5,7 +5,7 @@ import CodeScreen from "#screens/onboarding/CodeScreen/CodeScreen.tsx"
 import SignInScreen from "#screens/onboarding/SignInScreen/SignInScreen.tsx"
 import UnderageScreen from "#screens/onboarding/UnderageScreen/UnderageScreen.tsx"
 import WelcomeScreen from "#screens/onboarding/WelcomeScreen/WelcomeScreen.tsx"
-import { isAwaitingCode, useSentCode } from "#services/onboarding/useSentCode.ts"
+import { isAwaitingCode, useSentCode } from "#services/session/useSentCode.ts"
 import NavigationRoot from "./NavigationRoot.tsx"
 import type { SignInParams } from "./onboardingRoutes.ts"
 

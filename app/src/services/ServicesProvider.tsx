@@ -44,6 +44,10 @@ const ServicesProvider = ({ ports, i18n, children }: ServicesProviderProps) => {
     startServices(ports, i18n).then(setServices, showBoundary)
   }, [ports, i18n, showBoundary])
 
+  // Android remounts the app when it recreates the activity. A session left open would keep writing
+  // its cache to storage, even after a later sign-out.
+  useEffect(() => () => services?.sessionManager.closeSession(), [services])
+
   return services && <SessionProvider {...services}>{children}</SessionProvider>
 }
 

@@ -18,7 +18,7 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies.en
 
-export const textVariants = {
+const textVariants = {
   display: { fontSize: 28, weight: "bold" },
   title: { fontSize: 22, weight: "bold" },
   header: { fontSize: 17, weight: "semibold" },

@@ -1,9 +1,11 @@
 import { CAIRO_TIME_ZONE, toCairoDate } from "@sekka/contract"
+import { memoize } from "es-toolkit"
 import type { TFunction } from "i18next"
 
 type Translate = TFunction<"common">
 
 const MINUTE_MS = 60_000
+const HOUR_MS = 3_600_000
 const DAY_MS = 86_400_000
 const DATE_LENGTH = "YYYY-MM-DD".length
 
@@ -14,11 +16,17 @@ const cairoClockFormat = new Intl.DateTimeFormat("en-GB", {
   hour12: false,
 })
 
+// Intl is slow on Hermes, and Cairo's date changes only on the hour.
+const getDateAtHour = memoize((epochHour: number) => toCairoDate(new Date(epochHour * HOUR_MS)))
+
+/** The date in Cairo at `timestamp`, which is in milliseconds since the epoch. */
+export const getCairoDate = (timestamp: number) => getDateAtHour(Math.floor(timestamp / HOUR_MS))
+
 // Every `value` below is a YYYY-MM-DD date or an ISO instant, which is read in Cairo time.
 const toUtcMidnight = (value: string) =>
-  new Date(value.length === DATE_LENGTH ? value : toCairoDate(new Date(value)))
+  new Date(value.length === DATE_LENGTH ? value : getCairoDate(Date.parse(value)))
 
-export const getToday = () => toCairoDate(new Date())
+export const getToday = () => getCairoDate(Date.now())
 
 /** Calendar days from today to `value`; negative for the past. */
 export const countDaysFromToday = (value: string) =>
@@ -78,10 +86,13 @@ export const formatTimeAgo = (t: Translate, instant: string) => {
   return formatDaysAgo(t, instant)
 }
 
+/** "10:00 AM", from an `hour` of 0 to 23. */
+export const formatTimeOfDay = (t: Translate, hour: number, minuteText = "00") =>
+  t(hour < 12 ? "time_am" : "time_pm", { time: `${hour % 12 || 12}:${minuteText}` })
+
 /** "2:14 PM" */
 export const formatClockTime = (t: Translate, instant: string) => {
   const [hourText, minuteText] = cairoClockFormat.format(new Date(instant)).split(":")
   // Some engines print midnight as 24.
-  const hour = Number(hourText) % 24
-  return t(hour < 12 ? "time_am" : "time_pm", { time: `${hour % 12 || 12}:${minuteText}` })
+  return formatTimeOfDay(t, Number(hourText) % 24, minuteText)
 }

@@ -1,6 +1,6 @@
 import { detectMainScript, type Language } from "@sekka/contract"
 
-export type Direction = "ltr" | "rtl"
+type Direction = "ltr" | "rtl"
 
 const ARABIC_LETTER = /[\u0621-\u064A]/
 const LATIN_LETTER = /[A-Za-z]/

@@ -2,8 +2,9 @@ import { SIGN_IN_CODE_LENGTH } from "@sekka/contract"
 import clsx from "clsx"
 import { range } from "es-toolkit"
 import { useState } from "react"
-import { StyleSheet, TextInput, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import Field from "#components/Field/Field.tsx"
+import Input from "#components/Input/Input.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useLanguage } from "#hooks/useLanguage.ts"
 import { colors } from "#theme/tokens.ts"
@@ -50,7 +51,8 @@ const CodeField = ({ label, value, onChange, error }: CodeFieldProps) => {
             </View>
           ))}
         </View>
-        <TextInput
+        <Input
+          isLeftToRight
           autoFocus
           caretHidden
           aria-label={label}

@@ -1,11 +1,9 @@
 import { formatNumber, LIMITS } from "@sekka/contract"
 import clsx from "clsx"
-import type { LucideIcon } from "lucide-react-native"
 import SendHorizontal from "lucide-react-native/icons/send-horizontal"
 import WifiOff from "lucide-react-native/icons/wifi-off"
-import type { Ref } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View, type TextInput } from "react-native"
+import { StyleSheet, View } from "react-native"
 import Banner from "#components/Banner/Banner.tsx"
 import FieldError from "#components/FieldError/FieldError.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
@@ -27,10 +25,7 @@ interface ComposerProps {
   isSending?: boolean
   /** Disables the composer and says why. */
   disabledNotice?: string | null
-  disabledIcon?: LucideIcon
   lengthLimit?: number
-  autoFocus?: boolean
-  ref?: Ref<TextInput>
 }
 
 const Composer = ({
@@ -39,9 +34,7 @@ const Composer = ({
   placeholder,
   isSending = false,
   disabledNotice,
-  disabledIcon = WifiOff,
   lengthLimit = LIMITS.messageLength,
-  ...inputProps
 }: ComposerProps) => {
   const { t } = useTranslation()
   const { heightStyle, handleContentSizeChange } = useGrowingHeight(
@@ -55,7 +48,7 @@ const Composer = ({
 
   return (
     <View className="gap-2 bg-white px-4 pb-3 pt-2">
-      {disabledNotice ? <Banner icon={disabledIcon} message={disabledNotice} /> : null}
+      {disabledNotice ? <Banner icon={WifiOff} message={disabledNotice} /> : null}
       {isTooLong && (
         <FieldError message={t("text_too_long", { limit: formatNumber(lengthLimit) })} />
       )}
@@ -67,7 +60,6 @@ const Composer = ({
           )}
         >
           <Input
-            {...inputProps}
             multiline
             aria-label={placeholder}
             aria-disabled={isDisabled}

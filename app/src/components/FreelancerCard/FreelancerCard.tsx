@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import Button from "#components/Button/Button.tsx"
 import Card from "#components/Card/Card.tsx"
-import MatchReason from "#components/MatchReason/MatchReason.tsx"
 import { useImageViewer } from "#components/ImageViewer/useImageViewer.tsx"
+import MatchReason from "#components/MatchReason/MatchReason.tsx"
 import SampleGrid from "#components/SampleGrid/SampleGrid.tsx"
 import { useStartConversation } from "#services/chat/useStartConversation.ts"
 import { useFreelancerPrefetch } from "#services/freelancers/useFreelancer.ts"
@@ -26,7 +26,7 @@ const FreelancerCard = ({ freelancer, reason }: FreelancerCardProps) => {
   const { t } = useTranslation("freelancers")
   const navigation = useNavigation()
   const isOwnCard = useCurrentUser().id === userId
-  const { startConversation, isStarting } = useStartConversation()
+  const { startConversation, isStarting } = useStartConversation(userId)
   const { viewer, openViewer } = useImageViewer(portfolio)
   useFreelancerPrefetch(userId)
 
@@ -49,7 +49,7 @@ const FreelancerCard = ({ freelancer, reason }: FreelancerCardProps) => {
             label={t("message_short")}
             accessibilityLabel={t("message_person", { name })}
             isLoading={isStarting}
-            onPress={() => startConversation({ userId })}
+            onPress={() => startConversation()}
             className="grow"
           />
         )}

@@ -7,7 +7,7 @@ import {
   type LocalizedText,
 } from "@sekka/contract"
 
-export interface GovernorateMatch {
+interface GovernorateMatch {
   id: GovernorateId
   /** Set when the query matched one of the governorate's towns rather than its own name. */
   town?: LocalizedText

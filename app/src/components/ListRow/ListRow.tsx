@@ -7,7 +7,7 @@ import Icon from "#components/Icon/Icon.tsx"
 import Text from "#components/Text/Text.tsx"
 import RowLabel, { type RowLabelProps } from "./RowLabel.tsx"
 
-export interface ListRowProps extends RowLabelProps {
+interface ListRowProps extends RowLabelProps {
   icon?: LucideIcon
   value?: string
   leading?: ReactNode

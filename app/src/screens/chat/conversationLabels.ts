@@ -14,7 +14,7 @@ const formatBody = (body: string) =>
     body,
   )
 
-/** Returns a function that words a message in one line: its text, or the step of the deal. */
+/** Returns a function that formats a message as one line: its text, or the step of the deal. */
 export const useDescribeMessage = ({ peer }: Conversation) => {
   const { t } = useTranslation("chat")
   const { formatMoney } = useFormatters()

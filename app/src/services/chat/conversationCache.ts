@@ -1,6 +1,7 @@
 import { mergeMessages, type ChatMessage, type Conversation } from "@sekka/contract"
 import type { DataTag, QueryClient, QueryKey } from "@tanstack/react-query"
 import { orderBy } from "es-toolkit"
+import { patchQueryData } from "#services/api/cacheUpdates.ts"
 import { getQueryKey, type ApiPages } from "#services/api/queryKeys.ts"
 import { applyMessage } from "./conversationUpdates.ts"
 
@@ -39,23 +40,19 @@ export const updateConversation = (
   id: string,
   update: ConversationUpdate,
 ) => {
-  const updateQuery = <Data>(queryKey: QueryKey, updateData: (data: Data) => Data) => {
-    const state = queryClient.getQueryState<Data>(queryKey)
-    if (state?.data === undefined) return
-    queryClient.setQueryData(queryKey, updateData(state.data), { updatedAt: state.dataUpdatedAt })
-    // Writing clears an invalidation, and a response under way may predate this change.
-    if (state.isInvalidated || state.fetchStatus === "fetching")
-      void queryClient.invalidateQueries({ queryKey, exact: true })
-  }
-
-  updateQuery(getConversationKey(id), update)
+  patchQueryData(queryClient, getConversationKey(id), update)
   for (const [queryKey] of queryClient.getQueriesData(LIST_FILTER))
-    updateQuery<ConversationPages>(queryKey, (data) => updatePages(data, id, update))
+    patchQueryData<ConversationPages>(queryClient, queryKey, (data) =>
+      updatePages(data, id, update),
+    )
 }
 
 export const receiveMessage = (queryClient: QueryClient, message: ChatMessage) => {
   const id = message.conversation_id
-  queryClient.setQueryData(getHistoryKey(id), (known) => known && mergeMessages(known, [message]))
+  queryClient.setQueryData(
+    getHistoryKey(id),
+    (cached) => cached && mergeMessages(cached, [message]),
+  )
   updateConversation(queryClient, id, (conversation) => applyMessage(conversation, message))
   if (!findListedConversation(queryClient, id)) void queryClient.invalidateQueries(LIST_FILTER)
 }

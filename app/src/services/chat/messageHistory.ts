@@ -21,22 +21,30 @@ export const addToHistory = (
   conversationId: string,
   messages: ChatMessage[],
 ) =>
-  queryClient.setQueryData(getHistoryKey(conversationId), (known = []) =>
-    mergeMessages(known, messages),
+  queryClient.setQueryData(getHistoryKey(conversationId), (cached = []) =>
+    mergeMessages(cached, messages),
   )
 
-export const isHistoryBehind = (conversation: Conversation, messages: ChatMessage[] | undefined) =>
+export const isHistoryIncomplete = (
+  conversation: Conversation,
+  messages: ChatMessage[] | undefined,
+) =>
   !messages ||
   getSyncedSequence(messages, hasAgreedDeal(conversation.deal_state)) <
     getLastSequence(conversation)
 
-/** Each page is saved as it arrives, so an interrupted catch-up resumes where it stopped. */
-const catchUp = async ({ queryClient, callApi }: HistoryServices, conversation: Conversation) => {
+/** Each page is saved as it arrives, so an interrupted sync resumes where it stopped. */
+const fetchMissingMessages = async (
+  { queryClient, callApi }: HistoryServices,
+  conversation: Conversation,
+) => {
   const { id } = conversation
   const readHistory = () => queryClient.getQueryData(getHistoryKey(id)) ?? []
-  const known = readHistory()
+  const cached = readHistory()
   const after =
-    known.length > 0 ? getSyncedSequence(known, hasAgreedDeal(conversation.deal_state)) : undefined
+    cached.length > 0
+      ? getSyncedSequence(cached, hasAgreedDeal(conversation.deal_state))
+      : undefined
 
   let cursor: string | undefined
   do {
@@ -48,11 +56,11 @@ const catchUp = async ({ queryClient, callApi }: HistoryServices, conversation: 
   return readHistory()
 }
 
-/** The query never runs by itself: it is fetched only when `isHistoryBehind`. */
+/** The query never runs by itself: it is fetched only when `isHistoryIncomplete`. */
 export const getHistoryOptions = (services: HistoryServices, conversation: Conversation) =>
   queryOptions({
     queryKey: getHistoryKey(conversation.id),
-    queryFn: () => catchUp(services, conversation),
+    queryFn: () => fetchMissingMessages(services, conversation),
     enabled: false,
     staleTime: 0,
     ...getPersistenceOptions(true),

@@ -1,14 +1,13 @@
-import { keepPreviousData, useQueryClient } from "@tanstack/react-query"
+import { useQueryClient } from "@tanstack/react-query"
 import { useApiInfiniteQuery } from "#services/api/useApiInfiniteQuery.ts"
 import { useApiQuery } from "#services/api/useApiQuery.ts"
+import { useSearchOptions } from "#services/api/useSearchOptions.ts"
 import { findListedConversation } from "./conversationCache.ts"
 
-export const useConversations = (searchText: string) =>
-  useApiInfiniteQuery(
-    "listConversations",
-    { query: { q: searchText || undefined } },
-    { isPersisted: searchText === "", placeholderData: keepPreviousData },
-  )
+export const useConversations = (searchText: string) => {
+  const query = { q: searchText || undefined }
+  return useApiInfiniteQuery("listConversations", { query }, useSearchOptions(query))
+}
 
 /** Opens at once, and offline, from the list's copy. */
 export const useConversation = (id: string) => {

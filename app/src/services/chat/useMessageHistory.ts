@@ -4,9 +4,9 @@ import { useEffect } from "react"
 import { useApiMutation } from "#services/api/useApiMutation.ts"
 import { useServices } from "#services/ServicesContext.ts"
 import { getHistoryKey } from "./conversationCache.ts"
-import { addToHistory, getHistoryOptions, isHistoryBehind } from "./messageHistory.ts"
+import { addToHistory, getHistoryOptions, isHistoryIncomplete } from "./messageHistory.ts"
 
-const CATCH_UP_INTERVAL_MS = 3_000
+const SYNC_INTERVAL_MS = 3_000
 const OFFLINE_MESSAGE_COUNT = 100
 const PREFETCHED_CONVERSATION_COUNT = 10
 
@@ -17,20 +17,20 @@ export const useMessageHistory = (conversation: Conversation) => {
   const { id } = conversation
   const query = useQuery(getHistoryOptions(services, conversation))
   const { refetch } = query
-  const isBehind = isHistoryBehind(conversation, query.data)
+  const isIncomplete = isHistoryIncomplete(conversation, query.data)
 
   useEffect(() => {
-    if (!isBehind) return
-    const catchUp = () => void refetch({ cancelRefetch: false })
-    catchUp()
-    const timer = setInterval(catchUp, CATCH_UP_INTERVAL_MS)
+    if (!isIncomplete) return
+    const fetchMissingMessages = () => void refetch({ cancelRefetch: false })
+    fetchMissingMessages()
+    const timer = setInterval(fetchMissingMessages, SYNC_INTERVAL_MS)
     return () => clearInterval(timer)
-  }, [isBehind, refetch])
+  }, [isIncomplete, refetch])
 
   useEffect(() => {
     const trimHistory = () =>
-      void queryClient.setQueryData(getHistoryKey(id), (known) =>
-        known?.slice(-OFFLINE_MESSAGE_COUNT),
+      void queryClient.setQueryData(getHistoryKey(id), (cached) =>
+        cached?.slice(-OFFLINE_MESSAGE_COUNT),
       )
     return trimHistory
   }, [id, queryClient])
@@ -57,7 +57,9 @@ export const useHistoryPrefetch = (conversations: Conversation[]) => {
   const { queryClient, callApi } = useServices()
   useEffect(() => {
     for (const conversation of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
-      if (isHistoryBehind(conversation, queryClient.getQueryData(getHistoryKey(conversation.id))))
+      if (
+        isHistoryIncomplete(conversation, queryClient.getQueryData(getHistoryKey(conversation.id)))
+      )
         void queryClient.prefetchQuery(getHistoryOptions({ queryClient, callApi }, conversation))
     }
   }, [callApi, conversations, queryClient])

@@ -3,7 +3,7 @@ import { intersection } from "es-toolkit"
 import type { Control } from "react-hook-form"
 import { z } from "zod"
 
-export interface ApplicationFormValues {
+interface ApplicationFormValues {
   price_egp: string
   note: string
   portfolio_ids: string[]

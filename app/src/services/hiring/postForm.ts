@@ -31,7 +31,7 @@ export const toPostFormValues = (post: PostDraft, homeCity: PostDraft["city"]) =
   needed_by: post.needed_by,
   questions: post.questions,
 })
-export type PostFormValues = ReturnType<typeof toPostFormValues>
+type PostFormValues = ReturnType<typeof toPostFormValues>
 
 const toPostInput = (values: PostFormValues): z.input<typeof newJobPostSchema> => ({
   ...values,

@@ -1,4 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query"
+import { mapPageItems } from "#services/api/cacheUpdates.ts"
 import { getInfiniteQueryKey, getQueryKey } from "#services/api/queryKeys.ts"
 import { useApiInfiniteQuery } from "#services/api/useApiInfiniteQuery.ts"
 import { useApiMutation } from "#services/api/useApiMutation.ts"
@@ -21,18 +22,12 @@ export const useMarkRead = () => {
 
   /** Without `notificationId`, marks every notification. */
   const markReadInCache = (notificationId?: string) => {
-    queryClient.setQueryData(
-      getInfiniteQueryKey("listNotifications", { query: {} }),
-      (inbox) =>
-        inbox && {
-          ...inbox,
-          pages: inbox.pages.map((page) => ({
-            ...page,
-            items: page.items.map((item) =>
-              !notificationId || item.id === notificationId ? { ...item, read: true } : item,
-            ),
-          })),
-        },
+    queryClient.setQueryData(getInfiniteQueryKey("listNotifications", { query: {} }), (inbox) =>
+      mapPageItems(inbox, (items) =>
+        items.map((item) =>
+          !notificationId || item.id === notificationId ? { ...item, read: true } : item,
+        ),
+      ),
     )
     queryClient.setQueryData(
       getQueryKey("getUnreadNotifications", {}),

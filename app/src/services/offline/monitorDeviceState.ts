@@ -11,7 +11,11 @@ export const monitorDeviceState = (apiUrl: string) => {
   NetInfo.configure({
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
+    reachabilityTest: (response) => {
+      // On Android, NetInfo's events carry the system's own verdict until this result changes.
+      onlineManager.setOnline(response.ok)
+      return Promise.resolve(response.ok)
+    },
   })
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),

@@ -2,7 +2,7 @@ import { useDraft } from "#hooks/useDraft.ts"
 import { useLanguage } from "#hooks/useLanguage.ts"
 import { useApiMutation } from "#services/api/useApiMutation.ts"
 import { useServices } from "#services/ServicesContext.ts"
-import { useSentCode } from "./useSentCode.ts"
+import { useSentCode } from "#services/session/useSentCode.ts"
 
 /** The birth date given for a new account, or null for someone who says they have an account. */
 export const useBirthDate = () => useDraft<string | null>("onboarding:birth-date", null)

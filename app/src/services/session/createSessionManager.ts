@@ -45,6 +45,7 @@ export const createSessionManager = (device: DeviceServices, savedToken: string 
   return {
     getSession: sessionStore.getValue,
     subscribe: sessionStore.subscribe,
+    closeSession: () => sessionStore.getValue().close(),
     signIn: async (token: string, user: User) => {
       await ports.tokenStore.saveToken(token)
       replaceSession(token, user)

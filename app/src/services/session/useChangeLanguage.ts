@@ -7,7 +7,7 @@ export const useChangeLanguage = () => {
   const { i18n, token, queryClient } = useServices()
   const { mutate: updateMe } = useUpdateMe({
     isQueuedOffline: true,
-    // The server words reasons, notifications and skill names in the account's language.
+    // The server localizes reasons, notifications and skill names in the account's language.
     onSettled: () => void queryClient.invalidateQueries(),
   })
   return (language: Language) => {

@@ -1,5 +1,5 @@
-import { toCairoDate, type ChatMessage } from "@sekka/contract"
-import { memoize } from "es-toolkit"
+import type { ChatMessage } from "@sekka/contract"
+import { getCairoDate } from "#utils/formatDate.ts"
 
 const RUN_INTERVAL_MS = 5 * 60_000
 
@@ -11,10 +11,7 @@ export interface TimelineEntry {
   endsRun: boolean
 }
 
-// Intl is slow on Hermes, and Cairo's date changes only on the hour.
-const getDateAtHour = memoize((hour: string) => toCairoDate(new Date(`${hour}:00:00Z`)))
-const getDate = ({ sent_at }: ChatMessage) =>
-  getDateAtHour(sent_at.slice(0, "YYYY-MM-DDTHH".length))
+const getDate = ({ sent_at }: ChatMessage) => getCairoDate(Date.parse(sent_at))
 
 const isSameRun = (first: ChatMessage, second: ChatMessage) =>
   first.sender_id === second.sender_id &&

@@ -7,8 +7,8 @@ import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import SegmentedControl from "#components/SegmentedControl/SegmentedControl.tsx"
 import { useSchemaForm } from "#hooks/useSchemaForm.ts"
 import type { SignInScreenProps } from "#navigation/onboardingRoutes.ts"
-import { isResendPending, useRequestCode, useSentCode } from "#services/onboarding/useSentCode.ts"
 import { useBirthDate } from "#services/onboarding/useSubmitCode.ts"
+import { isResendPending, useRequestCode, useSentCode } from "#services/session/useSentCode.ts"
 import StepScreen from "../components/StepScreen.tsx"
 
 const METHODS = ["mobile", "email"] as const

@@ -28,7 +28,10 @@ const ChatComposer = ({ conversation, messages }: ChatComposerProps) => {
     role === "hirer" && service
       ? t("opener_service", { service: service.name })
       : t(`opener_${role}`)
-  const isUntouched = conversation.last_message === null && text === "" && !isSending
+  // The hirer's opener asks about availability, which an applicant has already answered.
+  const isPeerApplicant = role === "hirer" && conversation.job_id !== null
+  const hasOpener =
+    !isPeerApplicant && conversation.last_message === null && text === "" && !isSending
 
   const handleChangeText = (nextText: string) => {
     changeText(nextText)
@@ -40,7 +43,7 @@ const ChatComposer = ({ conversation, messages }: ChatComposerProps) => {
       <View className="px-4">
         {error && <Banner tone="error" message={error.message} onDismiss={dismissError} />}
         {!error && !isOnline && <Banner icon={WifiOff} message={t("offline_notice")} />}
-        {isUntouched && (
+        {hasOpener && (
           <View className="flex-row">
             <Chip label={opener} onPress={() => changeText(opener)} />
           </View>

@@ -16,10 +16,9 @@ const PublishedProfile = ({ profile }: { profile: FreelancerProfile }) => {
   const { t } = useTranslation("freelancers")
   const navigation = useNavigation()
   const isOwnProfile = useCurrentUser().id === userId
-  const { startConversation, isStarting } = useStartConversation()
+  const { startConversation, isStarting } = useStartConversation(userId)
 
-  const handleServicePress = (service: Service) =>
-    startConversation({ userId, serviceName: service.name })
+  const handleServicePress = (service: Service) => startConversation(service.name)
   const mainAction = isOwnProfile
     ? {
         icon: Pencil,
@@ -30,7 +29,7 @@ const PublishedProfile = ({ profile }: { profile: FreelancerProfile }) => {
         icon: MessageCircle,
         label: t("message"),
         isLoading: isStarting,
-        onPress: () => startConversation({ userId }),
+        onPress: () => startConversation(),
       }
 
   return (

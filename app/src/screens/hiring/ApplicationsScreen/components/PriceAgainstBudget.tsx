@@ -18,7 +18,7 @@ interface BudgetLineProps {
   maxEgp: number
 }
 
-/** The budget as a stretch of line, and the price as a station on it. */
+/** The budget as a range on a scale, and the price as a marker on it. */
 const BudgetLine = ({ priceEgp, minEgp, maxEgp }: BudgetLineProps) => {
   const toOffset = (amountEgp: number) =>
     `${clamp((100 * amountEgp) / (maxEgp * SCALE_FACTOR), 0, 100)}%` as const

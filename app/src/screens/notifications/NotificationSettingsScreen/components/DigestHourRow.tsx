@@ -8,7 +8,7 @@ import ListRow from "#components/ListRow/ListRow.tsx"
 import Sheet from "#components/Sheet/Sheet.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useDisclosure } from "#hooks/useDisclosure.ts"
-import { useHourFormatter } from "#screens/notifications/useHourFormatter.ts"
+import { useFormatters } from "#hooks/useFormatters.ts"
 import { useCurrentUser } from "#services/session/useCurrentUser.ts"
 import { useUpdateMe } from "#services/session/useUpdateMe.ts"
 
@@ -16,7 +16,7 @@ const HOURS = range(NOTIFICATION_HOURS.first, NOTIFICATION_HOURS.last + 1)
 
 const DigestHourRow = () => {
   const { t } = useTranslation("notifications")
-  const formatHour = useHourFormatter()
+  const { formatHour } = useFormatters()
   const user = useCurrentUser()
   const sheet = useDisclosure()
   const { mutate, isPending, variables } = useUpdateMe()

@@ -5,11 +5,11 @@ import Banner from "#components/Banner/Banner.tsx"
 import Button from "#components/Button/Button.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import { useSchemaForm } from "#hooks/useSchemaForm.ts"
-import { useRequestEmailCode } from "#services/notifications/useAddEmail.ts"
+import { useRequestCode } from "#services/session/useSentCode.ts"
 
 const EmailAddressForm = () => {
   const { t } = useTranslation("notifications")
-  const codeRequest = useRequestEmailCode()
+  const codeRequest = useRequestCode("add-email")
   const { form, submit } = useSchemaForm(emailFormSchema, {
     defaultValues: { identifier: "" },
     draftKey: "add-email:address",

@@ -6,8 +6,8 @@ import Card from "#components/Card/Card.tsx"
 import ListRow from "#components/ListRow/ListRow.tsx"
 import Sheet from "#components/Sheet/Sheet.tsx"
 import { useDisclosure } from "#hooks/useDisclosure.ts"
-import { usePendingEmail } from "#services/notifications/useAddEmail.ts"
 import { useCurrentUser } from "#services/session/useCurrentUser.ts"
+import { useSentCode } from "#services/session/useSentCode.ts"
 import { formatIdentifier } from "#utils/formatIdentifier.ts"
 import EmailAddressForm from "./EmailAddressForm.tsx"
 import EmailCodeForm from "./EmailCodeForm.tsx"
@@ -16,7 +16,7 @@ const EmailCard = () => {
   const { t } = useTranslation("notifications")
   const address = useCurrentUser().identifiers.findLast(isEmailIdentifier)
   const sheet = useDisclosure()
-  const [pendingEmail] = usePendingEmail()
+  const [pendingEmail] = useSentCode("add-email")
 
   return (
     <Card variant="wash" padding="none" className="px-4 py-1">

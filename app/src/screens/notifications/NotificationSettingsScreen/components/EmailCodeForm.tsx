@@ -7,24 +7,20 @@ import CodeField from "#components/CodeField/CodeField.tsx"
 import ResendCodeButton from "#components/ResendCodeButton/ResendCodeButton.tsx"
 import Text from "#components/Text/Text.tsx"
 import { showToast } from "#components/Toast/toastStore.ts"
-import {
-  usePendingEmail,
-  useRequestEmailCode,
-  useVerifyEmail,
-  type PendingEmail,
-} from "#services/notifications/useAddEmail.ts"
+import { useAddEmail } from "#services/notifications/useAddEmail.ts"
+import { useRequestCode, useSentCode, type SentCode } from "#services/session/useSentCode.ts"
 import { formatIdentifier } from "#utils/formatIdentifier.ts"
 
-interface EmailCodeFormProps extends PendingEmail {
+interface EmailCodeFormProps extends SentCode {
   onVerified: () => void
 }
 
 const EmailCodeForm = ({ identifier, resendAt, onVerified }: EmailCodeFormProps) => {
   const { t } = useTranslation(["notifications", "onboarding"])
   const [code, setCode] = useState("")
-  const [, , clearPendingEmail] = usePendingEmail()
-  const codeRequest = useRequestEmailCode()
-  const verification = useVerifyEmail()
+  const [, , clearPendingEmail] = useSentCode("add-email")
+  const codeRequest = useRequestCode("add-email")
+  const verification = useAddEmail()
 
   const handleVerified = () => {
     onVerified()

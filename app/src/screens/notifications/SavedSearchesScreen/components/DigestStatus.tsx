@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next"
 import Banner from "#components/Banner/Banner.tsx"
 import Text from "#components/Text/Text.tsx"
-import { useHourFormatter } from "#screens/notifications/useHourFormatter.ts"
+import { useFormatters } from "#hooks/useFormatters.ts"
 import { useCurrentUser } from "#services/session/useCurrentUser.ts"
 import { useUpdateMe } from "#services/session/useUpdateMe.ts"
 
 const DigestStatus = () => {
   const { t } = useTranslation("notifications")
-  const formatHour = useHourFormatter()
+  const { formatHour } = useFormatters()
   const user = useCurrentUser()
   const { mutate } = useUpdateMe()
 

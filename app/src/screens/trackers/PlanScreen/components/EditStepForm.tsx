@@ -15,7 +15,7 @@ import { useSchemaForm } from "#hooks/useSchemaForm.ts"
 import { useImproveDraft } from "#services/trackers/trackerMutations.ts"
 
 const DRAFT_FIELD_HEIGHT = 220
-const wordingSchema = stepChangesSchema.pick({ text: true, draft: true })
+const stepTextSchema = stepChangesSchema.pick({ text: true, draft: true })
 
 interface EditStepFormProps {
   plan: Plan
@@ -26,7 +26,7 @@ interface EditStepFormProps {
 const EditStepForm = ({ plan, step, onSubmit }: EditStepFormProps) => {
   const { t } = useTranslation("trackers")
   const improvement = useImproveDraft()
-  const { form, submit } = useSchemaForm(wordingSchema, {
+  const { form, submit } = useSchemaForm(stepTextSchema, {
     defaultValues:
       step.draft === null ? { text: step.text } : { text: step.text, draft: step.draft },
     draftKey: `plan-step:${step.id}`,

@@ -1,19 +1,14 @@
 import { DEAL_SCOPE_LENGTH, dealTermsSchema, type Conversation } from "@sekka/contract"
-import Calendar from "lucide-react-native/icons/calendar"
 import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
-import CalendarSheet from "#components/CalendarSheet/CalendarSheet.tsx"
+import DateField from "#components/DateField/DateField.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
-import SelectField from "#components/SelectField/SelectField.tsx"
 import Text from "#components/Text/Text.tsx"
-import { useDisclosure } from "#hooks/useDisclosure.ts"
-import { useFormatters } from "#hooks/useFormatters.ts"
 import { useSchemaForm } from "#hooks/useSchemaForm.ts"
 import { useDealMutation } from "#services/chat/useDealMutation.ts"
 import { usePersonName } from "#services/chat/usePersonName.ts"
-import { getToday } from "#utils/formatDate.ts"
 import { getSubject } from "../../../conversationLabels.ts"
 
 interface TermsFormProps {
@@ -25,10 +20,8 @@ interface TermsFormProps {
 
 const TermsForm = ({ conversation, suggestedPrice, onProposed }: TermsFormProps) => {
   const { t } = useTranslation("chat")
-  const { formatLongDate } = useFormatters()
   const { id, deal, peer } = conversation
   const { givenName } = usePersonName(peer)
-  const calendar = useDisclosure()
   const propose = useDealMutation("proposeDeal")
   const { form, submit } = useSchemaForm(dealTermsSchema, {
     defaultValues: {
@@ -40,7 +33,6 @@ const TermsForm = ({ conversation, suggestedPrice, onProposed }: TermsFormProps)
     onSubmit: (body) => propose.mutateAsync({ params: { id }, body }).then(onProposed),
   })
   const { field, fieldState } = useController({ control: form.control, name: "delivery_date" })
-  const { value: deliveryDate = null, onChange: changeDeliveryDate } = field
 
   return (
     <View className="gap-3">
@@ -60,27 +52,17 @@ const TermsForm = ({ conversation, suggestedPrice, onProposed }: TermsFormProps)
         placeholder={t("deal_scope_placeholder")}
         counterLimit={DEAL_SCOPE_LENGTH}
       />
-      <SelectField
-        icon={Calendar}
+      <DateField
         label={t("delivery_date")}
         placeholder={t("optional")}
-        value={deliveryDate && formatLongDate(deliveryDate)}
+        value={field.value}
+        onChange={field.onChange}
         error={fieldState.error?.message}
-        onPress={calendar.open}
       />
       <Text variant="caption" color="muted">
         {t("proposal_notice", { name: givenName })}
       </Text>
       <Button label={t("send_proposal")} isLoading={propose.isPending} onPress={submit} />
-      <CalendarSheet
-        isOpen={calendar.isOpen}
-        onClose={calendar.close}
-        title={t("delivery_date")}
-        value={deliveryDate}
-        minDate={getToday()}
-        onSelect={changeDeliveryDate}
-        onClear={() => changeDeliveryDate(null)}
-      />
     </View>
   )
 }

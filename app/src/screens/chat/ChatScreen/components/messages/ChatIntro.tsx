@@ -6,7 +6,7 @@ import PersonAvatar from "#components/PersonAvatar/PersonAvatar.tsx"
 import Text from "#components/Text/Text.tsx"
 import { usePersonName } from "#services/chat/usePersonName.ts"
 
-/** Stands before the first message. */
+/** Shown before the first message. */
 const ChatIntro = ({ conversation }: { conversation: Conversation }) => {
   const { t } = useTranslation("chat")
   const { givenName } = usePersonName(conversation.peer)

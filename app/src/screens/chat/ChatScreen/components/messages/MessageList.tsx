@@ -1,7 +1,8 @@
 import { getSyncedSequence, type ChatMessage, type Conversation } from "@sekka/contract"
-import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import type { FlashListRef } from "@shopify/flash-list"
 import { useMemo, useRef, useState } from "react"
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native"
+import VirtualList from "#components/VirtualList/VirtualList.tsx"
 import { getLastSequence } from "#services/chat/conversationUpdates.ts"
 import { useOlderMessages } from "#services/chat/useMessageHistory.ts"
 import { useReadMark } from "#services/chat/usePresence.ts"
@@ -66,7 +67,7 @@ const MessageList = ({ conversation, messages }: MessageListProps) => {
 
   return (
     <View className="flex-1" onLayout={handleLayout}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="message-list"
         tabIndex={0}
@@ -90,7 +91,6 @@ const MessageList = ({ conversation, messages }: MessageListProps) => {
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
-        keyboardShouldPersistTaps="handled"
       />
       {!isNearEnd && <JumpButton unreadCount={conversation.unread_count} onPress={scrollToEnd} />}
     </View>

@@ -3,14 +3,17 @@ import { useApiMutation } from "#services/api/useApiMutation.ts"
 
 const RESUME_WINDOW_MS = 10 * 60_000
 
-interface SentCode {
+type CodePurpose = "onboarding" | "add-email"
+
+export interface SentCode {
   identifier: string
   /** When another code may be requested, in milliseconds since the epoch. */
   resendAt: number
 }
 
-/** The latest sign-in code that this device asked for. */
-export const useSentCode = () => useDraft<SentCode | null>("onboarding:sent-code", null)
+/** The latest code request. It is persisted, as the app may be killed while the code is fetched. */
+export const useSentCode = (purpose: CodePurpose = "onboarding") =>
+  useDraft<SentCode | null>(`${purpose}:sent-code`, null)
 
 export const isAwaitingCode = (sentCode: SentCode | null) =>
   sentCode !== null && Date.now() < sentCode.resendAt + RESUME_WINDOW_MS
@@ -19,8 +22,8 @@ export const isAwaitingCode = (sentCode: SentCode | null) =>
 export const isResendPending = (sentCode: SentCode | null, identifier: string) =>
   sentCode?.identifier === identifier && Date.now() < sentCode.resendAt
 
-export const useRequestCode = () => {
-  const [, saveSentCode] = useSentCode()
+export const useRequestCode = (purpose?: CodePurpose) => {
+  const [, saveSentCode] = useSentCode(purpose)
   return useApiMutation("requestSignInCode", {
     isErrorHandled: true,
     onSuccess: ({ resend_after_seconds: seconds }, { body: { identifier } }) =>
