@@ -6,10 +6,12 @@ import { fileURLToPath } from "node:url"
 import { promisify } from "node:util"
 import { DEFAULT_RATE_LIMITS } from "@sekka/server/platform/rateLimits/defaultRateLimits.ts"
 import getPort from "get-port"
+import manifest from "../../package.json"
 
 const ROOT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url))
 const POLL_INTERVAL_MS = 100
 const SECRET = randomUUID()
+const [, ...START_ARGUMENTS] = manifest.scripts.start.split(" ")
 
 // The limits are still counted, so that their cost is measured, but never reached.
 const UNREACHABLE_RATE_LIMITS = Object.keys(DEFAULT_RATE_LIMITS)
@@ -34,7 +36,7 @@ export const startProductionProcess = async (
 ) => {
   const port = environment.PORT ?? String(await getPort({ host: "127.0.0.1" }))
   const origin = `http://127.0.0.1:${port}`
-  const child = spawn(process.execPath, ["server/dist/main.js"], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
     cwd: ROOT_DIRECTORY,
     stdio: "inherit",
     env: {

@@ -17,6 +17,7 @@ import { runEntryPoint, stopOnSignal } from "#platform/runEntryPoint.ts"
 import { createHttpSmsSender } from "#platform/sms/httpSmsSender.ts"
 import { createServer } from "./createServer.ts"
 import { productionEnvironmentSchema } from "./productionEnvironment.ts"
+import { warmUpMatchers } from "./warmUp.ts"
 
 await runEntryPoint(async () => {
   const environment = parseEnvironment(productionEnvironmentSchema)
@@ -54,6 +55,7 @@ await runEntryPoint(async () => {
       count: environment.RATE_LIMITS[name] ?? limit.count,
     })),
   })
+  warmUpMatchers()
   stopOnSignal(await server.start({ host, port, hasScheduledSweeps: true }))
   ports.logger.info({ host, port }, "Sekka is listening")
 })

@@ -10,7 +10,6 @@ import {
   pickColor,
   placeAt,
   repeatShape,
-  SHADOW,
   strokePath,
   type Palette,
 } from "./canvas.ts"

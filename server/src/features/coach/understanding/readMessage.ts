@@ -2,16 +2,10 @@ import { createJobQuery, type JobQuery } from "@sekka/contract"
 import { isEqual, omit } from "es-toolkit"
 import { getConcept, hasSubject, parseJobQuery, type Span } from "#language/index.ts"
 import { readTerms, type Term } from "#language/query/readTerms.ts"
+import { blankSpans } from "#language/text/blankSpans.ts"
 import type { CueName } from "./cuePhrases.ts"
 import { areOverlapping, findCues } from "./findCues.ts"
 import { findListPosition } from "./findListPosition.ts"
-
-const blankSpans = (text: string, spans: Span[]) =>
-  spans.reduce(
-    (result, { start, end }) =>
-      result.slice(0, start) + " ".repeat(end - start) + result.slice(end),
-    text,
-  )
 
 const omitWording = (query: JobQuery) => omit(query, ["keywords", "wording"])
 

@@ -3,7 +3,7 @@ import { clamp } from "es-toolkit"
 import { foldText } from "#language/index.ts"
 import { findMoneyMentions, parsePayField, type MoneyMention } from "#language/pay.ts"
 import type { Budget } from "../hireRequest.ts"
-import { blankSpans } from "./readHireTerms.ts"
+import { blankSpans } from "#language/text/blankSpans.ts"
 
 const MIN_BARE_BUDGET_EGP = 50
 const MAX_BARE_NUMBER_COUNT = 6

@@ -7,7 +7,8 @@ import { isRequestCue } from "./cues.ts"
 import { findBudgetMentions } from "./findBudgets.ts"
 import { joinSplitPhrases } from "./joinSplitPhrases.ts"
 import { hasPrefix, listMentions } from "./listMentions.ts"
-import { blankSpans, readHireTerms, type HireTerm } from "./readHireTerms.ts"
+import { blankSpans } from "#language/text/blankSpans.ts"
+import { readHireTerms, type HireTerm } from "./readHireTerms.ts"
 import { selectNeeds } from "./selectNeeds.ts"
 
 const PLACE_LEAD_IN = /(?:^|\s)(?:in|at|near|around|el|f[eiy]?l?|في|فى|ف|جنب|ناحية)\s/i

@@ -1,4 +1,4 @@
-import { createTermReader, type Span, type Term } from "#language/index.ts"
+import { createTermReader, type Term } from "#language/index.ts"
 import { HIRE_CUE_PHRASES, type HireCue } from "./cues.ts"
 import { WORK_PHRASES } from "./workPhrases.ts"
 
@@ -10,14 +10,6 @@ const PRONOUN_SUFFIX =
   /(?<=(?:^|\s)و?ي\p{L}{3,8})(?:ل?(?:نا|ها|هم)|ل[يىه]|ن[يى])(?!\p{L})|(?<=\by\w{4,10})(?:l[yio]|l?e?[nh]a|n[yi])\b/giu
 
 const readTerms = createTermReader<HireCue | WorkMeaning>([...HIRE_CUE_PHRASES, ...WORK_PHRASES])
-
-/** Replaces spans with spaces, so that offsets into `text` stay valid. */
-export const blankSpans = (text: string, spans: Span[]) =>
-  spans.reduce(
-    (result, { start, end }) =>
-      result.slice(0, start) + " ".repeat(end - start) + result.slice(end),
-    text,
-  )
 
 export const readHireTerms = (text: string): HireTerm[] =>
   readTerms(text.replace(PRONOUN_SUFFIX, (suffix) => " ".repeat(suffix.length)))
