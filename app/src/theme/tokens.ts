@@ -2,11 +2,11 @@ import type { ViewStyle } from "react-native"
 import tokens from "./tokens.json"
 
 // The values are JSON so that tailwind.config.js, which Node loads directly, shares them.
-export const { colors, avatarColors, radii } = tokens
+export const { colors, avatarColors } = tokens
 
 export type ColorName = keyof typeof colors
 
-export const spacing = { gutter: 16, cardGap: 12 } as const
+export const spacing = { gutter: 16, headerHeight: 56 } as const
 
 export const shadows = {
   card: { boxShadow: "0 2px 10px rgba(23, 23, 28, 0.11)" },

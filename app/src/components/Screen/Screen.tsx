@@ -4,6 +4,7 @@ import { use, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { spacing } from "#theme/tokens.ts"
 import ScreenFooter from "./components/ScreenFooter.tsx"
 import ScrollingBody from "./components/ScrollingBody.tsx"
 
@@ -38,6 +39,8 @@ const Screen = ({
   // Inside the tabs, the navigator's header and tab bar cover the insets.
   const isInTabs = use(BottomTabBarHeightContext) !== undefined
   const bottomInset = isInTabs ? 0 : insets.bottom
+  // `automaticOffset` measures once, possibly before the view is mounted, and then assumes zero.
+  const topOffset = isInTabs ? insets.top + spacing.headerHeight : 0
 
   return (
     <View
@@ -51,7 +54,11 @@ const Screen = ({
           <View className={clsx("grow px-4 pb-6 pt-2", contentClassName)}>{children}</View>
         </ScrollingBody>
       ) : (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={topOffset}
+          style={styles.fill}
+        >
           <View className={clsx("flex-1", contentClassName)}>{children}</View>
           {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
         </KeyboardAvoidingView>

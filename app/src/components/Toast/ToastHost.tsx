@@ -12,7 +12,7 @@ import { hideToast, useToast } from "./toastStore.ts"
 
 const DURATION_MS = 3_500
 const LONG_DURATION_MS = 6_000
-const HEADER_HEIGHT = 56
+
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert, neutral: Info }
 
 const styles = StyleSheet.create({
@@ -46,7 +46,7 @@ const ToastHost = () => {
       entering={FadeInUp.duration(180)}
       style={[
         styles.container,
-        { top: insets.top + HEADER_HEIGHT, pointerEvents: action ? "auto" : "none" },
+        { top: insets.top + spacing.headerHeight, pointerEvents: action ? "auto" : "none" },
       ]}
     >
       <View

@@ -9,6 +9,7 @@ import { AREAS } from "#navigation/areas/index.ts"
 import type { TabParams } from "#navigation/routes.ts"
 import { getTabNames } from "#navigation/tabs.ts"
 import { useActiveRole } from "#services/session/useActiveRole.ts"
+import { spacing } from "#theme/tokens.ts"
 
 const HEADER_ACTIONS = AREAS.flatMap((area) => area.headerActions ?? [])
 // Narrower than this, or with large text, the role switch needs the wordmark's room.
@@ -36,7 +37,10 @@ const TabsHeader = ({ focusedTabName }: TabsHeaderProps) => {
 
   return (
     <View className="bg-white" style={{ paddingTop: insets.top }}>
-      <View className="min-h-14 flex-row items-center pe-1.5 ps-4">
+      <View
+        className="flex-row items-center pe-1.5 ps-4"
+        style={{ minHeight: spacing.headerHeight }}
+      >
         <Logo hasWordmark={width / fontScale >= MIN_WIDTH_FOR_WORDMARK} />
         <View className="flex-1" />
         <SegmentedControl

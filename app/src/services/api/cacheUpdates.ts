@@ -1,5 +1,5 @@
 import type { Page } from "@sekka/contract"
-import { QueryClient, type InfiniteData, type QueryKey } from "@tanstack/react-query"
+import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query"
 import type { Cursor } from "./queryKeys.ts"
 
 /** Changes part of a query's cached data. Unlike `setQueryData`, it leaves a stale query stale. */

@@ -12,7 +12,11 @@ const MAX_QUERY_RETRIES = 3
 export const createQueryClient = (onMutationError: (error: ApiError) => void) => {
   const mutationCache = new MutationCache({
     onError: (error, _input, _snapshot, mutation) => {
-      if (!mutation.meta?.isErrorHandled) onMutationError(error)
+      const { meta, state } = mutation
+      // A queued deletion whose response was lost is sent again, and then finds nothing.
+      const isRepeatedRequest = meta?.isQueuedOffline && state.failureCount > 0
+      if (meta?.isErrorHandled || (isRepeatedRequest && error.status === 404)) return
+      onMutationError(error)
     },
   })
 

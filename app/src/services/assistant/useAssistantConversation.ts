@@ -1,5 +1,5 @@
 import type { ThreadMessage } from "@sekka/contract"
-import { QueryClient } from "@tanstack/react-query"
+import type { QueryClient } from "@tanstack/react-query"
 import { Keyboard } from "react-native"
 import { useDraftWriter } from "#hooks/useDraft.ts"
 import { LONG_STALE_TIME_MS } from "#services/api/createQueryClient.ts"

@@ -3,10 +3,12 @@ import { CONVERSATION_HEARTBEAT_SECONDS } from "@sekka/contract"
 import { focusManager, useQueryClient } from "@tanstack/react-query"
 import { useEffect, useState, useSyncExternalStore } from "react"
 import { invalidateEndpoints } from "#services/api/queryKeys.ts"
+import { emitRequest } from "#services/socket/emitRequest.ts"
 import { useSocket, useSocketEvent } from "#services/socket/useSocket.ts"
 import { getConversationKey } from "./conversationCache.ts"
 import { matchesSnapshot } from "./conversationUpdates.ts"
-import { ACKNOWLEDGEMENT_TIMEOUT_MS } from "./useSendMessage.ts"
+
+const subscribeToForeground = (onChange: () => void) => focusManager.subscribe(onChange)
 
 /** True while this screen is on top, the app is in the foreground and the socket is connected. */
 const useIsViewing = () => {
@@ -14,7 +16,7 @@ const useIsViewing = () => {
   const [isConnected, setIsConnected] = useState(socket.connected)
   useSocketEvent("connect", () => setIsConnected(true))
   useSocketEvent("disconnect", () => setIsConnected(false))
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused())
+  const isForeground = useSyncExternalStore(subscribeToForeground, () => focusManager.isFocused())
   return useIsFocused() && isForeground && isConnected
 }
 
@@ -33,10 +35,7 @@ export const usePresence = (conversationId: string) => {
     const queryKey = getConversationKey(conversationId)
 
     const sendHeartbeat = async () => {
-      const snapshot = await socket
-        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-        .emitWithAck("conversation:join", reference)
-        .catch(() => null)
+      const snapshot = await emitRequest(socket, "conversation:join", reference).catch(() => null)
       const conversation = queryClient.getQueryData(queryKey)
       if (!snapshot?.ok || !conversation || matchesSnapshot(conversation, snapshot)) return
       invalidateEndpoints(queryClient, ["getConversation", "listConversations"])

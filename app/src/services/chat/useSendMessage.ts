@@ -1,11 +1,10 @@
 import { onlineManager, useMutation, useMutationState, useQueryClient } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import { ApiError, isTransientError } from "#services/api/ApiError.ts"
+import { emitRequest } from "#services/socket/emitRequest.ts"
 import { useSocket } from "#services/socket/useSocket.ts"
 import { receiveMessage } from "./conversationCache.ts"
 import type { SendAttempt } from "./messageDraft.ts"
-
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 8_000
 
 const getSendKey = (conversationId: string) => ["sendMessage", conversationId]
 
@@ -18,10 +17,11 @@ export const useSendMessage = (conversationId: string, onStored: (clientId: stri
   const emitMessage = async ({ body, clientId }: SendAttempt) => {
     const unreachableError = new ApiError(null, { code: "unreachable", message: t("send_failed") })
     if (!onlineManager.isOnline()) throw unreachableError
-    const acknowledgement = await socket
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emitWithAck("message:send", { conversation_id: conversationId, body, client_id: clientId })
-      .catch(() => Promise.reject(unreachableError))
+    const acknowledgement = await emitRequest(socket, "message:send", {
+      conversation_id: conversationId,
+      body,
+      client_id: clientId,
+    }).catch(() => Promise.reject(unreachableError))
     if (!acknowledgement.ok) throw new ApiError(acknowledgement.status, acknowledgement.error)
     return acknowledgement.message
   }

@@ -37,8 +37,8 @@ const useQueuedMutation = <Name extends QueuedEndpointName>(
       const isLastChange = queryClient.isMutating(getQueuedChangesFilter(tracker.id)) === 1
       if (isLastChange) cacheTracker(queryClient, tracker)
     },
-    onError: (_error, _input, previous) => {
-      if (previous) cacheTracker(queryClient, previous)
+    onError: (error, _input, previous) => {
+      if (previous && error.status !== 404) cacheTracker(queryClient, previous)
       markEndpointsStale(queryClient, ["listTrackers"])
     },
   })

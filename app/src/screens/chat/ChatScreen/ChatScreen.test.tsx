@@ -11,7 +11,7 @@ import { TEST_USER } from "../../../../../test/app/testDevice.ts"
 import ConversationSync from "#services/chat/ConversationSync.ts"
 import ChatScreen from "./ChatScreen.tsx"
 
-const CATCH_UP_TIMEOUT = { timeout: 8_000 }
+const SYNC_TIMEOUT = { timeout: 8_000 }
 
 const SyncedChatScreen = (props) => (
   <>
@@ -113,7 +113,7 @@ describe("receiving", () => {
     expect(socket.getSentPayloads("conversation:read").at(-1).sequence).toBe(1)
 
     api.setHandler("listMessages", handlers.listMessages)
-    expect(await screen.findByText("Message 2", {}, CATCH_UP_TIMEOUT)).toBeOnTheScreen()
+    expect(await screen.findByText("Message 2", {}, SYNC_TIMEOUT)).toBeOnTheScreen()
   })
 
   it("fetches a lost last message that the heartbeat reveals", async () => {
