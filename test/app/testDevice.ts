@@ -102,6 +102,7 @@ export const createTestDevice = ({
       imagePicker: { pickImages: jest.fn(async () => []) },
       PageViewer,
       clipboard: { copyText: jest.fn(async () => {}), readText: jest.fn(async () => "") },
+      fileSaver: { saveTextFile: jest.fn(async () => true) },
       crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
       pushGateway: createMemoryPushGateway(),
       ...ports,

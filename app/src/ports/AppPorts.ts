@@ -42,6 +42,11 @@ export interface Clipboard {
   readText: () => Promise<string>
 }
 
+export interface FileSaver {
+  /** Resolves with false when the person cancels. */
+  saveTextFile: (file: { name: string; mimeType: string; text: string }) => Promise<boolean>
+}
+
 export interface CrashReporter {
   setUserId: (userId: string | null) => void
   reportError: (error: unknown) => void
@@ -61,6 +66,7 @@ export interface AppPorts {
   /** Shows a page of another site while it is mounted. */
   PageViewer: ComponentType<PageViewerProps>
   clipboard: Clipboard
+  fileSaver: FileSaver
   crashReporter: CrashReporter
   createSocket: (apiUrl: string, token: string) => AppSocket
   /** Without one, notifications appear in the app's inbox only. */

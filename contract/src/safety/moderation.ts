@@ -18,13 +18,15 @@ export const moderationActionSchema = z.enum([
 ])
 export type ModerationAction = z.infer<typeof moderationActionSchema>
 
+/** The actions whose note the reported person reads. */
+export const SANCTIONS: ModerationAction[] = ["warn", "take_down", "suspend"]
+
 export const canCombineWithTakeDown = (action: ModerationAction) =>
   action === "warn" || action === "suspend"
 
 export const moderationDecisionSchema = z
   .object({
     action: moderationActionSchema,
-    /** Why. The reported person reads it after a warning, a take-down or a suspension. */
     note: createTextSchema(MODERATION_NOTE_LENGTH),
     with_take_down: z.boolean().default(false),
   })

@@ -5,6 +5,7 @@ import { noop } from "es-toolkit"
 import { API_URL } from "../apiUrl.ts"
 import { STORAGE_KEYS } from "../storageKeys.ts"
 import { createBrowserPushGateway } from "./createBrowserPushGateway.ts"
+import { downloadFileSaver } from "./downloadFileSaver.ts"
 import { fileInputImagePicker } from "./fileInputImagePicker.ts"
 import NewTabPageViewer from "./NewTabPageViewer.tsx"
 
@@ -38,6 +39,7 @@ export const createBrowserPorts = (): AppPorts => ({
     copyText: (text) => navigator.clipboard.writeText(text),
     readText: () => navigator.clipboard.readText(),
   },
+  fileSaver: downloadFileSaver,
   crashReporter: { setUserId: noop, reportError: console.error },
   createSocket,
   pushGateway: "Notification" in window ? createBrowserPushGateway() : undefined,

@@ -1,14 +1,20 @@
 import type { ListedReview } from "@sekka/contract"
+import { useQueryClient } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import PersonAvatar from "#components/PersonAvatar/PersonAvatar.tsx"
+import ReportButton from "#components/ReportButton/ReportButton.tsx"
 import StarRating from "#components/StarRating/StarRating.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
+import { invalidateEndpoints } from "#services/api/queryKeys.ts"
+import { useCurrentUser } from "#services/session/useCurrentUser.ts"
 
 const ReviewRow = ({ review }: { review: ListedReview }) => {
   const { t } = useTranslation("chat")
   const { formatDaysAgo } = useFormatters()
+  const queryClient = useQueryClient()
+  const isOwn = useCurrentUser().id === review.author_id
   const author = review.author ?? { id: review.author_id, name: null, photo: null }
 
   return (
@@ -26,6 +32,15 @@ const ReviewRow = ({ review }: { review: ListedReview }) => {
             caption={formatDaysAgo(review.created_at)}
           />
         </View>
+        {!isOwn && (
+          <ReportButton
+            key={review.id}
+            item={{ type: "review", id: review.id }}
+            person={review.author}
+            onBlocked={() => invalidateEndpoints(queryClient, ["listReviews"])}
+            className="-me-3.5"
+          />
+        )}
       </View>
       {review.comment !== "" && <Text isUserText>{review.comment}</Text>}
     </View>

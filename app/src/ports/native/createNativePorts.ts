@@ -8,6 +8,7 @@ import { getDirection } from "#utils/textDirection.ts"
 import { createSentryReporter } from "./createSentryReporter.ts"
 import { encryptedStorage } from "./encryptedStorage.ts"
 import { keychainTokenStore } from "./keychain.ts"
+import { nativeFileSaver } from "./nativeFileSaver.ts"
 import { nativeImagePicker } from "./nativeImagePicker.ts"
 import WebViewPageViewer from "./WebViewPageViewer.tsx"
 
@@ -36,6 +37,7 @@ export const createNativePorts = ({ apiUrl, sentryDsn }: BuildSettings): AppPort
     copyText: (text) => Promise.resolve(Clipboard.setString(text)),
     readText: () => Clipboard.getString(),
   },
+  fileSaver: nativeFileSaver,
   crashReporter: createSentryReporter(sentryDsn),
   createSocket,
 })

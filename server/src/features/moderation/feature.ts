@@ -1,3 +1,4 @@
+import { SANCTIONS } from "@sekka/contract"
 import { and, eq, inArray } from "drizzle-orm"
 import type { Feature } from "#platform/feature.ts"
 import { remindModerators } from "./notifyModerators.ts"
@@ -25,12 +26,7 @@ export const moderationFeature: Feature = {
       })
       .from(moderationLog)
       .innerJoin(reports, eq(reports.id, moderationLog.reportId))
-      .where(
-        and(
-          eq(reports.targetUserId, userId),
-          inArray(moderationLog.action, ["warn", "take_down", "suspend"]),
-        ),
-      )
+      .where(and(eq(reports.targetUserId, userId), inArray(moderationLog.action, SANCTIONS)))
       .orderBy(moderationLog.sequence)
     return { reports_made: ownReports.map(presentReport), sanctions }
   },

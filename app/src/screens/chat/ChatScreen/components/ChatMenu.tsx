@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native"
 import type { Conversation } from "@sekka/contract"
 import { compact } from "es-toolkit"
-import Ban from "lucide-react-native/icons/ban"
 import Briefcase from "lucide-react-native/icons/briefcase"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Star from "lucide-react-native/icons/star"
 import UserRound from "lucide-react-native/icons/user-round"
 import { useTranslation } from "react-i18next"
-import BlockSheet from "#components/BlockSheet/BlockSheet.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
 import MenuSheet from "#components/MenuSheet/MenuSheet.tsx"
-import { useSheetGroup } from "#hooks/useSheetGroup.ts"
+import { useSafetyMenu } from "#components/ReportSheet/useSafetyMenu.tsx"
+import { useDisclosure } from "#hooks/useDisclosure.ts"
 import { usePersonName } from "#services/chat/usePersonName.ts"
 
 interface ChatMenuProps {
@@ -21,10 +20,14 @@ interface ChatMenuProps {
 const ChatMenu = ({ conversation, onOpenPeer }: ChatMenuProps) => {
   const { t } = useTranslation("chat")
   const navigation = useNavigation()
-  const sheets = useSheetGroup<"menu" | "block">()
+  const menu = useDisclosure()
   const { id, peer, role, job_id: jobId } = conversation
   const { fullName } = usePersonName(peer)
   const isPeerVisible = !conversation.is_read_only
+  const { safetyItems, safetySheets } = useSafetyMenu({
+    item: { type: "chat", id },
+    person: isPeerVisible ? peer : null,
+  })
 
   const items = compact([
     isPeerVisible && {
@@ -43,19 +46,14 @@ const ChatMenu = ({ conversation, onOpenPeer }: ChatMenuProps) => {
       label: t(conversation.own_review ? "your_review" : "leave_review"),
       onPress: () => navigation.navigate("Review", { conversationId: id }),
     },
-    isPeerVisible && {
-      icon: Ban,
-      label: t("block"),
-      isDestructive: true,
-      onPress: () => sheets.open("block"),
-    },
+    ...safetyItems,
   ])
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t("more_options")} onPress={() => sheets.open("menu")} />
-      <MenuSheet {...sheets.getProps("menu")} title={fullName} items={items} />
-      <BlockSheet {...sheets.getProps("block")} person={peer} />
+      <IconButton icon={Ellipsis} label={t("more_options")} onPress={menu.open} />
+      <MenuSheet isOpen={menu.isOpen} onClose={menu.close} title={fullName} items={items} />
+      {safetySheets}
     </>
   )
 }

@@ -1,11 +1,11 @@
 import type { CoachMessage } from "@sekka/contract"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import ReplyText from "#components/AssistantChat/ReplyText.tsx"
 import Chip from "#components/Chip/Chip.tsx"
 import ChipRow from "#components/ChipRow/ChipRow.tsx"
 import FollowSearchButton from "#components/FollowSearchButton/FollowSearchButton.tsx"
 import JobCard from "#components/JobCard/JobCard.tsx"
-import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
 import { useLanguage } from "#hooks/useLanguage.ts"
 import type { SendMessage } from "#services/assistant/assistants.ts"
 import AboutMeProposal from "./AboutMeProposal.tsx"
@@ -27,7 +27,7 @@ const CoachReply = ({ message, isLatest, onSend }: CoachReplyProps) => {
 
   return (
     <View className="gap-3">
-      <Paragraphs text={message.text} textLanguage={message.lang} />
+      <ReplyText message={message} textLanguage={message.lang} />
       {query && (
         <ChipRow className="-my-1">
           {message.chips.map(({ id, label }) => (

@@ -1,42 +1,36 @@
 import { useNavigation } from "@react-navigation/native"
 import type { Person } from "@sekka/contract"
-import Ban from "lucide-react-native/icons/ban"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import { useTranslation } from "react-i18next"
-import BlockSheet from "#components/BlockSheet/BlockSheet.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
 import MenuSheet from "#components/MenuSheet/MenuSheet.tsx"
-import { useSheetGroup } from "#hooks/useSheetGroup.ts"
+import { useSafetyMenu } from "#components/ReportSheet/useSafetyMenu.tsx"
+import { useDisclosure } from "#hooks/useDisclosure.ts"
 
 const ProfileMenu = ({ person }: { person: Pick<Person, "id" | "name"> }) => {
   const { t } = useTranslation("freelancers")
   const navigation = useNavigation()
-  const sheets = useSheetGroup<"menu" | "block">()
+  const menu = useDisclosure()
+  const { safetyItems, safetySheets } = useSafetyMenu({
+    item: { type: "profile", id: person.id },
+    person,
+    onBlocked: () => navigation.goBack(),
+  })
   return (
     <>
       <IconButton
         variant="floating"
         icon={Ellipsis}
         label={t("more_options")}
-        onPress={() => sheets.open("menu")}
+        onPress={menu.open}
       />
       <MenuSheet
-        {...sheets.getProps("menu")}
+        isOpen={menu.isOpen}
+        onClose={menu.close}
         title={person.name ?? t("more_options")}
-        items={[
-          {
-            label: t("block"),
-            icon: Ban,
-            isDestructive: true,
-            onPress: () => sheets.open("block"),
-          },
-        ]}
+        items={safetyItems}
       />
-      <BlockSheet
-        {...sheets.getProps("block")}
-        person={person}
-        onBlocked={() => navigation.goBack()}
-      />
+      {safetySheets}
     </>
   )
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Chip from "#components/Chip/Chip.tsx"
 import ChipRow from "#components/ChipRow/ChipRow.tsx"
-import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
+import ReplyText from "#components/AssistantChat/ReplyText.tsx"
 import type { SendMessage } from "#services/assistant/assistants.ts"
 import NeedSection from "./NeedSection.tsx"
 
@@ -20,7 +20,7 @@ const AssistantReply = ({ message, isLatest, onSend }: AssistantReplyProps) => {
   const { t } = useTranslation("coach")
   return (
     <View className="gap-3">
-      <Paragraphs text={message.text} />
+      <ReplyText message={message} />
       {isLatest && message.filters.length > 0 && (
         <ChipRow className="-my-1">
           {message.filters.map(({ id, label }) => (
