@@ -1,9 +1,9 @@
 import type { HireMessage } from "@sekka/contract"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import ReplyText from "#components/AssistantChat/ReplyText.tsx"
 import Chip from "#components/Chip/Chip.tsx"
 import ChipRow from "#components/ChipRow/ChipRow.tsx"
-import ReplyText from "#components/AssistantChat/ReplyText.tsx"
 import type { SendMessage } from "#services/assistant/assistants.ts"
 import NeedSection from "./NeedSection.tsx"
 

@@ -1,7 +1,7 @@
 import type { ReportDetails } from "@sekka/contract"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import QuestionList from "#components/ApplicationDetails/QuestionList.tsx"
+import QuestionList from "#components/QuestionList/QuestionList.tsx"
 import Card from "#components/Card/Card.tsx"
 import { useImageViewer } from "#components/ImageViewer/useImageViewer.tsx"
 import ListRow from "#components/ListRow/ListRow.tsx"
