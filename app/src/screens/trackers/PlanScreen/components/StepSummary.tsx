@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native"
 import Icon from "#components/Icon/Icon.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
+import { usePorts } from "#services/ServicesContext.ts"
 
 interface StepSummaryProps {
   step: PlanStep
@@ -16,6 +17,8 @@ interface StepSummaryProps {
 const StepSummary = ({ step, trackerStage, onPress }: StepSummaryProps) => {
   const { t } = useTranslation("trackers")
   const { formatDay } = useFormatters()
+  // Without a gateway the phone shows no alert, so the label promises only the inbox.
+  const reminderKey = usePorts().pushGateway ? "reminder_set" : "reminder_in_inbox"
   const isPending = isStepPending(step, trackerStage)
   const isReminded = hasReminder(step, trackerStage)
 
@@ -33,7 +36,7 @@ const StepSummary = ({ step, trackerStage, onPress }: StepSummaryProps) => {
         <View className="flex-row items-center gap-1">
           {isReminded && <Icon icon={Bell} size={13} color="muted" />}
           <Text variant="caption" color="muted" className="flex-1">
-            {isReminded ? t("reminder_set", { day: formatDay(step.due) }) : formatDay(step.due)}
+            {isReminded ? t(reminderKey, { day: formatDay(step.due) }) : formatDay(step.due)}
           </Text>
         </View>
       )}
