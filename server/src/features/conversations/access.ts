@@ -1,5 +1,6 @@
 import type { DealRole } from "@sekka/contract"
 import { and, eq, getTableColumns, sql, type SQLWrapper } from "drizzle-orm"
+import { alias } from "drizzle-orm/pg-core"
 import { isActiveUser, isUserVisibleTo } from "#features/blocks/visibility.ts"
 import type { DataContext } from "#platform/context.ts"
 import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
@@ -36,14 +37,32 @@ export class ReadOnlyError extends ApiError {
 export const hasParticipant = (userId: string | SQLWrapper) =>
   sql<boolean>`(${conversations.hirerId} = ${userId} or ${conversations.freelancerId} = ${userId})`
 
-export const matchParticipant = ({ conversationId, userId }: ParticipantKey) =>
+/** Stands for a ParticipantKey in a prepared query. */
+export const PARTICIPANT_PLACEHOLDERS = {
+  conversationId: sql.placeholder("conversationId"),
+  userId: sql.placeholder("userId"),
+}
+
+export const matchParticipant = ({
+  conversationId,
+  userId,
+}: ParticipantKey | typeof PARTICIPANT_PLACEHOLDERS) =>
   and(eq(participants.conversationId, conversationId), eq(participants.userId, userId))
+
+export const peers = alias(participants, "peer")
+
+/** Joins `peers` to `conversations`. The whole primary key tells the planner to expect one row. */
+export const matchPeerOf = (userId: string | SQLWrapper) =>
+  sql`${peers.conversationId} = ${conversations.id} and ${peers.userId} =
+    case when ${conversations.hirerId} = ${userId}
+      then ${conversations.freelancerId} else ${conversations.hirerId} end`
 
 /** Selects an AccessedConversation. */
 export const ACCESSED_CONVERSATION_COLUMNS = {
   ...getTableColumns(conversations),
-  isReadOnly: sql<boolean>`not (${isActiveUser(conversations.hirerId)}
-    and ${isUserVisibleTo(conversations.hirerId, conversations.freelancerId)})`,
+  // Outside a scalar subquery, the planner may answer each EXISTS by hashing every user.
+  isReadOnly: sql<boolean>`(select not (${isActiveUser(conversations.hirerId)}
+    and ${isUserVisibleTo(conversations.hirerId, conversations.freelancerId)}))`,
 }
 
 export const getRole = (conversation: ConversationRow, userId: string): DealRole =>
@@ -58,8 +77,8 @@ const getOwnConversationQuery = definePreparedQuery((db) =>
     .from(conversations)
     .where(
       and(
-        eq(conversations.id, sql.placeholder("conversationId")),
-        hasParticipant(sql.placeholder("userId")),
+        eq(conversations.id, PARTICIPANT_PLACEHOLDERS.conversationId),
+        hasParticipant(PARTICIPANT_PLACEHOLDERS.userId),
       ),
     )
     .prepare("get_own_conversation"),

@@ -14,10 +14,14 @@ import { setUpTestServer } from "../../../../test/server/testServer.ts"
 import { openConversation } from "./openConversation.ts"
 
 const NEW_CONVERSATION_LIMIT = 4
+const MESSAGE_LIMIT = 30
 
 const server = setUpTestServer({
   settings: {
-    rateLimits: { newConversations: { count: NEW_CONVERSATION_LIMIT, windowSeconds: 86_400 } },
+    rateLimits: {
+      newConversations: { count: NEW_CONVERSATION_LIMIT, windowSeconds: 86_400 },
+      chatMessages: { count: MESSAGE_LIMIT, windowSeconds: 86_400 },
+    },
   },
 })
 
@@ -81,6 +85,16 @@ describe("starting", () => {
     await Promise.all(range(NEW_CONVERSATION_LIMIT - 1).map(() => startChat(server, { hirer })))
     await expect(startChat(server, { hirer })).rejects.toThrow("429")
     expect((await start(hirer, freelancer)).status).toBe(200)
+  })
+
+  it("stores no message past the sender's rate limit", async () => {
+    const chat = await startChat(server)
+    for (const index of range(MESSAGE_LIMIT))
+      await sendText(server, chat, chat.hirer, `Line ${index}`)
+    await expect(sendText(server, chat, chat.hirer, "One more")).rejects.toMatchObject({
+      status: 429,
+    })
+    expect((await chat.freelancer.call("getConversation", chat)).unread_count).toBe(MESSAGE_LIMIT)
   })
 
   it("keeps one conversation per job apart from the one without a job", async () => {

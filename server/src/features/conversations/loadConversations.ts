@@ -1,6 +1,5 @@
 import { hasAgreedDeal } from "@sekka/contract"
-import { and, desc, eq, inArray, ne } from "drizzle-orm"
-import { alias } from "drizzle-orm/pg-core"
+import { and, desc, eq, inArray } from "drizzle-orm"
 import { users } from "#features/accounts/tables.ts"
 import { loadPeople } from "#features/freelancers/loadPeople.ts"
 import { jobs } from "#features/jobs/tables.ts"
@@ -8,13 +7,17 @@ import { presentReview } from "#features/reviews/presentReview.ts"
 import { reviews } from "#features/reviews/tables.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
-import { ACCESSED_CONVERSATION_COLUMNS, getRole, type ParticipantKey } from "./access.ts"
+import {
+  ACCESSED_CONVERSATION_COLUMNS,
+  getRole,
+  matchPeerOf,
+  peers,
+  type ParticipantKey,
+} from "./access.ts"
 import { presentDeal } from "./presentDeal.ts"
 import { presentMessage } from "./presentMessage.ts"
 import { CONTACT_COLUMNS } from "./revealedContacts.ts"
 import { chatMessages, conversations, participants } from "./tables.ts"
-
-const peers = alias(participants, "peer")
 
 const selectConversations = ({ db }: ServerContext, viewerId: string, conversationIds: string[]) =>
   db
@@ -33,7 +36,7 @@ const selectConversations = ({ db }: ServerContext, viewerId: string, conversati
       participants,
       and(eq(participants.conversationId, conversations.id), eq(participants.userId, viewerId)),
     )
-    .innerJoin(peers, and(eq(peers.conversationId, conversations.id), ne(peers.userId, viewerId)))
+    .innerJoin(peers, matchPeerOf(viewerId))
     .innerJoin(users, eq(users.id, peers.userId))
     .leftJoin(jobs, eq(jobs.id, conversations.jobId))
     .leftJoin(

@@ -5,7 +5,7 @@ import { isUserVisibleTo } from "#features/blocks/visibility.ts"
 import { notifyUser } from "#features/notifications/notifyUser.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
-import { matchParticipant, type ParticipantKey } from "./access.ts"
+import { matchParticipant, type ParticipantKey, type peers } from "./access.ts"
 import { messages } from "./messages.ts"
 import { chatMessages, participants } from "./tables.ts"
 
@@ -44,8 +44,10 @@ export const notifyParticipant = async (
 }
 
 /** SQL: the participant is not looking, and has not been told of the current unread run. */
-export const isNotificationDue = (now: Date | SQLWrapper) =>
-  sql<boolean>`(not ${participants.isNotified} and (${participants.viewingUntil} > ${now}) is not true)`
+export const isNotificationDue = (
+  { isNotified, viewingUntil }: typeof participants | typeof peers,
+  now: Date | SQLWrapper,
+) => sql<boolean>`(not ${isNotified} and (${viewingUntil} > ${now}) is not true)`
 
 /** Notifies at most once per run of unread messages, however many callers race. */
 export const notifyOfUnreadMessages = (context: ServerContext, participant: ParticipantKey) =>
@@ -57,7 +59,7 @@ export const notifyOfUnreadMessages = (context: ServerContext, participant: Part
       .where(
         and(
           matchParticipant(participant),
-          isNotificationDue(context.clock.now()),
+          isNotificationDue(participants, context.clock.now()),
           eq(chatMessages.conversationId, participants.conversationId),
           gt(chatMessages.sequence, participants.readSequence),
           isNull(chatMessages.dealEvent),

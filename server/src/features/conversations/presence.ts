@@ -1,26 +1,56 @@
 import { CONVERSATION_HEARTBEAT_SECONDS } from "@sekka/contract"
 import { addSeconds } from "date-fns"
-import { and, eq, lte, type SQL } from "drizzle-orm"
+import { and, eq, isNotNull, lte, sql, type SQL } from "drizzle-orm"
 import type { DataContext, ServerContext } from "#platform/context.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
+import { requireFound } from "#platform/http/apiErrors.ts"
 import type { Sweep } from "#platform/queue/tasks.ts"
-import { matchParticipant, type ParticipantKey } from "./access.ts"
+import {
+  ACCESSED_CONVERSATION_COLUMNS,
+  matchParticipant,
+  matchPeerOf,
+  PARTICIPANT_PLACEHOLDERS,
+  peers,
+  type ParticipantKey,
+} from "./access.ts"
+import { ASYNCHRONOUS_COMMIT } from "./asynchronousCommit.ts"
 import { notifyOfUnreadMessages } from "./notifications.ts"
-import { participants } from "./tables.ts"
+import { conversations, participants } from "./tables.ts"
 
 const PRESENCE_TIMEOUT_SECONDS = 2 * CONVERSATION_HEARTBEAT_SECONDS
 
+const getStartViewingQuery = definePreparedQuery((db) =>
+  db
+    .update(participants)
+    .set({
+      viewerSocketId: sql`${sql.placeholder("socketId")}`,
+      viewingUntil: sql`${sql.placeholder("viewingUntil")}`,
+    })
+    .from(conversations)
+    .innerJoin(peers, matchPeerOf(PARTICIPANT_PLACEHOLDERS.userId))
+    .where(
+      and(
+        matchParticipant(PARTICIPANT_PLACEHOLDERS),
+        eq(conversations.id, participants.conversationId),
+        ASYNCHRONOUS_COMMIT,
+      ),
+    )
+    .returning({
+      conversation: ACCESSED_CONVERSATION_COLUMNS,
+      peerReadSequence: peers.readSequence,
+    })
+    .prepare("start_viewing_conversation"),
+)
+
+/** Returns the conversation and the peer's read mark. Throws NotFoundError for a non-participant. */
 export const startViewing = async (
   { db, clock }: DataContext,
   participant: ParticipantKey,
   socketId: string,
 ) => {
-  await db
-    .update(participants)
-    .set({
-      viewerSocketId: socketId,
-      viewingUntil: addSeconds(clock.now(), PRESENCE_TIMEOUT_SECONDS),
-    })
-    .where(matchParticipant(participant))
+  const viewingUntil = addSeconds(clock.now(), PRESENCE_TIMEOUT_SECONDS)
+  const [row] = await getStartViewingQuery(db).execute({ ...participant, socketId, viewingUntil })
+  return requireFound(row)
 }
 
 /** A viewer can lose their connection unnoticed, so whatever they left unread is notified now. */
@@ -47,5 +77,12 @@ export const stopViewing = (
 export const expiredPresenceSweep: Sweep = {
   name: "expire_chat_presence",
   schedule: "* * * * *",
-  run: (context) => stopViewingWhere(context, lte(participants.viewingUntil, context.clock.now())),
+  run: (context) =>
+    stopViewingWhere(
+      context,
+      and(
+        isNotNull(participants.viewerSocketId),
+        lte(participants.viewingUntil, context.clock.now()),
+      ),
+    ),
 }

@@ -1,19 +1,13 @@
+import type { NotificationTarget } from "@sekka/contract"
 import { and, eq, lt, sql } from "drizzle-orm"
 import { markTargetRead } from "#features/notifications/markRead.ts"
-import type { DataContext, ServerContext } from "#platform/context.ts"
+import { notifications } from "#features/notifications/tables.ts"
+import type { ServerContext } from "#platform/context.ts"
 import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
-import { getOnlyRow } from "#platform/database/rows.ts"
-import { matchParticipant, type ParticipantKey } from "./access.ts"
+import { matchParticipant, PARTICIPANT_PLACEHOLDERS, type ParticipantKey } from "./access.ts"
+import { ASYNCHRONOUS_COMMIT } from "./asynchronousCommit.ts"
 import { toParticipants } from "./broadcasts.ts"
 import { conversations, participants } from "./tables.ts"
-
-export const getReadSequence = async ({ db }: DataContext, participant: ParticipantKey) => {
-  const rows = await db
-    .select({ readSequence: participants.readSequence })
-    .from(participants)
-    .where(matchParticipant(participant))
-  return getOnlyRow(rows).readSequence
-}
 
 const getMarkReadQuery = definePreparedQuery((db) => {
   const sequence = sql`least(${sql.placeholder("sequence")}, ${conversations.lastSequence})`
@@ -23,16 +17,21 @@ const getMarkReadQuery = definePreparedQuery((db) => {
     .from(conversations)
     .where(
       and(
-        eq(participants.conversationId, sql.placeholder("conversationId")),
-        eq(participants.userId, sql.placeholder("userId")),
+        matchParticipant(PARTICIPANT_PLACEHOLDERS),
         eq(conversations.id, participants.conversationId),
         lt(participants.readSequence, sequence),
+        ASYNCHRONOUS_COMMIT,
       ),
     )
     .returning({
       sequence: participants.readSequence,
       hirerId: conversations.hirerId,
       freelancerId: conversations.freelancerId,
+      hasUnreadNotification: sql<boolean>`exists (
+        select from ${notifications}
+        where ${notifications.userId} = ${PARTICIPANT_PLACEHOLDERS.userId}
+          and ${notifications.readAt} is null
+          and ${notifications.target} = ${sql.placeholder("target")})`,
     })
     .prepare("mark_conversation_read")
 })
@@ -44,8 +43,10 @@ export const markRead = async (
   sequence: number,
 ) => {
   const { conversationId, userId } = participant
-  const [moved] = await getMarkReadQuery(context.db).execute({ conversationId, userId, sequence })
-  await markTargetRead(context, userId, { type: "chat", conversation_id: conversationId })
+  const target: NotificationTarget = { type: "chat", conversation_id: conversationId }
+  const [moved] = await getMarkReadQuery(context.db).execute({ ...participant, sequence, target })
+  // A review notifies without adding a message, so its notification leaves no mark to move.
+  if (!moved || moved.hasUnreadNotification) await markTargetRead(context, userId, target)
   if (!moved) return
 
   const position = { conversation_id: conversationId, user_id: userId, sequence: moved.sequence }

@@ -5,7 +5,7 @@ import {
   type OutgoingMessage,
 } from "@sekka/contract"
 import { subHours } from "date-fns"
-import { and, eq, ne, sql } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 import type { DataContext, ServerContext } from "#platform/context.ts"
 import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
@@ -13,6 +13,8 @@ import {
   ACCESSED_CONVERSATION_COLUMNS,
   getPeerId,
   hasParticipant,
+  matchPeerOf,
+  peers,
   ReadOnlyError,
 } from "./access.ts"
 import { appendMessage } from "./appendMessage.ts"
@@ -20,7 +22,7 @@ import { announceMessage } from "./broadcasts.ts"
 import { isNotificationDue, notifyOfUnreadMessages } from "./notifications.ts"
 import { presentMessage } from "./presentMessage.ts"
 import { recordReplyTime } from "./replyTime.ts"
-import { chatMessages, conversations, participants, type ChatMessageRow } from "./tables.ts"
+import { chatMessages, conversations, type ChatMessageRow } from "./tables.ts"
 
 // Enough for a mobile number sent one digit at a time, with an answer after each.
 const LOOKBACK_MESSAGE_COUNT = 22
@@ -32,7 +34,7 @@ const getSendStateQuery = definePreparedQuery((db) => {
     .select({
       conversation: ACCESSED_CONVERSATION_COLUMNS,
       duplicate: chatMessages,
-      isNotificationDue: isNotificationDue(sql.placeholder("now")),
+      isNotificationDue: isNotificationDue(peers, sql.placeholder("now")),
       recentBodies: sql<string[]>`array(
         select recent.body from ${chatMessages} recent
         where recent.conversation_id = ${conversations.id}
@@ -41,10 +43,7 @@ const getSendStateQuery = definePreparedQuery((db) => {
         order by recent.sequence)`,
     })
     .from(conversations)
-    .innerJoin(
-      participants,
-      and(eq(participants.conversationId, conversations.id), ne(participants.userId, senderId)),
-    )
+    .innerJoin(peers, matchPeerOf(senderId))
     .leftJoin(
       chatMessages,
       and(
@@ -87,13 +86,12 @@ const completeSend = async (context: ServerContext, state: SendState, message: C
   await recordReplyTime(context, conversation, message)
 }
 
-/** Stores a message and delivers it. A repeated `client_id` returns the stored message unchanged. */
-export const sendMessage = async (
+const deliverMessage = async (
   context: ServerContext,
   senderId: string,
   outgoing: OutgoingMessage,
+  state: SendState,
 ): Promise<ChatMessage> => {
-  const state = await getSendState(context, senderId, outgoing)
   const { conversation, duplicate } = state
   if (duplicate) {
     await completeSend(context, state, duplicate)
@@ -112,10 +110,26 @@ export const sendMessage = async (
     contacts,
     dealEvent: null,
   })
-  if (!row) return sendMessage(context, senderId, outgoing)
+  if (!row) {
+    const newState = await getSendState(context, senderId, outgoing)
+    return deliverMessage(context, senderId, outgoing, newState)
+  }
 
   const message = presentMessage(row, conversation.dealState)
   announceMessage(context, conversation, message)
   await completeSend(context, state, row)
   return message
+}
+
+/** Stores a message and delivers it. A repeated `client_id` returns the stored message unchanged. */
+export const sendMessage = async (
+  context: ServerContext,
+  senderId: string,
+  outgoing: OutgoingMessage,
+) => {
+  const [state] = await Promise.all([
+    getSendState(context, senderId, outgoing),
+    context.rateLimiter.consume("chatMessages", senderId),
+  ])
+  return deliverMessage(context, senderId, outgoing, state)
 }

@@ -8,10 +8,9 @@ import { z } from "zod"
 import type { ServerContext } from "#platform/context.ts"
 import type { UserSocket } from "#platform/realtime/realtime.ts"
 import { createListenerFactory } from "#platform/realtime/socketHandler.ts"
-import { getOwnConversation, getPeerId } from "./access.ts"
 import { getConversationRoom, presentState } from "./broadcasts.ts"
 import { startViewing, stopViewing } from "./presence.ts"
-import { getReadSequence, markRead } from "./readMarks.ts"
+import { markRead } from "./readMarks.ts"
 import { sendMessage } from "./sendMessage.ts"
 
 const TYPING_THROTTLE_MS = 1_000
@@ -22,15 +21,14 @@ export const registerConversationHandlers = (context: ServerContext, socket: Use
   const joinedIds = new Set<string>()
 
   const joinConversation = async (conversationId: string) => {
-    const conversation = await getOwnConversation(context, { conversationId, userId })
+    const participant = { conversationId, userId }
+    const { conversation, peerReadSequence } = await startViewing(context, participant, socket.id)
     joinedIds.add(conversationId)
     if (!conversation.isReadOnly) await socket.join(getConversationRoom(conversationId))
-    await startViewing(context, { conversationId, userId }, socket.id)
-    const peer = { conversationId, userId: getPeerId(conversation, userId) }
     return {
       ...presentState(conversation),
       deal_version: conversation.dealVersion,
-      peer_read_sequence: await getReadSequence(context, peer),
+      peer_read_sequence: peerReadSequence,
     }
   }
 
@@ -54,10 +52,9 @@ export const registerConversationHandlers = (context: ServerContext, socket: Use
 
   socket.on(
     "message:send",
-    createListener(outgoingMessageSchema, async (outgoing) => {
-      await context.rateLimiter.consume("chatMessages", userId)
-      return { message: await sendMessage(context, userId, outgoing) }
-    }),
+    createListener(outgoingMessageSchema, async (outgoing) => ({
+      message: await sendMessage(context, userId, outgoing),
+    })),
   )
   socket.on(
     "conversation:join",

@@ -79,9 +79,10 @@ export const participants = pgTable(
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),
     index().on(table.userId),
+    // Finds the current viewers. An index on viewingUntil would be rewritten at every heartbeat.
     index()
-      .on(table.viewingUntil)
-      .where(sql`${table.viewingUntil} is not null`),
+      .on(table.viewerSocketId)
+      .where(sql`${table.viewerSocketId} is not null`),
   ],
 )
 
