@@ -528,7 +528,7 @@ CREATE INDEX "conversations_hirer_id_freelancer_id_index" ON "conversations" USI
 CREATE INDEX "conversations_freelancer_id_index" ON "conversations" USING btree ("freelancer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_one_unfinished" ON "conversations" USING btree (least("hirer_id", "freelancer_id"),greatest("hirer_id", "freelancer_id"),coalesce("job_id"::text, '')) WHERE "conversations"."deal_state" <> 'finished';--> statement-breakpoint
 CREATE INDEX "conversation_participants_user_id_index" ON "conversation_participants" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "conversation_participants_viewing_until_index" ON "conversation_participants" USING btree ("viewing_until") WHERE "conversation_participants"."viewing_until" is not null;--> statement-breakpoint
+CREATE INDEX "conversation_participants_viewer_socket_id_index" ON "conversation_participants" USING btree ("viewer_socket_id") WHERE "conversation_participants"."viewer_socket_id" is not null;--> statement-breakpoint
 CREATE INDEX "digests_sent_on_index" ON "digests" USING btree ("sent_on");--> statement-breakpoint
 CREATE INDEX "hidden_jobs_job_id_index" ON "hidden_jobs" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "job_arrivals_registered_at_index" ON "job_arrivals" USING btree ("registered_at");--> statement-breakpoint

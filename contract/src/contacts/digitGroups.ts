@@ -64,7 +64,14 @@ const readToken = (token: RegExpExecArray) => {
 const isFrancoWord = (token: string) =>
   /^[a-z]*(?:[2-8][a-z]+){0,3}[2-8]?$/.test(token) && /[a-z]{2}/.test(token)
 
-export const findDigitGroups = (text: string): DigitGroup[] => {
+/** The Arabic zero is a dot, so «.١.» passes for 010. */
+const restoreDottedZeros = (text: string) =>
+  text.replace(/(?<![\w.])\.1\.(?=[\d.]{0,5}\d{3})[\d.]{8}(?!\d)/g, (number) =>
+    number.replace(/\./g, "0"),
+  )
+
+export const findDigitGroups = (normalizedText: string): DigitGroup[] => {
+  const text = restoreDottedZeros(normalizedText)
   const groups = [...text.matchAll(TOKEN)].flatMap((token) =>
     readToken(token).filter(({ isSpelled }) => isSpelled || !isFrancoWord(token[0])),
   )

@@ -1,6 +1,7 @@
 import { z } from "zod"
 import { findEmailAddresses } from "./findEmailAddresses.ts"
 import { findHandles } from "./findHandles.ts"
+import { findPersonalSites } from "./findPersonalSites.ts"
 import { findPhoneNumbers } from "./findPhoneNumbers.ts"
 import { findSocialLinks } from "./findSocialLinks.ts"
 import { normalizeText } from "./normalizeText.ts"
@@ -19,6 +20,7 @@ const LOOKBACK_LENGTH = 200
 const DETECTORS = [
   ["link", findSocialLinks],
   ["email", findEmailAddresses],
+  ["link", findPersonalSites],
   ["phone", findPhoneNumbers],
   ["handle", findHandles],
 ] as const
@@ -34,7 +36,7 @@ export const mergeContactRanges = (ranges: ContactRange[]) => {
   return merged
 }
 
-/** Finds phone numbers, e-mail addresses, social links and handles, in order and without overlap. */
+/** Finds phone numbers, e-mail addresses, personal links and handles, in order and without overlap. */
 export const findContacts = (source: string) => {
   const { text, toSourceRange } = normalizeText(source)
   return mergeContactRanges(
@@ -46,6 +48,7 @@ export const findContacts = (source: string) => {
 
 /** Finds the contacts in `text`, including its part of any that `previousTexts` began. */
 export const findContactsAfter = (previousTexts: string[], text: string) => {
+  if (previousTexts.length === 0) return findContacts(text)
   const prefix = `${previousTexts.join("\n").slice(-LOOKBACK_LENGTH)}\n`
   const continuations = findContacts(prefix + text)
     .filter(({ end }) => end > prefix.length)

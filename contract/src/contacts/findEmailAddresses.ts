@@ -3,6 +3,7 @@ import {
   FILE_EXTENSION,
   findRanges,
   LETTER,
+  NOT_FRAMEWORK,
   SPELLED_AT,
   SPELLED_DOT,
   toAlternation,
@@ -17,7 +18,6 @@ const LOCAL_PART = String.raw`(?<![\w.+-])_?${WORD}(?:(?:${DOT}|\sunderscore\s)$
 /** A local part that is no ordinary word, because it holds a dot, an underscore or a number. */
 const DISTINCT_LOCAL_PART = String.raw`(?=[a-z][a-z\d]{0,40}(?:[._]\w|\d\d))${LOCAL_PART}`
 const SUFFIX = String.raw`(?:${DOT}${TOP_LEVEL_DOMAIN}){1,2}(?!${LETTER})`
-const NOT_FRAMEWORK = String.raw`(?!(?:asp|vb|ado|socket)${DOT})`
 
 const EMAIL_ADDRESS = new RegExp(
   [
@@ -30,6 +30,7 @@ const EMAIL_ADDRESS = new RegExp(
     String.raw`(?<=(?:mail|ميلي?)(?:\sis|\sme|\sبتاعي)?:?\s)(?!me\s|us\s)${LOCAL_PART}${SPELLED_AT}${WORD}${SUFFIX}`,
     String.raw`(?:${LOCAL_PART}|(?<!${LETTER})${LETTER}{2,20})(?:\s?@\s?|\sات\s)${PROVIDER}(?:${SUFFIX})?`,
     String.raw`${LOCAL_PART}${SPELLED_AT}${PROVIDER}${SUFFIX}`,
+    String.raw`${LOCAL_PART}@instapay`,
     String.raw`${DISTINCT_LOCAL_PART}(?<!\.${FILE_EXTENSION})\s(?:(?:at|on|3ala|3al|علي|ع)\s(?:el\s)?)?${PROVIDER}(?:${SUFFIX})?`,
   ].join("|"),
   "g",

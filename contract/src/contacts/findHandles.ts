@@ -50,7 +50,7 @@ const WORK_TERM = new RegExp(
   `^${toAlternation(`
     reel post stor(?:y|ie) video photo cover banner carousel caption content design article
     highlight campaign marketing management business private public verified page account profile
-    pixel daily weekly monthly required optional admin none done free later [a-z]+(?:ation|ment|ising|ics)`)}s?$`,
+    pixel daily weekly monthly required optional admin none done free later [a-z]+(?:ation|ment|ising|ics)`)}s?(?:$|_)`,
 )
 
 const NEAR_PLATFORM = new RegExp(String.raw`${PLATFORM}(?:[^\s.!?؟]*\s){0,5}[^\s\w]{0,3}$`)
@@ -62,6 +62,19 @@ const USERNAME_INTRODUCTION = new RegExp(
 )
 const PLATFORM_LABEL = new RegExp(String.raw`${PLATFORM}\s?[:=]\s?$`)
 const CLAUSE_END = /^(?:$|\n|\s[^\w&+(-])/
+
+const ON_PLATFORM = String.raw`(?:(?:علي|ع|في|on|3ala|3al)\s(?:el\s)?)?${PLATFORM}`
+const SEARCH_REQUEST = toAlternation(String.raw`
+  (?:دوري?|ابحثي?)(?:\s(?:عليا|عني|علينا))? [هح]?تلاقي(?:ني|نا) ضيفي?ني صفحت(?:ي|نا) (?:find|add)\sme`)
+const NAME_INTRODUCTION = toAlternation(String.raw`
+  (?:اسمي|esm[iy])\s${ON_PLATFORM}(?:\sهو)?
+  my\s(?:name\s${ON_PLATFORM}|${PLATFORM}\sname)\sis
+  ${SEARCH_REQUEST}\s${ON_PLATFORM}\s(?:باسم|اسمها|under)`)
+/** A profile's display name, which has several words: «اسمي على الفيس نور سمير». */
+const PROFILE_NAME = new RegExp(
+  String.raw`(?<=${NAME_INTRODUCTION}\s?:?\s)(?:[a-z]+(?![\w.-]*\w)(?: [a-z]+\b){0,2}|[\u0621-\u064A]+(?: [\u0621-\u064A]+){0,2})`,
+  "g",
+)
 
 /** An ordinary word counts as a username only where the sentence presents it as one. */
 const isNamedHandle = (text: string, { start, end }: TextRange) => {
@@ -78,6 +91,8 @@ const isNamedHandle = (text: string, { start, end }: TextRange) => {
 }
 
 export const findHandles = (text: string) => {
-  const tokens = ANY_PLATFORM.test(text) ? findRanges(text, LATIN_TOKEN) : []
-  return [...findRanges(text, AT_HANDLE), ...tokens.filter((token) => isNamedHandle(text, token))]
+  const atHandles = findRanges(text, AT_HANDLE)
+  if (!ANY_PLATFORM.test(text)) return atHandles
+  const namedHandles = findRanges(text, LATIN_TOKEN).filter((token) => isNamedHandle(text, token))
+  return [...atHandles, ...namedHandles, ...findRanges(text, PROFILE_NAME)]
 }

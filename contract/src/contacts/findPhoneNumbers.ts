@@ -13,14 +13,16 @@ const listCandidates = (groups: DigitGroup[], precedingText: string) => {
   for (const [index, group] of groups.entries()) {
     if (index > 0 && group.gap === "distant") break
     digits += group.digits
-    // A number that is read out in words is never cut short, because its length is approximate.
     const next = groups[index + 1]
-    const isContinued = group.isSpelled && next?.isSpelled && next.gap === "separator"
+    const hasAdjacentGroup = next?.gap === "separator"
+    // A number that is read out in words is never cut short, because its length is approximate.
+    const isContinued = hasAdjacentGroup && group.isSpelled && next.isSpelled
     if (digits.length >= MIN_DIGIT_COUNT && !isContinued)
       candidates.unshift({
         groups: groups.slice(0, index + 1),
         digits,
         precedingText,
+        hasAdjacentGroup,
         end: group.end,
       })
   }

@@ -1,4 +1,4 @@
-import { DOT, findRanges, SLASH, toAlternation } from "./patterns.ts"
+import { DOT, findRanges, LINK_PATH, SLASH, toAlternation } from "./patterns.ts"
 
 /** Sites on which a link leads to a person who can be messaged, and shorteners that can hide one. */
 const SOCIAL_HOST = toAlternation(`
@@ -6,17 +6,20 @@ const SOCIAL_HOST = toAlternation(`
   facebook.com fb.com fb.me m.me messenger.com instagram.com instagr.am insta.com ig.me
   threads.net threads.com linkedin.com lnkd.in tiktok.com twitter.com x.com bsky.app snapchat.com
   discord.gg discord.com skype.com behance.net be.net dribbble.com linktr.ee bio.link beacons.ai
-  about.me calendly.com zoom.us meet.google.com bit.ly tinyurl.com cutt.ly`).replaceAll(
+  about.me calendly.com zoom.us meet.google.com teams.live.com bit.ly tinyurl.com cutt.ly shorturl.at`).replaceAll(
   ".",
   String.raw`(?:${DOT}|\s\.|\.\s)`,
 )
 
-const PATH = String.raw`[^\s،,()<>"]{0,300}[^\s،,()<>".!?؟:;]`
-const YOUTUBE_CHANNEL = String.raw`youtube${DOT}com(?=/(?:@|c/|channel/|user/))`
+/** Sites whose other pages, such as a video or a repository, are references. */
+const PROFILE_HOST = toAlternation(String.raw`
+  youtube${DOT}com(?=/(?:@|c/|channel/|user/))
+  (?:mostaql|khamsat|upwork|freelancer|reddit)${DOT}com(?=/(?:u|user|freelancers)/)
+  (?:github|fiverr|artstation|pinterest|soundcloud)${DOT}com(?=/[\w-]+/?(?![\w/-]))`)
 
 const SOCIAL_LINK = new RegExp(
-  String.raw`(?:https?://|(?<![a-z\d]))(?:[a-z\d-]{1,12}\.)?(?:${SOCIAL_HOST}|${YOUTUBE_CHANNEL})${SLASH}\s?${PATH}` +
-    String.raw`|\b(?:(?:tg|whatsapp|viber)://|(?:skype|live):(?=[a-z.]))${PATH}`,
+  String.raw`(?:https?://|(?<![a-z\d]))(?:[a-z\d-]{1,12}\.)?(?:${SOCIAL_HOST}|${PROFILE_HOST})${SLASH}\s?${LINK_PATH}` +
+    String.raw`|\b(?:(?:tg|whatsapp|viber)://|(?:skype|live):(?=[a-z.]))${LINK_PATH}`,
   "g",
 )
 

@@ -26,7 +26,6 @@ const EQUIVALENT_CHARACTERS = new Map([
 ])
 
 const foldCharacter = (character: string) => {
-  if (character <= "~") return character.toLowerCase()
   const base = character
     .normalize("NFKD")
     .toLowerCase()
@@ -35,7 +34,19 @@ const foldCharacter = (character: string) => {
   return EQUIVALENT_CHARACTERS.get(base) ?? toLatinDigits(base)
 }
 
-const isWhitespace = (text: string) => /^\s$/.test(text)
+const LAST_CACHED_CHARACTER = "\u06FF"
+const foldedCharacters = new Map<string, string>()
+
+/** Caches Latin and Arabic characters, because every chat message is folded before delivery. */
+const getFoldedCharacter = (character: string) => {
+  const cached = foldedCharacters.get(character)
+  if (cached !== undefined) return cached
+  const folded = foldCharacter(character)
+  if (character <= LAST_CACHED_CHARACTER) foldedCharacters.set(character, folded)
+  return folded
+}
+
+const isWhitespace = (text: string) => text !== "" && text.trim() === ""
 
 /**
  * Folds `source` to lower case, Latin digits, bare letters and single whitespace characters.
@@ -46,7 +57,7 @@ export const normalizeText = (source: string) => {
   const sourceOffsets: number[] = []
   let offset = 0
   for (const character of source) {
-    const folded = foldCharacter(character)
+    const folded = getFoldedCharacter(character)
     const isRepeatedWhitespace = isWhitespace(folded) && isWhitespace(parts.at(-1) ?? "")
     if (folded && !isRepeatedWhitespace) {
       parts.push(folded)

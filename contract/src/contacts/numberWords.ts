@@ -1,14 +1,14 @@
 /** Digits, and their spellings in English, Arabic and Franco. */
 const NUMBER_WORDS = [
-  ["0", "zero|oh|o|زيرو|صفر|z[ie]+ro+|s[ei]fe?r"],
+  ["0", "zero|oh|o|زي?رو+|صفر|z[ie]+ro+|s[ei]fe?r"],
   ["00", "زيروهين|صفرين"],
   ["1", "one|واحد|وان|wa+[7h][ei]?d"],
   ["2", "two|ا[تث]نين|اثنان|تو|[ei]tn[aeiy]+n"],
-  ["3", "three|[تث]لا[تث][ها]?|ثري|t[ae]?la+tah?"],
+  ["3", "three|[تث]لا[تث][ها]?|[ثس]ري|t[ae]?la+tah?"],
   ["4", "four|اربع[ها]?|فور|arba?[3a]ah?"],
   ["5", "five|خمس[ها]?|فايف|(?:5|kh)amsah?"],
-  ["6", "six|ست[ها]?|s[ei]tt?ah?"],
-  ["7", "seven|سبع[ها]?|سفن|sab[3a]ah?"],
+  ["6", "six|ست[ها]?|سي?كس|s[ei]tt?ah?"],
+  ["7", "seven|سبع[ها]?|سي?في?ن|sab[3a]ah?"],
   ["8", "eight|[تث]ما?ني[ها]|[تث]مان|ايت|tama+n[iey]+ah?"],
   ["9", "nine|تسع[ها]?|ناين|t[ei]s[3a]ah?"],
   ["10", "ten|عشر[ها]?|3?a(?:sh|4)a?rah?"],

@@ -20,6 +20,11 @@ export const SPELLED_DOT = toSpelledSymbol(String.raw`dot|\.|no2ta|دوت|نقط
 export const DOT = String.raw`(?:${SPELLED_DOT}|\.)`
 export const SLASH = String.raw`(?:${toSpelledSymbol("slash|/|سلاش")}|[/\\])`
 
+export const LINK_PATH = String.raw`[^\s،,()<>"]{0,300}[^\s،,()<>".!?؟:;]`
+
+/** A lookahead that rules out technologies whose names look like domains, such as ASP.NET. */
+export const NOT_FRAMEWORK = String.raw`(?!(?:asp|vb|ado|socket)${DOT})`
+
 export const TOP_LEVEL_DOMAIN = toAlternation("com net org edu gov info io co me eg كوم نت اورج")
 
 export const FILE_EXTENSION = toAlternation(`

@@ -8,6 +8,8 @@ export interface PhoneCandidate {
   digits: string
   /** The few words before the first group. */
   precedingText: string
+  /** Another group follows the last one, with only a separator between them. */
+  hasAdjacentGroup: boolean
 }
 
 const MOBILE_NUMBER = /^(?:(?:00)?20)?01[0125]\d{8}$/
@@ -23,6 +25,7 @@ const compileCue = (words: string) =>
 
 const PHONE_CUE = compileCue(String.raw`
   رقمي نمرتي نمره تل[ي]?فوني? موبايلي? محمول جوالي? فون ارضي واتس(?:اب)? كلمو?ني كلميني اتصلي? رني?
+  فودافون اوران?ج محفظتي انستا\s?باي vodafone etisalat insta\s?pay
   my\snumber call phone mobile mob cell tel landline wh?att?s\s?(?:app?)? ra[2kq]a?m[iy] nemr\w+ kall?[ei]mn[iy]`)
 
 const REFERENCE_CUE = compileCue(String.raw`
@@ -129,9 +132,21 @@ const isGulfNumberWithoutPlus = (candidate: PhoneCandidate) =>
   isValidPhoneNumber(`+${candidate.digits}`)
 
 const isReversedMobileNumber = (candidate: PhoneCandidate) =>
-  candidate.groups.length === 1 &&
+  [1, MOBILE_DIGIT_COUNT].includes(candidate.groups.length) &&
   /^\d{8}[0125]10$/.test(candidate.digits) &&
   hasNoOtherReading(candidate)
+
+/** Right-to-left text shows spaced groups in reverse, so some people type the last group first. */
+const isMobileNumberInReversedGroups = (candidate: PhoneCandidate) => {
+  const groups = [...candidate.groups].reverse()
+  return (
+    hasMobilePrefixGroup({ ...candidate, groups }) &&
+    MOBILE_NUMBER.test(groups.map(({ digits }) => digits).join("")) &&
+    !candidate.hasAdjacentGroup &&
+    !hasQuantity(candidate) &&
+    !groups.some(isPrice)
+  )
+}
 
 /** Any long number straight after words such as "call me on". */
 const isAnnouncedNumber = (candidate: PhoneCandidate) =>
@@ -155,5 +170,6 @@ export const PHONE_RULES = [
   isMobileNumberWithoutZero,
   isGulfNumberWithoutPlus,
   isReversedMobileNumber,
+  isMobileNumberInReversedGroups,
   isAnnouncedNumber,
 ]
