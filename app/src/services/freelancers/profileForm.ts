@@ -1,9 +1,7 @@
 import {
-  phoneSchema,
   priceSchema,
   profileInputSchema,
   serviceInputSchema,
-  webLinkSchema,
   type Availability,
   type Concept,
   type OwnProfile,
@@ -13,14 +11,18 @@ import {
 } from "@sekka/contract"
 import { isEqual, pickBy } from "es-toolkit"
 import { z } from "zod"
-import { allowBlank } from "#utils/allowBlank.ts"
+import {
+  contactFormSchema,
+  toContactFormValues,
+  type ContactFormValues,
+} from "#services/account/contactForm.ts"
 
 /** What a published profile and a draft have in common. */
 export type ProfileDetails = Omit<OwnProfile, "published" | "first_published_at">
 
 export type ServiceFormValues = Record<keyof Service, string>
 
-export interface ProfileFormValues {
+export interface ProfileFormValues extends ContactFormValues {
   headline: string
   bio: string
   /** Whole concepts, because their chips show their names. */
@@ -29,8 +31,6 @@ export interface ProfileFormValues {
   rate_egp: string
   rate_unit: RateUnit
   availability: Availability
-  phone_e164: string
-  socials: { url: string }[]
   published: boolean
 }
 
@@ -41,12 +41,7 @@ const toServiceInput = (service: ServiceFormValues) => ({
   delivery_days: service.delivery_days.trim() || null,
 })
 
-const submissionSchema = profileInputSchema.safeExtend({
-  phone_e164: allowBlank(phoneSchema),
-  socials: z
-    .array(z.object({ url: allowBlank(webLinkSchema) }))
-    .transform((links) => links.flatMap(({ url }) => url ?? [])),
-})
+const submissionSchema = profileInputSchema.safeExtend(contactFormSchema.shape)
 
 /** Converts the form's text to the contract's input, whose rules then report on the same paths. */
 export const profileFormSchema = z
@@ -73,8 +68,7 @@ export const toFormValues = (profile: OwnProfile, user: User): ProfileFormValues
   rate_egp: String(profile.rate_egp ?? ""),
   rate_unit: profile.rate_unit,
   availability: profile.availability,
-  phone_e164: user.phone_e164?.replace(/^\+20/, "0") ?? "",
-  socials: user.socials.map((url) => ({ url })),
+  ...toContactFormValues(user),
   published: profile.published,
 })
 

@@ -49,7 +49,7 @@ export const createReport = async (
       .returning()
     const report = getOnlyRow(rows)
     await detachCopies(context, report.images)
-    await notifyModerators(context, "newReport", [report])
+    await notifyModerators(context, "newReport", [report.id])
     return report
   })
 }

@@ -1,34 +1,37 @@
 import { subHours } from "date-fns"
-import { and, isNull, lte } from "drizzle-orm"
+import { and, inArray, isNull, lte } from "drizzle-orm"
+import { users } from "#features/accounts/tables.ts"
 import { markTargetRead } from "#features/notifications/markRead.ts"
-import { notifyUsers, type NewNotification } from "#features/notifications/notifyUser.ts"
+import { notifyUsers } from "#features/notifications/notifyUser.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
 import { notificationTexts } from "./messages.ts"
-import { listModerators } from "./moderators.ts"
-import { reports, type ReportRow } from "./tables.ts"
+import { HAS_MODERATOR_ROLE, listModerators } from "./moderators.ts"
+import { isReportVisibleTo } from "./queue.ts"
+import { reports } from "./tables.ts"
 
 const REMINDER_HOURS = 20
 
-/** A moderator is never told of a report about themselves. */
 export const notifyModerators = async (
   context: ServerContext,
   event: "newReport" | "reportDueSoon",
-  subjectReports: Pick<ReportRow, "id" | "targetUserId">[],
+  reportIds: string[],
 ) => {
-  const moderators = await listModerators(context)
-  const notifications = subjectReports.flatMap((report) =>
-    moderators
-      .filter((moderator) => moderator.id !== report.targetUserId)
-      .map((moderator): NewNotification => ({
-        ...notificationTexts[event],
-        userId: moderator.id,
-        kind: "moderation",
-        target: { type: "moderation_report", report_id: report.id },
-        deduplicationKey: `${event}:${report.id}`,
-      })),
+  const recipients = await context.db
+    .select({ userId: users.id, reportId: reports.id })
+    .from(reports)
+    .innerJoin(users, and(HAS_MODERATOR_ROLE, isReportVisibleTo(users.id)))
+    .where(inArray(reports.id, reportIds))
+  await notifyUsers(
+    context,
+    recipients.map(({ userId, reportId }) => ({
+      ...notificationTexts[event],
+      userId,
+      kind: "moderation",
+      target: { type: "moderation_report", report_id: reportId },
+      deduplicationKey: `${event}:${reportId}`,
+    })),
   )
-  await notifyUsers(context, notifications)
 }
 
 export const remindModerators = (outerContext: ServerContext) =>
@@ -44,8 +47,9 @@ export const remindModerators = (outerContext: ServerContext) =>
           lte(reports.createdAt, subHours(now, REMINDER_HOURS)),
         ),
       )
-      .returning({ id: reports.id, targetUserId: reports.targetUserId })
-    await notifyModerators(context, "reportDueSoon", waitingReports)
+      .returning({ id: reports.id })
+    const reportIds = waitingReports.map(({ id }) => id)
+    await notifyModerators(context, "reportDueSoon", reportIds)
   })
 
 /** A resolved report needs nobody's attention any more. */

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from "@sekka/contract"
 import { beforeEach, describe, expect, it } from "vitest"
+import { finishDeal, publishProfile, startChat } from "../../../../test/server/conversations.ts"
 import { listNotificationsOfKind } from "../../../../test/server/digests.ts"
 import {
   decideReport,
@@ -90,6 +91,18 @@ describe("a moderator", () => {
     expect(await listQueue()).toMatchObject([{ id: report.id }])
     await expect(readReport(moderator, ownCase)).rejects.toThrow("404")
     await requestDecision(moderator, ownCase, "dismiss").expect(404)
+  })
+
+  it("cannot take down a review of their own work", async () => {
+    await publishProfile(moderator)
+    const chat = await startChat(server, { freelancer: moderator })
+    await finishDeal(chat)
+    const review = await chat.hirer.call("createReview", {
+      params: chat.params,
+      body: { stars: 1 },
+    })
+    const reviewReport = await reportItem(moderator, "review", review)
+    await requestDecision(moderator, reviewReport, "take_down").expect(404)
   })
 
   it("loses access as soon as the role is revoked", async () => {

@@ -1,7 +1,8 @@
 import { idSchema, PAGE_SIZE, REPORT_REVIEW_HOURS, type ReportState } from "@sekka/contract"
 import { subHours } from "date-fns"
-import { and, asc, desc, gt, isNotNull, isNull, lt, sql } from "drizzle-orm"
+import { and, asc, desc, gt, isNotNull, isNull, lt, sql, type SQLWrapper } from "drizzle-orm"
 import { z } from "zod"
+import { reviews } from "#features/reviews/tables.ts"
 import type { DataContext, ServerContext } from "#platform/context.ts"
 import { cursorInstantSchema, decodeCursor, toPage } from "#platform/http/cursor.ts"
 import { presentQueuedReports } from "./presentReport.ts"
@@ -24,9 +25,12 @@ const QUEUES = {
   },
 }
 
-/** SQL: a moderator neither sees nor handles a report about themselves. */
-export const isReportVisibleTo = (moderatorId: string) =>
-  sql<boolean>`${reports.targetUserId} is distinct from ${moderatorId}`
+/** SQL: a moderator never sees a report about themselves, or about a review of their own work. */
+export const isReportVisibleTo = (moderatorId: string | SQLWrapper) => sql<boolean>`(
+  ${reports.targetUserId} is distinct from ${moderatorId}
+  and not exists (
+    select from ${reviews}
+    where ${reviews.id} = ${reports.itemId} and ${reviews.subjectId} = ${moderatorId}))`
 
 export const listReports = async (
   context: ServerContext,

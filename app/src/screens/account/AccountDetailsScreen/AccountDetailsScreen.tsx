@@ -44,7 +44,7 @@ const AccountDetailsScreen = ({ navigation }: StackScreenProps<"AccountDetails">
       const [firstRole] = body.role_flags
       if (firstRole && !body.role_flags.includes(activeRole)) dispatch(activeRoleChanged(firstRole))
       showToast(t("saved"))
-      navigation.goBack()
+      if (navigation.isFocused()) navigation.goBack()
     },
   })
 

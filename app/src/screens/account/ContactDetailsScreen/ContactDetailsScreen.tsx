@@ -21,7 +21,7 @@ const ContactDetailsScreen = ({ navigation }: StackScreenProps<"ContactDetails">
     onSubmit: async (body) => {
       await accountUpdate.mutateAsync({ body })
       showToast(t("saved"))
-      navigation.goBack()
+      if (navigation.isFocused()) navigation.goBack()
     },
   })
 

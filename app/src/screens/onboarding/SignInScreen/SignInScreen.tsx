@@ -4,6 +4,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import Banner from "#components/Banner/Banner.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
+import LegalNotice from "#components/LegalSheet/LegalNotice.tsx"
 import SegmentedControl from "#components/SegmentedControl/SegmentedControl.tsx"
 import { useSchemaForm } from "#hooks/useSchemaForm.ts"
 import type { SignInScreenProps } from "#navigation/onboardingRoutes.ts"
@@ -66,6 +67,7 @@ const SignInScreen = ({ navigation }: SignInScreenProps<"SignIn">) => {
       ) : (
         <Banner icon={Lock} message={t("sign_in_privacy")} />
       )}
+      <LegalNotice />
     </StepScreen>
   )
 }

@@ -2,10 +2,12 @@ import { useNavigation } from "@react-navigation/native"
 import { PROFILE_LIMITS, type OwnProfile } from "@sekka/contract"
 import Eye from "lucide-react-native/icons/eye"
 import Lock from "lucide-react-native/icons/lock"
+import { FormProvider } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
 import ConfirmSheet from "#components/ConfirmSheet/ConfirmSheet.tsx"
+import ContactFields from "#components/ContactFields/ContactFields.tsx"
 import FieldError from "#components/FieldError/FieldError.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
@@ -14,7 +16,6 @@ import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
 import Tag from "#components/Tag/Tag.tsx"
 import { useDisclosure } from "#hooks/useDisclosure.ts"
 import type { ProfileEditor } from "../useProfileEditor.ts"
-import ContactFields from "./ContactFields.tsx"
 import EditorSection from "./EditorSection.tsx"
 import PhotoField from "./PhotoField.tsx"
 import PortfolioEditor from "./PortfolioEditor.tsx"
@@ -106,7 +107,9 @@ const FullEditor = ({ profile, editor }: FullEditorProps) => {
         <RateFields control={control} />
       </EditorSection>
       <EditorSection title={t("contacts")} tag={<Tag icon={Lock} label={t("private")} />}>
-        <ContactFields control={control} />
+        <FormProvider {...editor.form}>
+          <ContactFields />
+        </FormProvider>
       </EditorSection>
       <ConfirmSheet
         isOpen={discardSheet.isOpen}

@@ -34,7 +34,7 @@ const DecisionSheets = ({
   const handleDecided = (action: ModerationAction) => {
     setChosenAction(null)
     showToast(t(`action_${action}_done`))
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
   }
 
   return (
