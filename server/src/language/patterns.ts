@@ -1,4 +1,5 @@
 import { toLatinDigits } from "@sekka/contract"
+import { createCharacterReplacer, LETTER_VARIANTS } from "./text/fold.ts"
 
 /** A half-open range of UTF-16 indexes. */
 export interface TextRange {
@@ -15,27 +16,21 @@ export interface NormalizedText {
 
 // Diacritics, tatweel and invisible formatting characters.
 const IGNORED_CHARACTER = /[\p{Mn}\p{Cf}\u0640]/gu
-const LETTER_VARIANTS: Record<string, string> = {
+const replaceVariants = createCharacterReplacer({
+  ...LETTER_VARIANTS,
   أ: "ا",
   إ: "ا",
   آ: "ا",
-  ة: "ه",
-  ى: "ي",
-  ی: "ي",
-  ک: "ك",
   İ: "i",
   "’": "'",
   "\u00A0": " ",
   "\u202F": " ",
-}
-const LETTER_VARIANT = new RegExp(`[${Object.keys(LETTER_VARIANTS).join("")}]`, "g")
+})
 
 /** Prepares text for patterns written in lower case with Latin digits, ا, ه and ي. */
 export const normalizeText = (source: string): NormalizedText => {
   const removedRanges = [...source.matchAll(IGNORED_CHARACTER)].map(getMatchRange)
-  const text = toLatinDigits(source.replace(IGNORED_CHARACTER, ""))
-    .replace(LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter] ?? letter)
-    .toLowerCase()
+  const text = replaceVariants(toLatinDigits(source.replace(IGNORED_CHARACTER, ""))).toLowerCase()
 
   const toSourceIndex = (index: number) => {
     let sourceIndex = index

@@ -2,7 +2,7 @@ import type { GovernorateId, JobQuery } from "@sekka/contract"
 import { uniq } from "es-toolkit"
 import { getJobBudgetEgp } from "#features/jobs/jobPay.ts"
 import { listDefiningIds } from "#features/jobs/tagging/jobTags.ts"
-import { getConcept, isKindOf } from "#language/index.ts"
+import { isKindOf, isSkill } from "#language/index.ts"
 import { isInCity } from "./ranking/placeFit.ts"
 import type { RankableJob } from "./ranking/rankableJob.ts"
 
@@ -25,7 +25,7 @@ export const addFiltersToQuery = (query: JobQuery, filters: StrictFilters): JobQ
 
 /** A job has a skill that its ad mentions, but an occupation only if it is that occupation. */
 const hasConcept = ({ tags }: RankableJob, conceptId: string) => {
-  const ids = getConcept(conceptId)?.kind === "skill" ? Object.keys(tags) : listDefiningIds(tags)
+  const ids = isSkill(conceptId) ? Object.keys(tags) : listDefiningIds(tags)
   return ids.some((id) => isKindOf(id, conceptId))
 }
 

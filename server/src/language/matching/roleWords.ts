@@ -13,7 +13,7 @@ const ROLE_SYNONYMS = [
   "specialist officer executive agent associate clerk coordinator اخصائي مسؤول مسئول موظف منسق",
   "representative rep مندوب",
   "technician tech فني صنايعي",
-  "teacher tutor instructor مدرس معلم",
+  "teacher tutor instructor teach مدرس معلم ادرس",
   "trainer coach مدرب",
   "designer مصمم يصمم",
   "accountant محاسب",

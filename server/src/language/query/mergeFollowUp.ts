@@ -1,6 +1,7 @@
 import type { JobQuery } from "@sekka/contract"
-import { difference } from "es-toolkit"
-import { getConcept } from "../vocabulary/vocabulary.ts"
+import { compact, difference } from "es-toolkit"
+import { getConcept, isSkill } from "../vocabulary/vocabulary.ts"
+import { isAlternativeWord, toParallelOccupation } from "./alternatives.ts"
 import { buildJobQuery, hasSubject, normalizeJobQuery } from "./parseJobQuery.ts"
 import { readTerms } from "./readTerms.ts"
 
@@ -18,6 +19,11 @@ const mergeLocation = (previous: Location, next: Location, isAddition: boolean):
   }
 }
 
+const listAlternativeIds = (previous: JobQuery, next: JobQuery) =>
+  compact(next.concepts.map(getConcept)).map(
+    (entry) => toParallelOccupation(entry, getConcept(previous.concepts[0] ?? "")).id,
+  )
+
 /**
  * Applies a follow-up to an earlier query. A new place or occupation replaces the earlier one
  * («في اسكندرية بس»), unless the text adds to it ("or remote too"); a skill narrows the search.
@@ -27,13 +33,16 @@ export const mergeFollowUp = (previous: JobQuery, text: string): JobQuery => {
   const next = buildJobQuery(text, terms)
   const isAddition = terms[0]?.type === "conjunction" || terms.some(({ type }) => type === "also")
   const isAnywhere = terms.some(({ type }) => type === "anywhere")
-  const changesWork = !isAddition && next.concepts.some((id) => getConcept(id)?.kind !== "skill")
+  const changesWork = !isAddition && next.concepts.some((id) => !isSkill(id))
   const replacesTypes = !isAddition && next.job_types.length > 0
   const levelSource = next.level === null ? previous : next
+  const addedIds = isAlternativeWord(terms[0]) ? listAlternativeIds(previous, next) : next.concepts
+  const replacesKeywords =
+    hasSubject(next) || next.keywords.length > 0 || terms.some(({ type }) => type === "job")
 
   return normalizeJobQuery({
     ...mergeLocation(isAnywhere ? ANYWHERE : previous, next, isAddition),
-    concepts: changesWork ? next.concepts : [...previous.concepts, ...next.concepts],
+    concepts: changesWork ? next.concepts : [...previous.concepts, ...addedIds],
     wording: changesWork ? next.wording : [...previous.wording, ...next.wording],
     background: [...next.background, ...previous.background],
     exclusions: [...next.exclusions, ...difference(previous.exclusions, next.concepts)],
@@ -45,6 +54,6 @@ export const mergeFollowUp = (previous: JobQuery, text: string): JobQuery => {
     experience_years: levelSource.experience_years,
     job_types: replacesTypes ? next.job_types : [...previous.job_types, ...next.job_types],
     min_pay: next.min_pay ?? previous.min_pay,
-    keywords: hasSubject(next) || next.keywords.length > 0 ? next.keywords : previous.keywords,
+    keywords: replacesKeywords ? next.keywords : previous.keywords,
   })
 }

@@ -34,6 +34,21 @@ describe("a request", () => {
     ["accountant or real estate sales", { concepts: ["accountant", "real-estate-agent"] }],
     ["مش لاقي شغل محاسبة", { concepts: ["accountant"], exclusions: [] }],
     ["صيدلي ومش عايز مبيعات", { concepts: ["pharmacist"], exclusions: ["salesperson"] }],
+    ["I have no degree and want sales", { concepts: ["salesperson"], exclusions: [] }],
+    ["معنديش كورس وعايز مبيعات", { concepts: ["salesperson"], exclusions: [] }],
+    ["no experience in sales", { concepts: ["salesperson"], level: "entry" }],
+    ["مش عايز غير محاسبة", { concepts: ["accountant"], exclusions: [] }],
+    ["I can't travel outside Giza", { cities: ["giza"], excluded_cities: [] }],
+    ["sales, nothing to do with insurance", { exclusions: ["insurance-specialist"] }],
+    ["change career from teaching to HR", { concepts: ["hr-specialist"], exclusions: ["teacher"] }],
+    ["عايز احول من التدريس للمبيعات", { concepts: ["salesperson"], exclusions: ["teacher"] }],
+    ["بعيد عن الزربكس والمبيعات", { concepts: [], exclusions: ["salesperson"] }],
+    ["5arig tegara", { background: ["accounting-finance"], exclusions: [] }],
+    ["طباخ في فندق", { concepts: ["chef"], background: ["hotel-worker"] }],
+    ["مهندس كهربا موقع", { concepts: ["electrical-engineer"] }],
+    ["مدرس عربي او انجليزي", { concepts: ["arabic-teacher", "english-teacher"] }],
+    ["شغل في مدن القناة", { cities: ["port-said", "ismailia", "suez"] }],
+    ["شغل حقيقي ومضمون من البيت", { remote: true, keywords: [] }],
     ["jobs at Zorbix", { concepts: [], keywords: ["zorbix"] }],
   ])("%s", (text, expected) => {
     expect(parseJobQuery(text)).toMatchObject(expected)
@@ -64,6 +79,19 @@ describe("a follow-up", () => {
     ["no, senior", { level: "senior" }],
   ])("%s", (text, expected) => {
     expect(mergeFollowUp(previous, text)).toMatchObject(expected)
+  })
+
+  test("reads a skill offered as an alternative as its occupation", () => {
+    const query = mergeFollowUp(parseJobQuery(".NET developer"), "or Java too")
+
+    expect(query.concepts).toEqual(["dotnet-developer", "java-developer"])
+  })
+
+  test.each([
+    ["in Giza", ["zorbix"]],
+    ["any job in Giza", []],
+  ])("%s after an unknown word leaves the keywords %j", (text, expected) => {
+    expect(mergeFollowUp(parseJobQuery("zorbix"), text).keywords).toEqual(expected)
   })
 })
 

@@ -1,6 +1,7 @@
 import { createJobQuery, toLatinDigits, type JobLevel, type JobQuery } from "@sekka/contract"
 import { difference, intersection, uniq } from "es-toolkit"
 import { parsePayField } from "../pay.ts"
+import { completeAlternatives } from "./alternatives.ts"
 import { assignRoles, type Role, type TermWithRole } from "./assignRoles.ts"
 import { demoteModifiers } from "./demoteModifiers.ts"
 import { readTerms, type Term } from "./readTerms.ts"
@@ -51,6 +52,9 @@ const applyTerm = (query: JobQuery, term: TermWithRole, nextTerm?: Term) => {
       if (isExcluded) break
       if (term.place.townId) query.towns.push(term.place.townId)
       else query.cities.push(term.place.governorateId)
+      break
+    case "region":
+      query[isExcluded ? "excluded_cities" : "cities"].push(...term.cities)
       break
     case "remote":
       query.remote = !isExcluded
@@ -121,7 +125,7 @@ export const buildJobQuery = (text: string, allTerms: Term[]) => {
       !isGovernorateOfTown(term, allTerms[index + 1]),
   )
   const query = createJobQuery({ min_pay: pay?.min ?? null })
-  const termsWithRoles = assignRoles(terms)
+  const termsWithRoles = assignRoles(completeAlternatives(terms), text)
   demoteModifiers(termsWithRoles).forEach((term, index) => applyTerm(query, term, terms[index + 1]))
   if (query.experience_years !== null && !isCareerChange(termsWithRoles)) {
     query.level ??= getLevelForYears(query.experience_years)

@@ -3,7 +3,7 @@ import { toLatinDigits } from "@sekka/contract"
 // NFKD turns hamza and madda into combining marks, so removing marks also unifies أ إ آ ؤ ئ.
 const IGNORED_CHARACTER = /[\p{M}\p{Cf}ـ'’`]/gu
 
-const LETTER_VARIANTS: Record<string, string> = {
+export const LETTER_VARIANTS: Record<string, string> = {
   ة: "ه",
   ى: "ي",
   ی: "ي",
@@ -14,13 +14,20 @@ const LETTER_VARIANTS: Record<string, string> = {
   چ: "ج",
   گ: "ج",
 }
-const LETTER_VARIANT = new RegExp(`[${Object.keys(LETTER_VARIANTS).join("")}]`, "g")
+
+/** Creates a function that replaces each character that is a key of `replacements`. */
+export const createCharacterReplacer = (replacements: Record<string, string>) => {
+  const pattern = new RegExp(`[${Object.keys(replacements).join("")}]`, "g")
+  return (text: string) =>
+    text.replace(pattern, (character) => replacements[character] ?? character)
+}
+
+const replaceLetterVariants = createCharacterReplacer(LETTER_VARIANTS)
 
 /** Removes the differences that readers ignore: case, accents, hamza, ta marbuta, digit script. */
 export const foldText = (text: string) =>
-  toLatinDigits(text.normalize("NFKD"))
-    .toLowerCase()
-    .replace(IGNORED_CHARACTER, "")
-    .replace(LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter] ?? letter)
+  replaceLetterVariants(
+    toLatinDigits(text.normalize("NFKD")).toLowerCase().replace(IGNORED_CHARACTER, ""),
+  )
 
 export const isArabicWord = (word: string) => /^\p{Script=Arabic}/u.test(word)

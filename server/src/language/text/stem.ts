@@ -47,7 +47,7 @@ export const stemWord = (word: string) =>
 export const removeArabicPrefixes = (word: string) =>
   ARABIC_PREFIXES.filter((prefix) => prefix.test(word))
     .map((prefix) => word.replace(prefix, ""))
-    .filter((rest) => rest.length >= MIN_ARABIC_STEM_LENGTH)
+    .filter((rest) => rest.length >= MIN_ARABIC_STEM_LENGTH || rest === "مش")
 
 /** Returns the singulars or the verbs of which a folded Arabic word could be a form. */
 export const guessArabicBaseForms = (word: string) => {

@@ -20,6 +20,8 @@ const ENGLISH_STOP_WORDS = splitWords(`
   use using very way well were what whatever whats when where whether which while who why will with
   within working would yes yet you your
   account agent executive officer specialist speaker speaking spoken staff expect
+  actually always asap change decent easy enjoy excellent fast finished genuine guys home house ideally legit
+  mainly mom mostly mother mum normal people quickly real serious simple stable step trusted
 `)
 
 const ARABIC_STOP_WORDS = splitWords(`
@@ -35,6 +37,8 @@ const ARABIC_STOP_WORDS = splitWords(`
   اخصائي موظف مسؤول مسئول اكونت
   وفي ومن ام بقالي قليل مسائي صباحي شيفت ورديه
   واحد ساعه ساعات عربيه كفايه اجازه فلوس
+  ممتاز حقيقي مضمون موثوق ثابت مستقر سهل مريح عادي بجد فعلا لازم طبعا تقريبا دايما جماعه حضرتك
+  بتاع بتاعي بتاعتي البيت بيتي سكني هناك متاح موجود اول بالذات خصوصا عموما ساعدوني اسافر
   بنت شاب راجل عمري سني اسمي
 `)
 

@@ -6,7 +6,7 @@ import { stemWord } from "../text/stem.ts"
 import { splitWords, type Token } from "../text/tokenize.ts"
 import { CONCEPT_PHRASES } from "./conceptPhrases.ts"
 import { CONFIDENCE, hasClauseBreak, type Finding, type TitleMatch } from "./titleMatches.ts"
-import { isKindOf } from "./vocabulary.ts"
+import { getTradeId, isKindOf } from "./vocabulary.ts"
 
 interface OccupationPhrase {
   id: string
@@ -19,6 +19,9 @@ const MAX_PHRASE_GAP = 2
 const PROFESSION_WORDS = splitWords(
   "engineer developer designer teacher accountant technician مهندس مطور مصمم مدرس معلم محاسب فني",
 )
+
+/** An "Electrical Sales Engineer" is an electrical engineer, but a "Software Sales Engineer" does not program. */
+const isComputing = (id: string) => ["software", "it-infrastructure"].includes(getTradeId(id) ?? "")
 
 const getPhrasesByFirstStem = once(() => {
   const phrases = CONCEPT_PHRASES.filter(({ value }) => value.entry.kind === "occupation")
@@ -58,6 +61,10 @@ const ratePhrase = (
     !hasClauseBreak(tokens, firstIndex, lastIndex)
   const narrowsMatch = occupationMatches.some((match) => isKindOf(id, match.value.entry.id))
   if (!isOneName && !narrowsMatch) return 0
+  const isSalesTitle = occupationMatches.some(({ value }) =>
+    isKindOf(value.entry.id, "salesperson"),
+  )
+  if (isSalesTitle && isComputing(id)) return CONFIDENCE.setting
   if (indexes.some(isTaken)) {
     return PROFESSION_WORDS.includes(stems[headPosition] ?? "")
       ? CONFIDENCE.likely

@@ -19,6 +19,8 @@ const isModifier = (match: TitleMatch, nextMatch: TitleMatch | undefined, title:
   nextMatch?.value.entry.kind === "occupation" &&
   nextMatch.value.entry.tradeId !== match.value.entry.tradeId &&
   !nextMatch.value.isAmbiguous &&
+  // Every trade has operations: an "HR Operations Specialist" works in HR.
+  !isKindOf(nextMatch.value.entry.id, "operations-specialist") &&
   /^[a-z] +$/i.test(title.slice(match.end - 1, nextMatch.start))
 
 /** Next to the main occupation, a trade or an ambiguous word only tells where the work is done. */

@@ -64,6 +64,10 @@ const entriesById = new Map(VOCABULARY.map((entry) => [entry.id, entry]))
 
 export const getConcept = (id: string) => entriesById.get(id)
 
+export const isOccupation = (id: string) => getConcept(id)?.kind === "occupation"
+
+export const isSkill = (id: string) => getConcept(id)?.kind === "skill"
+
 export const getTradeId = (id: string) => getConcept(id)?.tradeId ?? null
 
 const getEntryAncestorIds = memoize(({ parentId, kind, tradeId }: VocabularyEntry) => {

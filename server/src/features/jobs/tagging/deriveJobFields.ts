@@ -1,4 +1,4 @@
-import { getConcept, VOCABULARY_VERSION } from "#language/index.ts"
+import { isSkill, VOCABULARY_VERSION } from "#language/index.ts"
 import type { JobRow } from "../tables.ts"
 import { listDefiningIds, listMentionedIds, listOccupationIds, type JobTags } from "./jobTags.ts"
 import { readSeniority } from "./readSeniority.ts"
@@ -13,9 +13,7 @@ const MAX_SHOWN_OCCUPATIONS = 2
 const MAX_SHOWN_CONCEPTS = 12
 
 const listShownConceptIds = (tags: JobTags) => {
-  const skillIds = [...listDefiningIds(tags), ...listMentionedIds(tags)].filter(
-    (id) => getConcept(id)?.kind === "skill",
-  )
+  const skillIds = [...listDefiningIds(tags), ...listMentionedIds(tags)].filter(isSkill)
   const occupationIds = listOccupationIds(tags).slice(0, MAX_SHOWN_OCCUPATIONS)
   return [...occupationIds, ...skillIds].slice(0, MAX_SHOWN_CONCEPTS)
 }

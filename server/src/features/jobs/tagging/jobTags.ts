@@ -1,4 +1,4 @@
-import { getConcept } from "#language/index.ts"
+import { isOccupation } from "#language/index.ts"
 
 /** How central each concept is to a job, from 0 to 1, by concept id. */
 export type JobTags = Record<string, number>
@@ -16,5 +16,4 @@ export const listMentionedIds = (tags: JobTags) =>
   listHeaviestFirst(tags).flatMap(([id, weight]) => (weight < MIN_DEFINING_WEIGHT ? id : []))
 
 /** Returns the occupations that the job is, the most certain first. */
-export const listOccupationIds = (tags: JobTags) =>
-  listDefiningIds(tags).filter((id) => getConcept(id)?.kind === "occupation")
+export const listOccupationIds = (tags: JobTags) => listDefiningIds(tags).filter(isOccupation)

@@ -6,6 +6,8 @@ import {
   getOccupationIdsUsingSkill,
   getSkillTypicality,
   getTradeId,
+  isOccupation,
+  isSkill,
 } from "#language/index.ts"
 import { listOccupationIds, MIN_DEFINING_WEIGHT, type JobTags } from "./jobTags.ts"
 import { isManagerOccupation, readTitleLevel } from "./readSeniority.ts"
@@ -20,7 +22,7 @@ const MANAGER_WEIGHT = 0.8
 /** Sums the weights of the skills that belong to an occupation's trade. */
 const measureTradeEvidence = (tags: JobTags, occupationId: string) =>
   sumBy(Object.entries(tags), ([id, weight]) =>
-    getConcept(id)?.kind === "skill" && getTradeId(id) === getTradeId(occupationId) ? weight : 0,
+    isSkill(id) && getTradeId(id) === getTradeId(occupationId) ? weight : 0,
   )
 
 /** A "Quality Control Engineer" whose ad asks for Selenium is a software tester. */
@@ -63,15 +65,15 @@ const inferOccupation = (tags: JobTags) => {
   const namedIds = listOccupationIds(tags)
   const expectedSkillIds = namedIds.flatMap((id) => getConcept(id)?.skillIds ?? [])
   // Skills that any job, or any job of the named occupation, mentions tell nothing new.
-  const isTelling = ([id, weight]: [string, number]) =>
+  const isInformative = ([id, weight]: [string, number]) =>
     getTradeId(id) !== "general" &&
     (weight >= MIN_DEFINING_WEIGHT || !expectedSkillIds.includes(id))
-  const evidenceTags = Object.fromEntries(Object.entries(tags).filter(isTelling))
+  const evidenceTags = Object.fromEntries(Object.entries(tags).filter(isInformative))
   const candidateIds =
     namedIds.length > 0
       ? namedIds.flatMap(getDescendantIds)
       : Object.keys(evidenceTags).flatMap((id) =>
-          getConcept(id)?.kind === "occupation" ? id : getOccupationIdsUsingSkill(id),
+          isOccupation(id) ? id : getOccupationIdsUsingSkill(id),
         )
   return pickOccupation(
     candidateIds.filter((id) => !isManagerOccupation(id)),

@@ -32,6 +32,14 @@ describe("occupations", () => {
     expect(readOccupations("Quality Control Engineer", description)[0]).toBe(expectedId)
   })
 
+  test("follow the field of an operations title", () => {
+    expect(readOccupations("Logistics Operations Coordinator")[0]).toBe("logistics-specialist")
+  })
+
+  test("do not make a developer of whoever sells software", () => {
+    expect(readOccupations("Software Pre Sales Engineer")).not.toContain("software-developer")
+  })
+
   test("include the manager of the field for a manager's title", () => {
     expect(readOccupations("Talent Acquisition Manager")).toEqual(["recruiter", "hr-manager"])
   })

@@ -12,6 +12,9 @@ test.each([
   ["الدمام، المنطقة الشرقية", { city: null, eligibility: "ineligible" }],
   ["ميدان لبنان، الجيزة", { city: "giza", eligibility: "eligible" }],
   ["Riyadh, Saudi Arabia", { eligibility: "ineligible" }],
+  ["خارج مصر", { eligibility: "ineligible" }],
+  ["Zorbix Town, Other", { eligibility: "ineligible" }],
+  ["Maadi, Other", { city: "cairo", eligibility: "eligible" }],
   ["Head office", { eligibility: "unclear" }],
 ])("reads the location %s", (location, expected) => {
   expect(read({ location })).toMatchObject(expected)
@@ -29,6 +32,17 @@ test.each([
   ["Anywhere", "مطلوب شخص مقيم في السعودية", "ineligible"],
   ["Remote", "This role is UK only.", "ineligible"],
   ["Remote", "You need to reside in the Pacific time zone.", "ineligible"],
+  ["Remote", "Applicants must be US-based.", "ineligible"],
+  ["Remote", "Full time, Remote (Canada).", "ineligible"],
+  ["Remote", "Full time, Remote (Europe or Africa).", "eligible"],
+  ["Remote", "You will spend two days a week in our Leeds office.", "ineligible"],
+  ["Remote", "This is a hybrid role in Leeds.", "ineligible"],
+  ["Remote", "You will run a hybrid cloud.", "unclear"],
+  ["Remote", "This is a remote opportunity within the UK.", "ineligible"],
+  ["Remote", "This role is located in Canada.", "ineligible"],
+  ["Remote", "We are a remote company based in Mexico.", "unclear"],
+  ["Remote", "Remote, US business hours.", "unclear"],
+  ["Remote", "Remote (US hours).", "unclear"],
   ["Springfield", "", "ineligible"],
   ["Remote", "Benefits include a 401(k) match.", "ineligible"],
   ["Remote", "You must be able to work with us daily.", "unclear"],
@@ -46,6 +60,26 @@ test("an ad for work abroad is ineligible even if its interviews are in Egypt", 
   const workplace = read({ description: "مطلوب للعمل بالسعودية. المقابلات في القاهرة" })
 
   expect(workplace).toMatchObject({ city: null, eligibility: "ineligible" })
+})
+
+test.each([
+  [{ title: "Designer in Qatar" }, "ineligible"],
+  [{ description: "مطلوب مصمم للعمل بالكويت" }, "ineligible"],
+  [{ description: "The position is based in Doha, Qatar." }, "ineligible"],
+  [{ title: "Designer - Qatar" }, "unclear"],
+  [{ title: "Designer - Qatar", arrangement: "remote" }, "eligible"],
+  [{ title: "Designer with experience in Qatar" }, "eligible"],
+  [{ description: "The position is based in Doha or Cairo." }, "eligible"],
+])("a job filed under Cairo with %o is %s", (fields, expected) => {
+  expect(read({ location: "Cairo, Egypt", ...fields }).eligibility).toBe(expected)
+})
+
+test.each([
+  { title: "Designer - Qatar" },
+  { title: "Designer (LATAM)", location: "Remote" },
+  { description: "الراتب 3000 ريال والسكن على الشركة" },
+])("a job with no Egyptian location and %o is ineligible", (fields) => {
+  expect(read(fields).eligibility).toBe("ineligible")
 })
 
 test.each([

@@ -1,9 +1,14 @@
 import type { Eligibility, GovernorateId } from "@sekka/contract"
-import { uniq } from "es-toolkit"
+import { mapValues, uniq } from "es-toolkit"
 import { findPlaces, readLocationField, type Place } from "#language/index.ts"
-import { compileWords, normalizeText, toWordsSource } from "#language/patterns.ts"
+import { compileWords, normalizeText } from "#language/patterns.ts"
 import { isForeignLocation, judgeEligibility } from "./judgeEligibility.ts"
-import { EGYPT, FOREIGN_PLACES } from "./worldRegions.ts"
+import {
+  namesEgypt,
+  paysInGulfCurrency,
+  statesWorkAbroad,
+  suggestsWorkAbroad,
+} from "./workAbroad.ts"
 
 export interface WorkplaceText {
   title: string
@@ -22,7 +27,9 @@ export interface Workplace {
   eligibility: Eligibility
 }
 
-const EGYPT_NAME = compileWords(EGYPT)
+const OUTSIDE_EGYPT = /outside egypt|abroad|overseas|خارج مصر/
+/** A site that lists every governorate files foreign towns under "Other". */
+const UNLISTED_REGION = /[,،] ?(?:other|اخري)$/
 const REMOTE_LABEL = compileWords(
   "remote(?! sensing| sites?| areas?)|remotely|anywhere|worldwide|work from home|wfh|عن بعد|من المنزل|من البيت|ريموت",
 )
@@ -31,24 +38,15 @@ const REMOTE_STATEMENT = compileWords(
   "m",
 )
 
-const WORK_ABROAD = new RegExp(
-  `(?:للعمل|للسفر|مكان العمل|مقر العمل|relocate|relocation|location):? (?:في |الي |بدوله |to )?(?:\\p{L}+, )?${toWordsSource(FOREIGN_PLACES)}`,
-  "u",
-)
-
-const namesEgypt = (text: string) => EGYPT_NAME.test(normalizeText(text).text)
-
-const isRemoteJob = ({ title, description, location, arrangement }: WorkplaceText) =>
-  arrangement
-    ? arrangement === "remote"
-    : REMOTE_LABEL.test(normalizeText(`${location ?? ""}\n${title}`).text) ||
-      REMOTE_STATEMENT.test(normalizeText(description).text)
-
 /** Only the end of an address names its country: «ميدان لبنان، الجيزة» is in Egypt. */
-const isAbroad = (location: string, adText: string) => {
-  if (location === "") return WORK_ABROAD.test(normalizeText(adText).text)
+const isForeignAddress = (location: string) => {
+  const { text } = normalizeText(location)
   const lastPart = location.slice(Math.max(0, location.search(/[,،][^,،]*$/)))
-  return !namesEgypt(location) && isForeignLocation(lastPart)
+  if (OUTSIDE_EGYPT.test(text)) return true
+  if (namesEgypt(text)) return false
+  return UNLISTED_REGION.test(text)
+    ? readLocationField(location).length === 0
+    : isForeignLocation(lastPart)
 }
 
 const findEgyptianPlaces = (location: string, adText: string): Place[] =>
@@ -58,19 +56,31 @@ const findEgyptianPlaces = (location: string, adText: string): Place[] =>
 export const readWorkplace = (text: WorkplaceText): Workplace => {
   const location = text.location?.trim() ?? ""
   const adText = `${text.title}\n${text.description}`
-  const isForeign = isAbroad(location, adText)
-  const places = isForeign ? [] : findEgyptianPlaces(location, adText)
+  const ad = mapValues(
+    { title: text.title, description: text.description, location },
+    (value) => normalizeText(value).text,
+  )
+  const remote = text.arrangement
+    ? text.arrangement === "remote"
+    : REMOTE_LABEL.test(`${ad.location}\n${ad.title}`) || REMOTE_STATEMENT.test(ad.description)
+
+  const hasForeignAddress = isForeignAddress(location)
+  const mayBeAbroad = !hasForeignAddress && suggestsWorkAbroad(ad)
+  const isUnlocatedAbroad = location === "" && (mayBeAbroad || paysInGulfCurrency(ad))
+  if (!remote && (hasForeignAddress || isUnlocatedAbroad || statesWorkAbroad(ad))) {
+    return { city: null, otherCities: [], townId: null, remote, eligibility: "ineligible" }
+  }
+
+  const places = hasForeignAddress ? [] : findEgyptianPlaces(location, adText)
   const [city = null, ...otherCities] = uniq(places.map((place) => place.governorateId))
-  const remote = isRemoteJob(text)
-  const isInEgypt = !isForeign && (city !== null || namesEgypt(location || adText))
+  const isInEgypt =
+    !hasForeignAddress &&
+    (city !== null || namesEgypt(ad.location || `${ad.title}\n${ad.description}`))
   return {
     city,
     otherCities,
     townId: places.find((place) => place.townId)?.townId ?? null,
     remote,
-    eligibility:
-      isForeign && !remote
-        ? "ineligible"
-        : judgeEligibility({ location, adText, isInEgypt, isRemote: remote }),
+    eligibility: judgeEligibility({ location, adText, isInEgypt, mayBeAbroad, isRemote: remote }),
   }
 }

@@ -3,7 +3,7 @@ import { compact, uniq, upperFirst } from "es-toolkit"
 import { getMonthlyPayEgp } from "#features/jobs/jobPay.ts"
 import { listMentionedIds, listOccupationIds } from "#features/jobs/tagging/jobTags.ts"
 import { formatSkillName } from "#features/plans/writing/skillNames.ts"
-import { getConcept, getNearbyTownIds, getTown, isKindOf } from "#language/index.ts"
+import { getConcept, getNearbyTownIds, getTown, isKindOf, isSkill } from "#language/index.ts"
 import { reasons } from "../messages.ts"
 import { isInCity } from "./placeFit.ts"
 import type { RankableJob } from "./rankableJob.ts"
@@ -12,7 +12,6 @@ import type { SeekerPreferences } from "./scoreJob.ts"
 const MAX_CLAUSES = 2
 const MAX_NAMED_SKILLS = 2
 
-const isSkill = (id: string) => getConcept(id)?.kind === "skill"
 const listNames = (ids: string[]) => compact(ids.map(formatSkillName))
 
 /** Says so when the job is only related to the work asked for. */

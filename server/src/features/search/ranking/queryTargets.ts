@@ -6,8 +6,10 @@ import {
   getOccupationIdsUsingSkill,
   getSkillTypicality,
   getTradeId,
-  VOCABULARY,
+  isOccupation,
+  isSkill,
   type VocabularyEntry,
+  VOCABULARY,
 } from "#language/index.ts"
 
 /** One concept of a query, prepared for matching against tags. */
@@ -23,8 +25,6 @@ export interface QueryTarget {
 
 const IMPORTANCE = { subject: 1, secondary: 0.8, broader: 0.6, setting: 0.5, qualifier: 0.7 }
 
-const isOccupation = (id: string) => getConcept(id)?.kind === "occupation"
-const isSkill = (id: string) => getConcept(id)?.kind === "skill"
 const isTrade = (id: string) => getConcept(id)?.kind === "trade"
 
 /** Returns what a concept narrows: "Flutter" narrows "developer" just as "mobile developer" does. */
@@ -33,7 +33,12 @@ const findBroaderIds = ({ id }: VocabularyEntry) => {
     (occupationId) => getSkillTypicality(id, occupationId) === 1,
   )
   const ancestorIds = [id, ...ownOccupationIds].flatMap(getAncestorIds)
-  return ancestorIds.filter((ancestorId) => !ownOccupationIds.includes(ancestorId))
+  const broaderIds = ancestorIds.filter((ancestorId) => !ownOccupationIds.includes(ancestorId))
+  // "Mobile app" is as broad as the "mobile developer" whose main service it is.
+  const serviceIds = broaderIds
+    .flatMap((broaderId) => getConcept(broaderId)?.skillIds[0] ?? [])
+    .filter((skillId) => skillId !== id && getConcept(skillId)?.skillType === "service")
+  return [...broaderIds, ...serviceIds]
 }
 
 const BROADER_IDS = new Map(VOCABULARY.map((entry) => [entry.id, findBroaderIds(entry)]))

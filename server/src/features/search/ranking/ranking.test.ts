@@ -37,6 +37,7 @@ test.each([
   ["accountant", {}, { title: "Accountant - German Speaker" }],
   ["كول سنتر ألماني", { title: "German Customer Service" }, { title: "Call Center Agent" }],
   ["laravel backend", { title: "Laravel Developer" }, { title: "Backend Developer" }],
+  ["mobile apps with Flutter", { title: "Flutter Developer" }, { title: "تطوير تطبيق موبايل" }],
   ["financial controller", { title: "Financial Controller" }, { title: "CFO" }],
 ])("%s prefers %o to %o", (text, betterJob, worseJob) => {
   expect(scoreJob(text, betterJob).score).toBeGreaterThan(scoreJob(text, worseJob).score)

@@ -22,7 +22,7 @@ export type { JobScore }
 
 /** Related work that also misses the place or the level is not worth showing. */
 const MIN_RELATED_SCORE = 0.26
-const ELIGIBILITY_FIT = { eligible: 1, unclear: 0.8, ineligible: 0 }
+const ELIGIBILITY_FIT = { eligible: 1, unclear: 0.7, ineligible: 0 }
 const SCAM_SIGN_FIT = 0.5
 const BONUS_PER_OWN_SKILL = 0.02
 const MAX_OWN_SKILLS = 4

@@ -2,7 +2,7 @@ import type { JobLevel, JobQuery, JobType } from "@sekka/contract"
 import { getMonthlyPayEgp } from "#features/jobs/jobPay.ts"
 import { MIN_DEFINING_WEIGHT } from "#features/jobs/tagging/jobTags.ts"
 import { isManagerOccupation } from "#features/jobs/tagging/readSeniority.ts"
-import { getConcept, isKindOf } from "#language/index.ts"
+import { isKindOf, isOccupation } from "#language/index.ts"
 import type { RankableJob } from "./rankableJob.ts"
 
 // Each function returns a factor from 0, which rules the job out, to 1.
@@ -21,7 +21,7 @@ const UNSTATED_PAY_FIT = 0.8
 
 /** Asking for a manager's occupation is asking for that level, whatever years are stated. */
 export const getSoughtLevel = ({ concepts, level }: JobQuery) => {
-  const occupationIds = concepts.filter((id) => getConcept(id)?.kind === "occupation")
+  const occupationIds = concepts.filter(isOccupation)
   const seeksManagerRole = occupationIds.length > 0 && occupationIds.every(isManagerOccupation)
   return seeksManagerRole && level !== "entry" ? "manager" : level
 }

@@ -29,7 +29,7 @@ const getFacets = (job: JobRow) =>
     ]),
   )
 
-const withAncestors = (id: string) => [id, ...getAncestorIds(id)]
+const addAncestorIds = (id: string) => [id, ...getAncestorIds(id)]
 
 const listPostings = (job: JobRow) => {
   const areas = listAreas(job)
@@ -46,7 +46,7 @@ const listPostings = (job: JobRow) => {
       })),
     )
 
-  const definingTerms = listDefiningIds(job.tags).flatMap(withAncestors).map(TERMS.definedBy)
+  const definingTerms = listDefiningIds(job.tags).flatMap(addAncestorIds).map(TERMS.definedBy)
   const mentionTerms = listMentionedIds(job.tags)
     .filter((id) => getConcept(id)?.skillType !== "soft")
     .slice(0, MAX_MENTION_TERMS)
