@@ -30,6 +30,7 @@ interface ComposerProps {
 
 const Composer = ({
   value,
+  onChangeText,
   onSend,
   placeholder,
   isSending = false,
@@ -65,6 +66,7 @@ const Composer = ({
             aria-disabled={isDisabled}
             placeholder={placeholder}
             value={value}
+            onChangeText={onChangeText}
             editable={!isDisabled}
             onContentSizeChange={handleContentSizeChange}
             style={[styles.input, heightStyle]}
