@@ -1,9 +1,11 @@
 import { withOwnTracker, type TrackerKey } from "#features/trackers/ownTracker.ts"
 import type { DataContext } from "#platform/context.ts"
-import { INITIAL_STAGES, syncPlan } from "./syncPlan.ts"
+import { requireFound } from "#platform/http/apiErrors.ts"
+import { generatePlanSteps, insertGeneratedSteps } from "./generatedSteps.ts"
+import { loadPlanBrief } from "./loadPlanBrief.ts"
 import { plans } from "./tables.ts"
 
-/** Makes a tracker's plan. A tracker that has one keeps it. */
+/** Makes a tracker's plan and returns its rows, or returns null if the tracker already has one. */
 export const createPlan = (outerContext: DataContext, key: TrackerKey) =>
   withOwnTracker(outerContext, key, async (context, tracker) => {
     const [plan] = await context.db
@@ -11,5 +13,9 @@ export const createPlan = (outerContext: DataContext, key: TrackerKey) =>
       .values({ trackerId: tracker.id, createdAt: context.clock.now() })
       .onConflictDoNothing()
       .returning()
-    if (plan) await syncPlan(context, tracker, [...INITIAL_STAGES, tracker.stage])
+    if (!plan) return null
+
+    const brief = requireFound(await loadPlanBrief(context, tracker))
+    const steps = generatePlanSteps(brief, { plan, tracker, rows: [] }, [tracker.stage])
+    return { ...plan, steps: await insertGeneratedSteps(context, tracker, steps) }
   })

@@ -1,4 +1,4 @@
-import { detectMainScript, toLatinDigits, type AboutMe } from "@sekka/contract"
+import { COACH_BUSY_MESSAGE, detectMainScript, toLatinDigits, type AboutMe } from "@sekka/contract"
 import { isSubset } from "es-toolkit"
 import { z } from "zod"
 import { loadAboutMe } from "#features/aboutMe/aboutMeRecords.ts"
@@ -52,7 +52,7 @@ export const improveDraft = async (context: ServerContext, key: TrackerKey, draf
     data: { draft, job_title: job.title },
     outputSchema,
   })
-  if (!output) throw new ApiError(503, "coach_busy", messages.coachBusy)
+  if (!output) throw new ApiError(503, "coach_busy", COACH_BUSY_MESSAGE)
   if (!isFaithfulRewording(output.draft, draft, await loadAboutMe(context, key.userId))) {
     throw new ApiError(422, "draft_not_improved", messages.draftNotImproved)
   }

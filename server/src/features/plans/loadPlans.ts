@@ -2,7 +2,7 @@ import type { Language, Plan, PlanStep } from "@sekka/contract"
 import { inArray } from "drizzle-orm"
 import { groupBy } from "es-toolkit"
 import type { DataContext, ServerContext } from "#platform/context.ts"
-import { plans, planSteps, type PlanStepRow } from "./tables.ts"
+import { plans, planSteps, type PlanRow, type PlanStepRow } from "./tables.ts"
 
 export type PlanReadContext = DataContext & Partial<Pick<ServerContext, "model">>
 
@@ -18,6 +18,17 @@ const presentStep = (
   draft,
   done,
   due,
+})
+
+export const presentPlan = (
+  { model }: PlanReadContext,
+  { id, trackerId, steps }: PlanRow & { steps: PlanStepRow[] },
+  language: Language,
+): Plan => ({
+  id,
+  tracker_id: trackerId,
+  steps: steps.map((row) => presentStep(row, language)),
+  can_improve_drafts: Boolean(model),
 })
 
 export const loadStepRows = ({ db }: DataContext, trackerIds: string[]) =>
@@ -36,14 +47,9 @@ export const loadPlans = async (
   const planRows = await context.db.select().from(plans).where(inArray(plans.trackerId, trackerIds))
   const stepRows = groupBy(await loadStepRows(context, trackerIds), ({ trackerId }) => trackerId)
   return new Map(
-    planRows.map(({ id, trackerId }): [string, Plan] => [
-      trackerId,
-      {
-        id,
-        tracker_id: trackerId,
-        steps: (stepRows[trackerId] ?? []).map((row) => presentStep(row, language)),
-        can_improve_drafts: Boolean(context.model),
-      },
+    planRows.map((plan) => [
+      plan.trackerId,
+      presentPlan(context, { ...plan, steps: stepRows[plan.trackerId] ?? [] }, language),
     ]),
   )
 }

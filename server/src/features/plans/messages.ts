@@ -5,7 +5,6 @@ export const messages = {
     en: `A plan holds up to ${PLAN_LIMITS.stepCount} steps. Remove one first.`,
     ar: `الخطة آخرها ${PLAN_LIMITS.stepCount} خطوة. شيل واحدة الأول.`,
   },
-  coachBusy: { en: "Coach is busy, try again", ar: "الكوتش مشغول، جرّب تاني" },
   draftNotImproved: {
     en: "Coach couldn't improve this without adding things you haven't said",
     ar: "الكوتش معرفش يحسّنها من غير ما يزوّد حاجة من عنده",

@@ -6,6 +6,7 @@ import { defineRoute } from "#platform/http/route.ts"
 import { createPlan } from "./createPlan.ts"
 import { addStep, deleteStep, updateStep, type StepKey } from "./editSteps.ts"
 import { improveDraft } from "./improveDraft.ts"
+import { presentPlan } from "./loadPlans.ts"
 
 const toStepKey = (request: {
   user: { id: string }
@@ -18,7 +19,8 @@ const toStepKey = (request: {
 export const planRoutes = [
   defineRoute(endpoints.createPlan, async (context, request) => {
     const key = toTrackerKey(request)
-    await createPlan(context, key)
+    const newPlan = await createPlan(context, key)
+    if (newPlan) return presentPlan(context, newPlan, request.language)
     return requireFound((await getTracker(context, key, request.language)).plan)
   }),
 

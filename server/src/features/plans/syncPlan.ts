@@ -1,18 +1,15 @@
-import { hasReachedStage, STAGES, toCairoDate, type Stage } from "@sekka/contract"
-import { max } from "date-fns"
+import { hasReachedStage, STAGES, type Stage } from "@sekka/contract"
 import { and, desc, eq, inArray } from "drizzle-orm"
+import { isEqual } from "es-toolkit"
 import { trackers, type TrackerRow } from "#features/trackers/tables.ts"
 import type { DataContext } from "#platform/context.ts"
+import { generatePlanSteps, INITIAL_STAGES, insertGeneratedSteps } from "./generatedSteps.ts"
 import { loadPlanBrief } from "./loadPlanBrief.ts"
 import { loadStepRows } from "./loadPlans.ts"
 import { plans, planSteps } from "./tables.ts"
-import { generateSteps } from "./writing/generateSteps.ts"
 
 /** Bounds the work of saving About me. An older plan is refreshed when it next changes. */
 const REFRESHED_PLAN_COUNT = 20
-
-/** Every plan has these stages' steps from the start. */
-export const INITIAL_STAGES: Stage[] = ["saved", "applied"]
 
 /**
  * Brings a plan's generated steps in line with its tracker and About me, and adds the steps of
@@ -28,40 +25,20 @@ export const syncPlan = async (
   if (!brief) return
 
   const rows = await loadStepRows(context, [tracker.id])
-  const dates = {
-    start: toCairoDate(max([plan.createdAt, tracker.stageChangedAt])),
-    interview: tracker.interviewDate,
-  }
-  const savedSteps = generateSteps(brief, "saved", dates)
-  // Until the person applies, follow-ups count from the day they mean to.
-  const plannedApplyDate = [...rows, ...savedSteps].find(({ kind }) => kind === "apply")?.due
-  const applyDate = (tracker.stage === "saved" && plannedApplyDate) || dates.start
-  const steps = [
-    ...savedSteps,
-    ...generateSteps(brief, "applied", { ...dates, start: applyDate }),
-    ...generateSteps(brief, "interview", dates),
-    ...generateSteps(brief, "offer", dates),
-  ]
+  const steps = generatePlanSteps(brief, { plan, tracker, rows }, STAGES)
 
   for (const row of rows) {
     const step = steps.find(({ templateKey }) => templateKey === row.templateKey)
     if (!step || row.done || !hasReachedStage(step.stage, tracker.stage)) continue
     const { text, detail, draft } = row.isWordingEdited ? row : step
     const due = row.isDueEdited || step.stage === "saved" ? row.due : step.due
-    await context.db
-      .update(planSteps)
-      .set({ text, detail, draft, due })
-      .where(eq(planSteps.id, row.id))
+    const values = { text, detail, draft, due }
+    if (isEqual(row, { ...row, ...values })) continue
+    await context.db.update(planSteps).set(values).where(eq(planSteps.id, row.id))
   }
 
-  const newSteps = steps
-    .filter(({ stage }) => stagesToAdd.includes(stage))
-    .map((step) => ({
-      ...step,
-      trackerId: tracker.id,
-      done: step.kind === "apply" && tracker.stage !== "saved",
-    }))
-  if (newSteps.length > 0) await context.db.insert(planSteps).values(newSteps).onConflictDoNothing()
+  const newSteps = steps.filter(({ stage }) => stagesToAdd.includes(stage))
+  await insertGeneratedSteps(context, tracker, newSteps)
 }
 
 /** Updates the plan of a tracker whose stage has just changed. */

@@ -22,6 +22,7 @@ export const plans = pgTable("plans", {
     .references(() => trackers.id, { onDelete: "cascade" }),
   createdAt: instantColumn().notNull(),
 })
+export type PlanRow = typeof plans.$inferSelect
 
 export const planSteps = pgTable(
   "plan_steps",
