@@ -1,6 +1,6 @@
 import { toCairoDate, type LocalizedText } from "../core/index.ts"
 
-export const MINIMUM_AGE = 18
+const MINIMUM_AGE = 18
 
 export const UNDERAGE_MESSAGE: LocalizedText = {
   en: "You must be 18 or older to use Sekka",

@@ -12,7 +12,7 @@ import { governorateIdSchema } from "../places/index.ts"
 
 export const MAX_SOCIAL_LINKS = 5
 
-export const roleSchema = z.enum(["seeker", "hirer", "moderator"])
+const roleSchema = z.enum(["seeker", "hirer", "moderator"])
 export type Role = z.infer<typeof roleSchema>
 
 /** The roles people choose themselves. Only an operator's command grants moderator. */

@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { createTextSchema, idSchema, LIMITS, timestampSchema } from "../core/index.ts"
 
-export const threadKindSchema = z.enum(["search", "plan", "interview", "hire"])
+const threadKindSchema = z.enum(["search", "plan", "interview", "hire"])
 export type ThreadKind = z.infer<typeof threadKindSchema>
 
 export const threadSummarySchema = z

@@ -10,7 +10,7 @@ export type RateUnit = z.infer<typeof rateUnitSchema>
 export const availabilitySchema = z.enum(["available", "limited", "booked"])
 export type Availability = z.infer<typeof availabilitySchema>
 
-export const serviceSchema = z
+const serviceSchema = z
   .object({ name: z.string(), price_egp: z.int(), delivery_days: z.int().nullable() })
   .meta({ id: "Service" })
 export type Service = z.infer<typeof serviceSchema>

@@ -19,7 +19,7 @@ export const hireMessageInputSchema = z.object({
 export type HireMessageInput = z.infer<typeof hireMessageInputSchema>
 
 /** A freelancer with one sentence on why they were suggested, made of stored facts only. */
-export const suggestedFreelancerSchema = freelancerCardSchema
+const suggestedFreelancerSchema = freelancerCardSchema
   .extend({ reason: z.string() })
   .meta({ id: "SuggestedFreelancer" })
 export type SuggestedFreelancer = z.infer<typeof suggestedFreelancerSchema>
@@ -38,7 +38,7 @@ const needGroupSchema = z.object({
 })
 export type NeedGroup = z.infer<typeof needGroupSchema>
 
-export const hireMessageSchema = threadMessageSchema
+const hireMessageSchema = threadMessageSchema
   .extend({
     groups: z.array(needGroupSchema),
     filters: z.array(z.object({ id: hireFilterSchema, label: z.string() })),

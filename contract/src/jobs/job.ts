@@ -3,7 +3,7 @@ import { dateSchema, idSchema, localizedTextSchema, timestampSchema } from "../c
 import { governorateIdSchema } from "../places/index.ts"
 import { conceptIdSchema, conceptSchema } from "../vocabulary/index.ts"
 
-export const jobSourceSchema = z.enum(["app", "external", "pasted"])
+const jobSourceSchema = z.enum(["app", "external", "pasted"])
 export type JobSource = z.infer<typeof jobSourceSchema>
 
 export const payPeriodSchema = z.enum(["job", "hour", "day", "month", "year"])
@@ -16,10 +16,10 @@ export const jobLevelSchema = z.enum(["entry", "mid", "senior", "manager"])
 export type JobLevel = z.infer<typeof jobLevelSchema>
 
 /** Whether someone living in Egypt can take the job. */
-export const eligibilitySchema = z.enum(["eligible", "unclear", "ineligible"])
+const eligibilitySchema = z.enum(["eligible", "unclear", "ineligible"])
 export type Eligibility = z.infer<typeof eligibilitySchema>
 
-export const scamSignSchema = z.object({
+const scamSignSchema = z.object({
   kind: z.enum([
     "upfront_fee",
     "wallet_transfer",

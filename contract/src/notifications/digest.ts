@@ -10,7 +10,7 @@ export const jobTraitSchema = z
   .meta({ id: "JobTrait" })
 export type JobTrait = z.infer<typeof jobTraitSchema>
 
-export const digestJobSchema = matchedJobSchema
+const digestJobSchema = matchedJobSchema
   .extend({
     /** Whether the person marked the job "Not for me". */
     hidden: z.boolean(),

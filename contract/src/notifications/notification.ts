@@ -1,7 +1,7 @@
 import { z } from "zod"
 import { idSchema, timestampSchema } from "../core/index.ts"
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   "digest",
   "checkin",
   "reminder",

@@ -1,13 +1,7 @@
 import { z } from "zod"
 import { conceptSchema } from "../vocabulary/index.ts"
 
-export const requirementKindSchema = z.enum([
-  "education",
-  "experience",
-  "skill",
-  "language",
-  "condition",
-])
+const requirementKindSchema = z.enum(["education", "experience", "skill", "language", "condition"])
 
 /** "unknown" means that About me says nothing on the subject. */
 export const fitStatusSchema = z.enum(["met", "missing", "unknown"])

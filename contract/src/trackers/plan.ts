@@ -8,7 +8,7 @@ export const PLAN_LIMITS = {
   draftLength: LIMITS.messageLength,
 } as const
 
-export const stepKindSchema = z.enum([
+const stepKindSchema = z.enum([
   "verify",
   "show_first",
   "close_gap",
@@ -25,7 +25,7 @@ export const stepKindSchema = z.enum([
 ])
 export type StepKind = z.infer<typeof stepKindSchema>
 
-export const planStepSchema = z
+const planStepSchema = z
   .object({
     id: idSchema,
     kind: stepKindSchema,

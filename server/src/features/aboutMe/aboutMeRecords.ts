@@ -1,10 +1,9 @@
 import { EMPTY_ABOUT_ME, type AboutMe, type AboutMeInput } from "@sekka/contract"
 import { eq } from "drizzle-orm"
 import { uniq, uniqBy } from "es-toolkit"
-import { getConcept, toConcepts } from "#language/index.ts"
+import { assertKnownSkills } from "#features/skills/assertKnownSkills.ts"
+import { toConcepts } from "#language/index.ts"
 import type { DataContext } from "#platform/context.ts"
-import { InvalidInputError } from "#platform/http/apiErrors.ts"
-import { messages } from "./messages.ts"
 import { aboutMeRecords } from "./tables.ts"
 
 export const loadAboutMe = async ({ db }: DataContext, userId: string): Promise<AboutMe> => {
@@ -37,8 +36,7 @@ export const storeAboutMe = async ({ db }: DataContext, userId: string, aboutMe:
 
 /** Looks up the skills of `input`, and throws InvalidInputError for an id that is not one. */
 export const resolveAboutMeInput = (input: AboutMeInput): AboutMe => {
-  if (!input.skills.every(getConcept))
-    throw new InvalidInputError({ skills: messages.unknownSkill })
+  assertKnownSkills(input.skills)
   return {
     ...input,
     skills: toConcepts(uniq(input.skills)),

@@ -5,7 +5,6 @@ export const messages = {
     en: "A moderator took your profile down, so it can't be published. Once you've fixed it, contact support from Account",
     ar: "المشرفين شالوا بروفايلك، فمينفعش يتنشر. عدّله وبعدين كلّم الدعم من «حسابي»",
   },
-  unknownSkill: { en: "Choose skills from the list", ar: "اختار المهارات من القايمة" },
   portfolioFull: {
     en: `A portfolio holds ${PROFILE_LIMITS.portfolioSize} pictures. Remove one to add another`,
     ar: `البروفايل آخره ${PROFILE_LIMITS.portfolioSize} صورة. شيل واحدة عشان تضيف غيرها`,

@@ -1,11 +1,11 @@
 import type { ProfileInput } from "@sekka/contract"
 import { eq } from "drizzle-orm"
 import { uniq } from "es-toolkit"
-import { getConcept } from "#language/index.ts"
+import { assertKnownSkills } from "#features/skills/assertKnownSkills.ts"
 import type { DataContext } from "#platform/context.ts"
 import { getOnlyRow } from "#platform/database/rows.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
-import { ApiError, InvalidInputError } from "#platform/http/apiErrors.ts"
+import { ApiError } from "#platform/http/apiErrors.ts"
 import { messages } from "./messages.ts"
 import { indexProfile } from "./search/indexProfile.ts"
 import { freelancerProfiles, type ProfileRow } from "./tables.ts"
@@ -54,8 +54,7 @@ export const editProfile = <Context extends DataContext>(
   })
 
 export const saveProfile = (context: DataContext, userId: string, input: ProfileInput) => {
-  if (!input.skills.every(getConcept))
-    throw new InvalidInputError({ skills: messages.unknownSkill })
+  assertKnownSkills(input.skills)
   return editProfile(context, userId, ({ clock }, { firstPublishedAt }) => ({
     headline: input.headline,
     bio: input.bio,

@@ -1,11 +1,12 @@
 import { eq } from "drizzle-orm"
 import type { DataContext } from "#platform/context.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
+import { lockProfile } from "./lockProfile.ts"
 import { upsertProfile } from "./profiles.ts"
 import { getRatingColumns } from "./search/buildIndexEntry.ts"
 import { freelancerTerms, type ProfileRow } from "./tables.ts"
 
-export type FreelancerStatistics = Pick<
+type FreelancerStatistics = Pick<
   ProfileRow,
   "ratingAverage" | "reviewCount" | "clientCount" | "finishedJobCount" | "usualReplySeconds"
 >
@@ -20,7 +21,9 @@ export const updateFreelancerStatistics = (
   compute: (context: DataContext) => Promise<Partial<FreelancerStatistics>>,
 ) =>
   withTransaction(context, async (transactionContext) => {
-    const previous = await upsertProfile(transactionContext, userId)
+    const previous = await lockProfile(transactionContext, userId)
+    // An erased freelancer's deal can still be finished and reviewed.
+    if (!previous) return
     const profile = await upsertProfile(
       transactionContext,
       userId,

@@ -1,9 +1,9 @@
 import { toCairoDate, type JobPostInput, type NewJobPost } from "@sekka/contract"
 import { and, eq } from "drizzle-orm"
 import { uniq } from "es-toolkit"
-import { messages as profileMessages } from "#features/freelancers/messages.ts"
 import { saveJob, updateJob } from "#features/jobs/writeJobs.ts"
-import { findPlaces, getConcept } from "#language/index.ts"
+import { assertKnownSkills } from "#features/skills/assertKnownSkills.ts"
+import { findPlaces } from "#language/index.ts"
 import type { DataContext, ServerContext } from "#platform/context.ts"
 import { isUniqueViolation } from "#platform/database/rows.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
@@ -16,8 +16,7 @@ import { jobPostKeys } from "./tables.ts"
 
 /** `storedDeadline` may stay on a post after it has passed, so that other fields can be edited. */
 const assertValidPost = (input: JobPostInput, now: Date, storedDeadline: string | null = null) => {
-  if (!input.skills.every(getConcept))
-    throw new InvalidInputError({ skills: profileMessages.unknownSkill })
+  assertKnownSkills(input.skills)
   const deadline = input.needed_by
   if (deadline !== null && deadline !== storedDeadline && deadline < toCairoDate(now))
     throw new InvalidInputError({ needed_by: messages.pastDeadline })

@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest"
+import { freelancersFeature } from "#features/freelancers/feature.ts"
+import { findProfile } from "#features/freelancers/profiles.ts"
 import { agreeDeal, finishDeal, startChat } from "../../../../test/server/conversations.ts"
 import { setUpTestServer } from "../../../../test/server/testServer.ts"
 import { setReviewHidden } from "./reviews.ts"
@@ -111,4 +113,14 @@ describe("ratings", () => {
       )
     },
   )
+})
+
+it("does not recreate the profile of an erased freelancer who is reviewed", async () => {
+  const chat = await startChat(server)
+  await finishDeal(chat)
+  await freelancersFeature.erasePersonalData(server.context, chat.freelancer.id)
+
+  await chat.hirer.call("createReview", { params: chat.params, body: { stars: 5 } })
+
+  expect(await findProfile(server.context, chat.freelancer.id)).toBeUndefined()
 })

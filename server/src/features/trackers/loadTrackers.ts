@@ -1,4 +1,4 @@
-import { type Language, type Tracker } from "@sekka/contract"
+import type { Language, Tracker } from "@sekka/contract"
 import { and, eq, type SQL } from "drizzle-orm"
 import { loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
 import { loadPlans, type PlanReadContext } from "#features/plans/loadPlans.ts"

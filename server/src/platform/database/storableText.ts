@@ -1,4 +1,4 @@
-import { isPlainObject, mapValues } from "es-toolkit"
+import { isPlainObject } from "es-toolkit"
 
 /** Removes NUL and replaces lone surrogates, neither of which PostgreSQL can store. */
 export const toStorableText = (text: string) => text.replaceAll("\0", "").toWellFormed()
@@ -10,5 +10,10 @@ const toStorableValue = (value: unknown) =>
 export const reviveStorableText = (_key: string, value: unknown) => toStorableValue(value)
 
 /** Applies toStorableText to the top-level fields of `input`, if it is an object. */
-export const toStorableFields = (input: unknown) =>
-  isPlainObject(input) ? mapValues(input, toStorableValue) : input
+export const toStorableFields = (input: unknown) => {
+  if (!isPlainObject(input)) return input
+  // Unlike assignment, fromEntries does not let a "__proto__" field become the prototype.
+  return Object.fromEntries(
+    Object.entries(input).map(([name, value]) => [name, toStorableValue(value)]),
+  )
+}

@@ -75,8 +75,10 @@ describe("matching a followed search", () => {
 
   it("keeps the best ten", async () => {
     const user = await signUpFollower(server, "accountant")
-    for (const _ of range(3)) await addJob(server, { title: "Chief Accountant", city: "aswan" })
-    for (const _ of range(10)) await addJob(server)
+    await Promise.all([
+      ...range(3).map(() => addJob(server, { title: "Chief Accountant", city: "aswan" })),
+      ...range(10).map(() => addJob(server)),
+    ])
 
     expect(await receiveTitles(user)).toEqual(Array(10).fill("Accountant"))
   })

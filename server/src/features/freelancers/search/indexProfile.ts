@@ -4,6 +4,7 @@ import { images } from "#features/images/tables.ts"
 import { VOCABULARY_VERSION } from "#language/index.ts"
 import type { DataContext } from "#platform/context.ts"
 import { withTransaction } from "#platform/database/transaction.ts"
+import { lockProfile } from "../lockProfile.ts"
 import { freelancerProfiles, freelancerTerms, type ProfileRow } from "../tables.ts"
 import { buildIndexEntry } from "./buildIndexEntry.ts"
 
@@ -32,11 +33,7 @@ export const indexProfile = async (context: DataContext, profile: ProfileRow) =>
 /** Indexes a user's profile again, if they have one. */
 export const reindexProfile = (context: DataContext, userId: string) =>
   withTransaction(context, async (transactionContext) => {
-    const [profile] = await transactionContext.db
-      .select()
-      .from(freelancerProfiles)
-      .where(eq(freelancerProfiles.userId, userId))
-      .for("no key update")
+    const profile = await lockProfile(transactionContext, userId)
     if (profile) await indexProfile(transactionContext, profile)
   })
 

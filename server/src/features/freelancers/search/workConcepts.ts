@@ -1,9 +1,4 @@
-import {
-  getAncestorIds,
-  getConcept,
-  getOccupationIdsUsingSkill,
-  isKindOf,
-} from "#language/index.ts"
+import { getAncestorIds, getConcept, getOccupationIdsUsingSkill } from "#language/index.ts"
 
 export const isOccupation = (conceptId: string) => getConcept(conceptId)?.kind === "occupation"
 
