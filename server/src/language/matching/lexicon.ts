@@ -104,7 +104,11 @@ export const createLexicon = (words: ReadonlySet<string>) => {
       ...transliterator.findWords(form),
     ])
     return spellings.flatMap(([spelling, cost]) => {
-      const candidates = addCost(findInflections(spelling), COSTS.transliteration + cost)
+      // Without this, "team" would spell «تام» and pass as «تامين» without its ending.
+      const inflections = findInflections(spelling).filter(
+        (inflection) => isLoanWord || !(inflection.isLoose && isPlural(inflection.word)),
+      )
+      const candidates = addCost(inflections, COSTS.transliteration + cost)
       const isDoubtful = isLoanWord
         ? isDoubtfulLoanWord(word, spelling, cost)
         : ENGLISH_SPELLING.test(word)

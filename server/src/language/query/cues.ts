@@ -19,6 +19,7 @@ const MARKER_PHRASES = {
   background: `i know, know, good at, good with, good in, skilled in, experience in, experience with,
     experience as, experienced in, background in, worked, used to, was, i speak, speak, studied,
     studying, degree, bsc, bachelor, masters in, diploma, course, certified, currently, i can,
+    i work in, i work as, working as,
     بعرف, اعرف, شاطر, خبره في, خبرتي, اشتغلت, كنت, بشتغل, شغال, بتكلم, دارس, درست, بدرس, معايا,
     واخد, اخدت, كورس, دبلوم, بكالوريوس, ليسانس, اجيد, بفهم`,
   graduate: `graduate, grad, graduated, خريج, متخرج, اتخرجت`,
