@@ -13,7 +13,7 @@ export interface DigitGroup extends TextRange {
 }
 
 const MAX_SEPARATOR_LENGTH = 10
-const MAX_WORD_GAP_LENGTH = 30
+const MAX_WORD_GAP_LENGTH = 60
 
 const TOKEN = /[a-z\d]+|[\u0621-\u064A]+/g
 // The letters o, l and i pass for 0 and 1, except where they belong to an adjoining word.
@@ -69,6 +69,19 @@ const restoreDottedZeros = (text: string) =>
   text.replace(/(?<![\w.])\.1\.(?=[\d.]{0,5}\d{3})[\d.]{8}(?!\d)/g, (number) =>
     number.replace(/\./g, "0"),
   )
+
+/** Removes number words that only describe the digits: «واخر اربعه 3371». */
+export const omitSpelledGroups = (groups: DigitGroup[]) =>
+  groups.flatMap((group, index): DigitGroup | [] => {
+    if (group.isSpelled) return []
+    if (!groups[index - 1]?.isSpelled) return group
+    const previous = groups
+      .slice(0, index)
+      .filter(({ isSpelled }) => !isSpelled)
+      .at(-1)
+    const isDistant = group.start - (previous?.end ?? 0) > MAX_WORD_GAP_LENGTH
+    return { ...group, gap: isDistant ? "distant" : "words" }
+  })
 
 export const findDigitGroups = (normalizedText: string): DigitGroup[] => {
   const text = restoreDottedZeros(normalizedText)

@@ -4,14 +4,11 @@ import {
   findRanges,
   LETTER,
   NOT_FRAMEWORK,
+  MAIL_PROVIDER,
   SPELLED_AT,
   SPELLED_DOT,
-  toAlternation,
   TOP_LEVEL_DOMAIN,
 } from "./patterns.ts"
-
-const PROVIDER = toAlternation(String.raw`
-  g\s?mail yahoo hotmail outlook icloud proton(?:mail)? (?:ال)?(?:جي\s?ميل|ياهو|هوت\s?ميل|اوت\s?لوك)`)
 
 const WORD = String.raw`[a-z\d][\w+-]{0,40}`
 const LOCAL_PART = String.raw`(?<![\w.+-])_?${WORD}(?:(?:${DOT}|\sunderscore\s)${WORD}){0,4}`
@@ -28,12 +25,16 @@ const EMAIL_ADDRESS = new RegExp(
     String.raw`${LOCAL_PART}${SPELLED_AT}${NOT_FRAMEWORK}${WORD}(?=${SPELLED_DOT})${SUFFIX}`,
     String.raw`${DISTINCT_LOCAL_PART}${SPELLED_AT}${NOT_FRAMEWORK}${WORD}${SUFFIX}`,
     String.raw`(?<=(?:mail|ميلي?)(?:\sis|\sme|\sبتاعي)?:?\s)(?!me\s|us\s)${LOCAL_PART}${SPELLED_AT}${WORD}${SUFFIX}`,
-    String.raw`(?:${LOCAL_PART}|(?<!${LETTER})${LETTER}{2,20})(?:\s?@\s?|\sات\s)${PROVIDER}(?:${SUFFIX})?`,
-    String.raw`${LOCAL_PART}${SPELLED_AT}${PROVIDER}${SUFFIX}`,
+    String.raw`(?:${LOCAL_PART}|(?<!${LETTER})${LETTER}{2,20})(?:\s?@\s?|\sات\s)${MAIL_PROVIDER}(?:${SUFFIX})?`,
+    String.raw`${LOCAL_PART}(?:${SPELLED_AT}|[#*&])${MAIL_PROVIDER}${SUFFIX}`,
     String.raw`${LOCAL_PART}@instapay`,
-    String.raw`${DISTINCT_LOCAL_PART}(?<!\.${FILE_EXTENSION})\s(?:(?:at|on|3ala|3al|علي|ع)\s(?:el\s)?)?${PROVIDER}(?:${SUFFIX})?`,
+    String.raw`${DISTINCT_LOCAL_PART}(?<!\.${FILE_EXTENSION})\s(?:(?:at|on|3ala|3al|علي|ع)\s(?:el\s)?)?${MAIL_PROVIDER}(?:${SUFFIX})?`,
   ].join("|"),
   "g",
 )
 
-export const findEmailAddresses = (text: string) => findRanges(text, EMAIL_ADDRESS)
+/** Every address has one of these, and testing for them is much faster than for an address. */
+const ADDRESS_SIGN = new RegExp(String.raw`@|(?<!${LETTER})(?:at|ات)(?!${LETTER})|${MAIL_PROVIDER}`)
+
+export const findEmailAddresses = (text: string) =>
+  ADDRESS_SIGN.test(text) ? findRanges(text, EMAIL_ADDRESS) : []

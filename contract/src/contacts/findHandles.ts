@@ -1,7 +1,9 @@
 import type { TextRange } from "./normalizeText.ts"
 import {
+  CONTACT_REQUEST,
   FILE_EXTENSION,
   findRanges,
+  MAIL_PROVIDER,
   toAlternation,
   TOP_LEVEL_DOMAIN,
   toWordPattern,
@@ -13,7 +15,8 @@ const CONTEXT_LENGTH = 60
 const AT_KEYWORD = toAlternation(`
   media import keyframes font-face supports container layer apply tailwind mixin include extend
   override component injectable input output autowired entity test params? returns? property
-  deprecated latest everyone mentions? all here home work noon night midnight office least once`)
+  deprecated latest everyone mentions? all here home work noon night midnight office least once
+  week(?:end|day)s? (?:sun|mon|tues|wednes|thurs|fri|satur)day morning evening`)
 
 const AT_HANDLE = new RegExp(
   String.raw`(?<![a-z\d])@(?!${AT_KEYWORD}(?![\w-]|\.\w))\d?[a-z_]{2}[\w.]{0,30}\w(?![\w(]|[\w-]*/\w)`,
@@ -26,18 +29,21 @@ const USERNAME_WORD = toAlternation(
 const PLATFORM = toWordPattern(String.raw`
   insta(?:gram)? ig face(?:book)? fb messenger tele(?:gram)? tg my\shandle tik\s?tok snap(?:chat)? twitter
   linked\s?in discord skype behance threads ا?نست[اه]?(?:[جغق]رام)? فيس(?:\s?بوك)? ما?سنجر
-  تي?لي?[جغق]رام تي?لي تيك\s?توك سناب(?:\s?شات)? تويتر لينكد\s?ان ديسكورد سكايب بيهانس
-  اكونتي حسابي صفحتي ايميلي user\s?name يوزر(?:\s?نيم)? يوزري user\sbe?ta3[iy]`)
+  تي?لي?[جغق]رام تي?لي تيك\s?توك سناب(?:\s?شات|ي)? انستاي تويتر لينكد\s?ان ديسكورد سكايب بيهانس
+  ${MAIL_PROVIDER} اكونتي حسابي صفحتي ايميلي user\s?name يوزر(?:\s?نيم)? يوزري user\sbe?ta3[iy]`)
 const POSSESSIVE = toAlternation("بتاعي بتاعتي باسم اسمي اسمه اسمها")
 
 const ANY_PLATFORM = new RegExp(PLATFORM)
-const LATIN_TOKEN = /(?<![\w./])\w[\w.-]{2,40}\w(?:#\d{4})?/g
+const LATIN_TOKEN = new RegExp(
+  String.raw`(?:(?<![\w./])|(?<=${PLATFORM}/))\w[\w.-]{2,40}\w(?:#\d{4})?`,
+  "g",
+)
 
 // A single trailing 2, 3, 5 or 7 is a Franco letter, as in "mashro3".
 const USERNAME_SHAPE =
-  /^(?=.*[a-z]{3})(?:.*(?:_|[a-z]\.\w|\d\.[a-z]|#).*|.*[a-z]{3}(?:\d{2,}|[0169]))$/
+  /^(?=.*[a-z]{3})(?:.*(?:_|[a-z]\.\w|\d\.[a-z]|#).*|.*[a-z]{3}(?:\d{2,}[a-z]*|[0169]))$/
 const FILE_OR_SITE = new RegExp(
-  String.raw`\.(?:${FILE_EXTENSION}|${TOP_LEVEL_DOMAIN})$|_(?:v?\d|final|id|key|token|url)$|^utm_`,
+  String.raw`\.(?:${FILE_EXTENSION}|${TOP_LEVEL_DOMAIN})$|_(?:v?\d|final|id|code|key|token|url)$|^utm_`,
 )
 /** Two sentences with no space after the full stop: "daily.Let me know". */
 const JOINED_SENTENCES = new RegExp(
@@ -50,6 +56,7 @@ const WORK_TERM = new RegExp(
   `^${toAlternation(`
     reel post stor(?:y|ie) video photo cover banner carousel caption content design article
     highlight campaign marketing management business private public verified page account profile
+    thumbnail password insight screenshot template follower comment message strategy tomorrow setup inactive
     pixel daily weekly monthly required optional admin none done free later [a-z]+(?:ation|ment|ising|ics)`)}s?(?:$|_)`,
 )
 
@@ -61,6 +68,16 @@ const USERNAME_INTRODUCTION = new RegExp(
   String.raw`(?:${PLATFORM}\s(?:${POSSESSIVE}|(?:${USERNAME_WORD}|id)(?:\sis|\s?:))|(?:${USERNAME_WORD}|(?:اسمي|اكونتي|حسابي)\s(?:علي|ع|في))\s${PLATFORM})\s?:?\s$|${PLATFORM}@$`,
 )
 const PLATFORM_LABEL = new RegExp(String.raw`${PLATFORM}\s?[:=]\s?$`)
+const DIRECTLY_AFTER_PLATFORM = new RegExp(
+  String.raw`${PLATFORM}\s(?:(?:be?ta3t?[iy]|3ala|as|at|under|is|علي)\s|(?<=[\u0621-\u064A]\s))$`,
+)
+const ACCOUNT_NAME_IS = new RegExp(String.raw`(?:my\s${PLATFORM}\sis|user\s?name(?:\sis)?)\s$`)
+const INVITATION = new RegExp(
+  `${CONTACT_REQUEST}|${toWordPattern("ابعتي?(?:لي)? eb3at(?:l[iy])?")}`,
+)
+/** Long enough to be joined words, and without the ending of an English adjective or adverb. */
+const COMPOUND_NAME = /^\w{7,}(?<!ing|ed|ly|ive|ble|ful|nal)$/
+const SHORT_PLURAL = /^[a-z]{3,6}s$/
 const CLAUSE_END = /^(?:$|\n|\s[^\w&+(-])/
 
 const ON_PLATFORM = String.raw`(?:(?:علي|ع|في|on|3ala|3al)\s(?:el\s)?)?${PLATFORM}`
@@ -85,6 +102,11 @@ const isNamedHandle = (text: string, { start, end }: TextRange) => {
   const after = text.slice(end, end + CONTEXT_LENGTH)
   if (USERNAME_SHAPE.test(token)) return NEAR_PLATFORM.test(before) || BEFORE_PLATFORM.test(after)
   if (!/^\d?[a-z]{2}/.test(token) || ANY_PLATFORM.test(token)) return false
+  if (SHORT_PLURAL.test(token)) return USERNAME_INTRODUCTION.test(before)
+  if (COMPOUND_NAME.test(token)) {
+    if (DIRECTLY_AFTER_PLATFORM.test(before) && INVITATION.test(`${before} ${after}`)) return true
+    if (ACCOUNT_NAME_IS.test(before) && !/^ [a-z]/.test(after)) return true
+  }
   return (
     USERNAME_INTRODUCTION.test(before) || (PLATFORM_LABEL.test(before) && CLAUSE_END.test(after))
   )

@@ -1,5 +1,6 @@
 import type { TextRange } from "./normalizeText.ts"
 import {
+  CONTACT_REQUEST,
   DOT,
   findRanges,
   LINK_PATH,
@@ -12,7 +13,9 @@ import {
 const CONTEXT_LENGTH = 48
 
 const LABEL = String.raw`[a-z\d][a-z\d-]{0,40}`
-const SUFFIX = toAlternation(`${TOP_LEVEL_DOMAIN} dev app site xyz bio art studio tech store`)
+const SUFFIX = toAlternation(
+  `${TOP_LEVEL_DOMAIN} dev app site xyz bio art studio tech store design`,
+)
 // Any other suffix needs "www." or a scheme, because it may be a word after a full stop.
 const SITE = new RegExp(
   String.raw`(?<![\w@./-])(?:(?:https?://|www\.)(?:${LABEL}\.){1,4}[a-z]{2,12}|${NOT_FRAMEWORK}(?:${LABEL}${DOT}){1,4}${SUFFIX})(?![\w@])(?:/(?:${LINK_PATH})?)?`,
@@ -39,21 +42,26 @@ const SHARED_SERVICE = compileHosts(
 
 const OWN_SITE = toWordPattern(String.raw`
   موقع(?:ي|نا) (?:موقع|سايت|ويب\s?سايت)\s(?:بتاع(?:ي|نا)|الشخصي) شغل(?:ي|نا) اعمال(?:ي|نا) بورت[و]?فوليو
-  صفحت(?:ي|نا) مدونتي (?:my|our)\s(?:\w+\s)?(?:(?:web)?site|page|blog|work) portfolio
+  سابقه\s(?:ال)?اعمال صفحت(?:ي|نا) مدونتي
+  (?:my|our)\s(?:\w+\s)?(?:(?:web)?site|page|blog|work) portfolio
   (?:web)?site\sbe?ta3(?:[iy]|na) maw[2kq]e?3[iy] (?:sh|4)o(?:8|gh)l[iy]`)
-const CONTACT_WORD = toWordPattern(String.raw`
-  كلم[يو]?(?:ني|نا) [تا]?تواصل(?:ي|وا)? راسلي?ني بياناتي رقمي ارقام(?:ي|نا) ايميلي kall?[ei]mn[iy]
-  (?:contact|reach|find|message|book)\s(?:me|us) my\s(?:details|contacts?|number|phone|e-?mail)`)
-const OWNERSHIP_CUE = new RegExp(`${OWN_SITE}|${CONTACT_WORD}`)
+const OWN_DETAILS = toWordPattern(String.raw`
+  بياناتي رقمي ارقام(?:ي|نا) ايميلي my\s(?:details|contacts?|number|phone|e-?mail)`)
+const OWNERSHIP_CUE = new RegExp(`${OWN_SITE}|${OWN_DETAILS}|${CONTACT_REQUEST}`)
 const COMPARISON_BEFORE = new RegExp(
   String.raw`${toWordPattern(String.raw`زي شبه مثل like similar\sto zay+ shabah`)}(?:\s\S+)?\s$`,
 )
+
+// "It is done.Me and Ali will review" is two sentences, but "visit nour.me for more" is not.
+const WORD_PAIR = /^[a-z]+\.(?:me|info|app|site|art|studio|tech|store|design) [a-z]/
+const LINK_INTRODUCTION = /(?:\b(?:(?:web)?site|portfolio|check|visit|see)(?: is)?|[^a-z]) $/
 
 /** A site is a contact if its host or the words around it say that it is the sender's own. */
 const isPersonalSite = (text: string, { start, end }: TextRange) => {
   const site = text.slice(start, end)
   if (PERSONAL_HOST.test(site)) return true
   const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start)
+  if (WORD_PAIR.test(text.slice(start)) && !LINK_INTRODUCTION.test(before)) return false
   if (SHARED_SERVICE.test(site) || COMPARISON_BEFORE.test(before)) return false
   return (
     /\/contact|\.me$/.test(site) ||

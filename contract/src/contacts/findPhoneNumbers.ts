@@ -1,13 +1,13 @@
-import { findDigitGroups, type DigitGroup } from "./digitGroups.ts"
+import { findDigitGroups, omitSpelledGroups, type DigitGroup } from "./digitGroups.ts"
 import type { TextRange } from "./normalizeText.ts"
 import { PHONE_RULES, type PhoneCandidate } from "./phoneRules.ts"
 
 const MIN_DIGIT_COUNT = 7
 const MAX_GROUP_COUNT = 16
-const PRECEDING_TEXT_LENGTH = 32
+const CONTEXT_LENGTH = 32
 
 /** Lists the candidates that start at `groups[0]`, longest first. */
-const listCandidates = (groups: DigitGroup[], precedingText: string) => {
+const listCandidates = (text: string, groups: DigitGroup[], precedingText: string) => {
   const candidates: (PhoneCandidate & { end: number })[] = []
   let digits = ""
   for (const [index, group] of groups.entries()) {
@@ -22,6 +22,7 @@ const listCandidates = (groups: DigitGroup[], precedingText: string) => {
         groups: groups.slice(0, index + 1),
         digits,
         precedingText,
+        followingText: text.slice(group.end, group.end + CONTEXT_LENGTH),
         hasAdjacentGroup,
         end: group.end,
       })
@@ -43,16 +44,28 @@ const measurePrefix = (precedingText: string, numberText: string) => {
   return prefix.exec(precedingText)?.[0].length ?? 0
 }
 
-export const findPhoneNumbers = (text: string) => {
-  const groups = findDigitGroups(text)
+const matchPhoneNumbers = (text: string, groups: DigitGroup[]) => {
   const ranges: TextRange[] = []
   for (const [index, { start }] of groups.entries()) {
     if (start < (ranges.at(-1)?.end ?? 0)) continue
-    const precedingText = text.slice(Math.max(0, start - PRECEDING_TEXT_LENGTH), start)
-    const candidates = listCandidates(groups.slice(index, index + MAX_GROUP_COUNT), precedingText)
+    const precedingText = text.slice(Math.max(0, start - CONTEXT_LENGTH), start)
+    const candidates = listCandidates(
+      text,
+      groups.slice(index, index + MAX_GROUP_COUNT),
+      precedingText,
+    )
     const end = selectPhoneNumber(candidates)?.end
     if (end)
       ranges.push({ start: start - measurePrefix(precedingText, text.slice(start, end)), end })
   }
   return ranges
+}
+
+export const findPhoneNumbers = (text: string) => {
+  const groups = findDigitGroups(text)
+  const ranges = matchPhoneNumbers(text, groups)
+  if (!groups.some(({ isSpelled }) => isSpelled)) return ranges
+  const isUnmatched = (range: TextRange) =>
+    ranges.every(({ start, end }) => range.end <= start || end <= range.start)
+  return [...ranges, ...matchPhoneNumbers(text, omitSpelledGroups(groups)).filter(isUnmatched)]
 }

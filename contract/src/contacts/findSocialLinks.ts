@@ -3,7 +3,7 @@ import { DOT, findRanges, LINK_PATH, SLASH, toAlternation } from "./patterns.ts"
 /** Sites on which a link leads to a person who can be messaged, and shorteners that can hide one. */
 const SOCIAL_HOST = toAlternation(`
   wa.me wa.link whatsapp.com t.me telegram.me telegram.dog signal.me viber.com line.me imo.im
-  facebook.com fb.com fb.me m.me messenger.com instagram.com instagr.am insta.com ig.me
+  facebook.com fb.com fb.me fb.watch m.me messenger.com instagram.com instagr.am insta.com ig.me
   threads.net threads.com linkedin.com lnkd.in tiktok.com twitter.com x.com bsky.app snapchat.com
   discord.gg discord.com skype.com behance.net be.net dribbble.com linktr.ee bio.link beacons.ai
   about.me calendly.com zoom.us meet.google.com teams.live.com bit.ly tinyurl.com cutt.ly shorturl.at`).replaceAll(

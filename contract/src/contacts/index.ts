@@ -1,4 +1,5 @@
 export * from "./contactDetails.ts"
 export * from "./findContacts.ts"
 export * from "./maskContacts.ts"
+export * from "./numberSpellings.ts"
 export * from "./publicText.ts"

@@ -14,6 +14,7 @@ const INVISIBLE_CHARACTER = /[\u00AD\u061C\u0640\u200B-\u200F\u202A-\u202E\u2060
 const EQUIVALENT_CHARACTERS = new Map([
   ["ة", "ه"],
   ["ى", "ي"],
+  ["ø", "o"],
   ["\u03BF", "o"],
   ["\u043E", "o"],
   ["⓿", "0"],

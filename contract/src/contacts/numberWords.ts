@@ -1,48 +1,22 @@
-/** Digits, and their spellings in English, Arabic and Franco. */
-const NUMBER_WORDS = [
+import { NUMBER_SPELLINGS } from "./numberSpellings.ts"
+
+/** Words that stand for digits only when a number is dictated: «وان تو», «تلات خمسات». */
+const DICTATION_SPELLINGS = [
   ["0", "zero|oh|o|زي?رو+|صفر|z[ie]+ro+|s[ei]fe?r"],
-  ["00", "زيروهين|صفرين"],
-  ["1", "one|واحد|وان|wa+[7h][ei]?d"],
-  ["2", "two|ا[تث]نين|اثنان|تو|[ei]tn[aeiy]+n"],
-  ["3", "three|[تث]لا[تث][ها]?|[ثس]ري|t[ae]?la+tah?"],
-  ["4", "four|اربع[ها]?|فور|arba?[3a]ah?"],
-  ["5", "five|خمس[ها]?|فايف|(?:5|kh)amsah?"],
-  ["6", "six|ست[ها]?|سي?كس|s[ei]tt?ah?"],
-  ["7", "seven|سبع[ها]?|سي?في?ن|sab[3a]ah?"],
-  ["8", "eight|[تث]ما?ني[ها]|[تث]مان|ايت|tama+n[iey]+ah?"],
-  ["9", "nine|تسع[ها]?|ناين|t[ei]s[3a]ah?"],
-  ["10", "ten|عشر[ها]?|3?a(?:sh|4)a?rah?"],
-  ["11", "eleven|ا?حداشر|[7h][ei]?da+(?:sh|4)ar"],
-  ["12", "twelve|ا[تط]ناشر|[ei]tna+(?:sh|4)ar"],
-  ["13", "thirteen|تلا?ت?[تط]اشر|tala+t+a(?:sh|4)ar"],
-  ["14", "fourteen|اربع[تط]اشر|arba3ta(?:sh|4)ar"],
-  ["15", "fifteen|خمس[تط]اشر|(?:5|kh)ama?sta(?:sh|4)ar"],
-  ["16", "sixteen|ست?[تط]اشر|s[ei]t+a(?:sh|4)ar"],
-  ["17", "seventeen|سبع[تط]اشر|saba?3ta(?:sh|4)ar"],
-  ["18", "eighteen|تما?ن[تط]اشر|tamanta(?:sh|4)ar"],
-  ["19", "nineteen|تسع[تط]اشر|t[ei]sa?3ta(?:sh|4)ar"],
-  ["20", "twenty|عشرين|3[ei](?:sh|4)r[ei]+n"],
-  ["30", "thirty|[تث]لا[تث]ين|talat[ei]+n"],
-  ["40", "fou?rty|اربعين|arb[ei]?3[ei]+n"],
-  ["50", "fifty|خمسين|(?:5|kh)ams[ei]+n"],
-  ["60", "sixty|ستين|s[ei]t+[ei]+n"],
-  ["70", "seventy|سبعين|sab3[ei]+n"],
-  ["80", "eighty|[تث]مانين|taman[ei]+n"],
-  ["90", "ninety|تسعين|t[ei]s3[ei]+n"],
-  ["00", "hundred"],
-  ["100", "ما?يه|m[ei]y+ah?"],
-  ["200", "ميتين|m[ei]+t[ei]+n"],
-  ["300", "تلا?تميه|t[ou]lt[ou]m[ei]y+a"],
-  ["400", "ا?ربعميه|r[ou]b3[ou]m[ei]y+a"],
-  ["500", "خمسميه|(?:5|kh)[ou]ms[ou]m[ei]y+a"],
-  ["600", "ستميه|s[ou]t+[ou]m[ei]y+a"],
-  ["700", "سبعميه|s[ou]b3[ou]m[ei]y+a"],
-  ["800", "تما?نميه|t[ou]mn[ou]m[ei]y+a"],
-  ["900", "تسعميه|t[ou]s3[ou]m[ei]y+a"],
+  ["00", "زيروهين|صفرين|اصفار|hundred"],
+  ["1", "وان|احدي?|وحايد|i"],
+  ["2", "تو|اثن[اي]|اتنينات"],
+  ["3", "[ثس]ري|تلات(?:ات|تين)"],
+  ["4", "فور|اربع(?:ات|تين)"],
+  ["5", "فايف|خمس(?:ات|تين)"],
+  ["6", "سي?كس|ست(?:ات|تين)"],
+  ["7", "سي?في?ن|سبع(?:ات|تين)"],
+  ["8", "ايت|تما?ني(?:ات|تين)"],
+  ["9", "ناين|تسع(?:ات|تين)"],
 ] as const
 
 // Larger numbers come first, so that "sixteen" is not read as "six".
-const ENTRIES = [...NUMBER_WORDS].reverse()
+const ENTRIES = [...DICTATION_SPELLINGS, ...Object.entries(NUMBER_SPELLINGS)].reverse()
 const SPELLING = `(?:و|we?)?(?:${ENTRIES.map(([, spellings]) => `(${spellings})`).join("|")})`
 const WHOLE_NUMBER_WORD = new RegExp(`^${SPELLING}$`)
 const NUMBER_WORD_OR_DIGIT = new RegExp(String.raw`${SPELLING}|\d`, "g")

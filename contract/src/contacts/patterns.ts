@@ -27,6 +27,14 @@ export const NOT_FRAMEWORK = String.raw`(?!(?:asp|vb|ado|socket)${DOT})`
 
 export const TOP_LEVEL_DOMAIN = toAlternation("com net org edu gov info io co me eg كوم نت اورج")
 
+export const MAIL_PROVIDER = toAlternation(String.raw`
+  g\s?mail yahoo hotmail outlook icloud proton(?:mail)? (?:ال)?(?:جي\s?ميل|ياهو|هوت\s?ميل|اوت\s?لوك)`)
+
+/** Words that invite the reader to get in touch with the sender. */
+export const CONTACT_REQUEST = toWordPattern(String.raw`
+  (?:كلم|راسل|ضيف|تابع|[هح]?تلاق)[يو]?(?:ني|نا) [تا]?تواصل(?:ي|وا)? دوري?\sعليا kall?[ei]mn[iy] dm
+  (?:contact|reach|find|message|text|ping|add|follow|book)\s(?:me|us)`)
+
 export const FILE_EXTENSION = toAlternation(`
   png jpe?g gif svg webp heic pdf psd ai eps indd cdr fig xd dwg docx? xlsx? pptx? csv txt srt
   zip rar apk mp[34] mov wav html? s?css [jt]sx? json xml php py sql env md`)

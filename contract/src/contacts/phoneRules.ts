@@ -8,6 +8,8 @@ export interface PhoneCandidate {
   digits: string
   /** The few words before the first group. */
   precedingText: string
+  /** The few words after the last group. */
+  followingText: string
   /** Another group follows the last one, with only a separator between them. */
   hasAdjacentGroup: boolean
 }
@@ -16,6 +18,7 @@ const MOBILE_NUMBER = /^(?:(?:00)?20)?01[0125]\d{8}$/
 const MOBILE_PREFIX = /^01[0125]/
 const UNPREFIXED_MOBILE_NUMBER = /^(?:20)?1[0125]\d{8}$/
 const MOBILE_GROUP_LENGTHS = /^(?:(?:2,)?(?:10|2,8|3,7|2,4,4|3,3,4|3,4,3)|4,4,4|5,3,4|1(?:,1)+)$/
+const ADDITION_SIGN = /\d(?:\+|\s\+\s)$/
 const MIN_PARTIAL_DIGIT_COUNT = 7
 const MOBILE_DIGIT_COUNT = 11
 const MAX_SERIES_STEP = 10
@@ -28,10 +31,16 @@ const PHONE_CUE = compileCue(String.raw`
   فودافون اوران?ج محفظتي انستا\s?باي vodafone etisalat insta\s?pay
   my\snumber call phone mobile mob cell tel landline wh?att?s\s?(?:app?)? ra[2kq]a?m[iy] nemr\w+ kall?[ei]mn[iy]`)
 
+const PHONE_CUE_AFTER = new RegExp(
+  String.raw`^\s?${toWordPattern(String.raw`
+    (?:ده|دا|دي)\s(?:رقمي|نمرتي) (?:زودي?|حطي?|ضيفي?|ناقص|قبله|قبلها|من\sغير)\s(?:ال)?(?:صفر|زيرو)
+    is\smy\snumber da\sra[2kq]a?m[iy] (?:add|without)\s(?:a\s|the\s)?zero`)}`,
+)
+
 const REFERENCE_CUE = compileCue(String.raw`
   فاتوره طلب اوردر شحنه بوليصه تتبع ايصال عمليه تحويل حواله مرجعي? كود باركود سيريال ضريبي تجاري قومي حساب صوره?
   invoice inv po quote order tracking shipment receipt transaction ref reference code barcode serial sku isbn id
-  account ticket build timestamp img dsc photos? fato+ra`)
+  موديل عداد part model uuid account ticket build timestamp img dsc photos? fato+ra`)
 
 const isRound = ({ digits }: DigitGroup) => /^[1-9]\d*0$/.test(digits)
 const isPrice = ({ digits }: DigitGroup) => /^[1-9](?:0|\d{0,4}[05]0)$/.test(digits)
@@ -39,10 +48,17 @@ const hasMobilePrefixGroup = ({ groups }: PhoneCandidate) =>
   MOBILE_PREFIX.test(groups[0]?.digits ?? "")
 const hasQuantity = ({ groups }: PhoneCandidate) => groups.some((group) => group.isQuantity)
 const hasExitCode = ({ digits, precedingText }: PhoneCandidate) =>
-  digits.startsWith("00") || /(?:\+|plus|زايد|بلس)[\s(]?$/.test(precedingText)
+  digits.startsWith("00") ||
+  (/(?:\+|plus|زايد|بلس)[\s(]?$/.test(precedingText) && !ADDITION_SIGN.test(precedingText))
 
 const hasOnlySeparators = ({ groups }: PhoneCandidate) =>
   groups.slice(1).every(({ gap }) => gap === "separator")
+
+/** Returns the digits with a space for each gap of words: «01 فبراير 2027» gives "01 2027". */
+const getSpacedDigits = ({ groups }: PhoneCandidate) =>
+  groups
+    .map(({ digits, gap }, index) => (index === 0 || gap === "separator" ? digits : ` ${digits}`))
+    .join("")
 
 /** Lists and ranges of prices end in zeros: "1000 1200 1500". */
 const isRoundList = ({ groups }: PhoneCandidate) =>
@@ -65,7 +81,7 @@ const hasNoOtherReading = (candidate: PhoneCandidate) =>
 /** A whole mobile number is accepted unless it is plainly a date or a label followed by prices. */
 const isMobileNumber = (candidate: PhoneCandidate) => {
   const { digits, groups } = candidate
-  if (!MOBILE_NUMBER.test(digits)) return false
+  if (!MOBILE_NUMBER.test(digits) || /^01 20[2-4]\d /.test(getSpacedDigits(candidate))) return false
   if (hasOnlySeparators(candidate) && hasExitCode(candidate)) return true
   if (hasOnlySeparators(candidate) && hasMobilePrefixGroup(candidate))
     return !(hasQuantity(candidate) && groups.slice(-1).every(isPrice))
@@ -90,8 +106,15 @@ const isSpelledNumber = (candidate: PhoneCandidate) => {
   const { digits, groups } = candidate
   const spelledCount = groups.filter((group) => group.isSpelled).length
   const hasTrailingNumber = !groups.at(-1)?.isSpelled && digits.length > MOBILE_DIGIT_COUNT
-  if (spelledCount === 0 || hasTrailingNumber || !hasOnlySeparators(candidate)) return false
+  if (spelledCount === 0 || hasTrailingNumber) return false
   if (hasQuantity(candidate) || isRoundList(candidate)) return false
+  // One of the words may be misspelled.
+  if (!hasOnlySeparators(candidate))
+    return (
+      spelledCount >= MIN_PARTIAL_DIGIT_COUNT &&
+      digits.length < MOBILE_DIGIT_COUNT &&
+      /^01\d* \d+$/.test(getSpacedDigits(candidate))
+    )
   if (MOBILE_PREFIX.test(digits)) return digits.length >= MIN_PARTIAL_DIGIT_COUNT
   return /^0\d{8}/.test(digits) || (spelledCount >= 8 && !"12345678910".includes(digits))
 }
@@ -140,15 +163,15 @@ const isReversedMobileNumber = (candidate: PhoneCandidate) =>
 const isMobileNumberInReversedGroups = (candidate: PhoneCandidate) => {
   const groups = [...candidate.groups].reverse()
   return (
-    hasMobilePrefixGroup({ ...candidate, groups }) &&
-    MOBILE_NUMBER.test(groups.map(({ digits }) => digits).join("")) &&
+    /^(?:01[0125]|20$)/.test(groups[0]?.digits ?? "") &&
+    /^2?01[0125]\d{8}$/.test(groups.map(({ digits }) => digits).join("")) &&
     !candidate.hasAdjacentGroup &&
     !hasQuantity(candidate) &&
-    !groups.some(isPrice)
+    !groups.slice(1).some(isPrice)
   )
 }
 
-/** Any long number straight after words such as "call me on". */
+/** Any long number next to words such as "call me on". */
 const isAnnouncedNumber = (candidate: PhoneCandidate) =>
   /^\d{7,13}$/.test(candidate.digits) &&
   !candidate.digits.endsWith("000") &&
@@ -156,7 +179,7 @@ const isAnnouncedNumber = (candidate: PhoneCandidate) =>
     candidate.groups.length > 1 &&
     candidate.groups.every(({ digits }) => /(?:[05]|99)$/.test(digits))
   ) &&
-  PHONE_CUE.test(candidate.precedingText) &&
+  (PHONE_CUE.test(candidate.precedingText) || PHONE_CUE_AFTER.test(candidate.followingText)) &&
   hasNoOtherReading(candidate)
 
 /** Rules that know the exact length come first, so that a number next to a phone stays visible. */
