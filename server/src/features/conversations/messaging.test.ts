@@ -123,6 +123,19 @@ describe("read marks and typing", () => {
     await expect.poll(() => marks).toMatchObject([{ user_id: chat.freelancer.id, sequence: 1 }])
   })
 
+  it("does not announce a read mark across a block", async () => {
+    const chat = await startChat(server)
+    await sendText(server, chat, chat.hirer, "Hello")
+    await chat.freelancer.call("blockUser", { body: { user_id: chat.hirer.id } })
+    const hirerSocket = await server.connectSocket(chat.hirer)
+    const marks = recordEvents(hirerSocket, "conversation:read")
+    const states = recordEvents(hirerSocket, "conversation:state")
+    await read(await server.connectSocket(chat.freelancer), chat, 1)
+    await chat.freelancer.call("unblockUser", { params: { user_id: chat.hirer.id } })
+    await expect.poll(() => states.at(-1)?.is_read_only).toBe(false)
+    expect(marks).toEqual([])
+  })
+
   it("never moves a read mark back", async () => {
     const chat = await startChat(server)
     for (const body of ["One", "Two", "Three"]) await sendText(server, chat, chat.hirer, body)

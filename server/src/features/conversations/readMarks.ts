@@ -4,7 +4,12 @@ import { markTargetRead } from "#features/notifications/markRead.ts"
 import { notifications } from "#features/notifications/tables.ts"
 import type { ServerContext } from "#platform/context.ts"
 import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
-import { matchParticipant, PARTICIPANT_PLACEHOLDERS, type ParticipantKey } from "./access.ts"
+import {
+  ACCESSED_CONVERSATION_COLUMNS,
+  matchParticipant,
+  PARTICIPANT_PLACEHOLDERS,
+  type ParticipantKey,
+} from "./access.ts"
 import { ASYNCHRONOUS_COMMIT } from "./asynchronousCommit.ts"
 import { toParticipants } from "./broadcasts.ts"
 import { conversations, participants } from "./tables.ts"
@@ -25,6 +30,7 @@ const getMarkReadQuery = definePreparedQuery((db) => {
     )
     .returning({
       sequence: participants.readSequence,
+      isReadOnly: ACCESSED_CONVERSATION_COLUMNS.isReadOnly,
       hirerId: conversations.hirerId,
       freelancerId: conversations.freelancerId,
       hasUnreadNotification: sql<boolean>`exists (
@@ -50,5 +56,8 @@ export const markRead = async (
   if (!moved) return
 
   const position = { conversation_id: conversationId, user_id: userId, sequence: moved.sequence }
-  context.afterCommit(() => toParticipants(context, moved).emit("conversation:read", position))
+  const audience = moved.isReadOnly
+    ? context.realtime.toUser(userId)
+    : toParticipants(context, moved)
+  context.afterCommit(() => audience.emit("conversation:read", position))
 }
