@@ -77,6 +77,7 @@ export const findMoneyMentions = (text: string) => findMentions(text, isMoney)
 export const findPay = (text: string) => {
   const mentions = findMoneyMentions(text)
   return (
+    mentions.find(({ purpose, bound }) => purpose === "pay" && bound !== "at_most") ??
     mentions.find(({ purpose }) => purpose === "pay") ??
     mentions.find(({ purpose, period }) => purpose === "unstated" && period !== null) ??
     mentions.find(({ purpose }) => purpose === "unstated") ??

@@ -21,7 +21,7 @@ const REASSURANCE = compileWords(
     "[بهس]?[تن]ت(?:حمل|كفل)\\p{L}* (?:ال)?شركه|شركه [بهس]?ت(?:تحمل|تكفل|دفع)|[بهس]?نت(?:حمل|كفل)|مدفوعه?(?! مقدم)",
     "احذر(?:وا|ي)?|تحذير|نصاب(?:ين)?|احتيال|بلغ(?:نا|ونا)? (?:فورا|عنه)",
     "cover(?:s|ed)? by|(?:we|company|employer)(?: will|'ll)? (?:covers?|pays?)|fully (?:covered|paid|funded)|(?:are|is|fees) (?:covered|waived|on us)",
-    "paid (?:for )?by (?:us|the company|the employer)|reimburs\\p{L}+|sponsor\\p{L}*|beware|scam\\p{L}*|fraud\\p{L}*|if anyone",
+    "paid (?:for )?by (?:us|the company|the employer)|reimburs\\p{L}+(?! (?:with|in|on|from|after) (?:your|the) first)|sponsor\\p{L}*|beware|scam\\p{L}*|fraud\\p{L}*|if anyone",
   ].join("|"),
 )
 const FREE_OF_CHARGE = compileWords("مجان(?:ا|ي|يه)?|ببلاش|لا (?:يوجد|توجد)|صفر|free|none")

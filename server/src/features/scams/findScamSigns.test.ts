@@ -12,6 +12,12 @@ const SCAM_SENTENCES = [
   ["upfront_fee", "No experience needed, a one-time training fee applies"],
   ["upfront_fee", "Candidates must pay 300 EGP before the interview"],
   ["upfront_fee", "lazem tedfa3 200 geneh abl el interview"],
+  ["upfront_fee", "الحضور بكره ومعاك صورتين و200ج"],
+  ["upfront_fee", "فقط 350ج دمغات وتصريح امني"],
+  ["upfront_fee", "عمولة المكتب 15 الف جنيه"],
+  ["upfront_fee", "يلزم سداد قيمة الاستمارة"],
+  ["upfront_fee", "You only cover the $60 shipping, reimbursed with your first paycheck"],
+  ["upfront_fee", "Your seat is confirmed only after payment"],
   ["wallet_transfer", "حوّل 100 جنيه على اتصالات كاش"],
   ["wallet_transfer", "Transfer 250 EGP first to keep your slot"],
   ["wallet_transfer", "7awel 150 vodafone cash"],
@@ -19,15 +25,23 @@ const SCAM_SENTENCES = [
   ["paid_likes", "كل لايك بـ 10 جنيه"],
   ["paid_likes", "Earn daily by liking YouTube videos"],
   ["paid_likes", "اشحن حسابك عشان تفتح المهام"],
+  ["paid_likes", "تابع 20 حساب تيك توك وخد 10 جنيه"],
+  ["paid_likes", "Get money for giving 5 stars to hotels"],
+  ["paid_visa", "Work visa available for only $900"],
   ["paid_visa", "عقد عمل في الكويت بـ 60 ألف جنيه"],
   ["paid_visa", "تكلفة التأشيرة 25000 والنص مقدم"],
   ["paid_visa", "Pay for your work permit and fly next week"],
   ["paid_government_post", "تعيين في وزارة العدل مقابل ٨٠ ألف"],
+  ["paid_government_post", "عقد دائم في شركة المياه عن طريق نائب"],
+  ["blank_receipt", "مطلوب ضامن وشيك بدون تاريخ"],
   ["blank_receipt", "لازم تمضي إيصال أمانة على بياض"],
   ["blank_receipt", "New hires sign a blank cheque"],
   ["card_details", "ابعت صورة الفيزا وش وضهر"],
   ["card_details", "قولنا الكود اللي هيوصلك"],
   ["card_details", "Reply with your card number and CVV"],
+  ["card_details", "هيوصلك رسالة فيها 6 ارقام ابعتهالنا"],
+  ["card_details", "صوري الفيزا من الناحيتين"],
+  ["network_marketing", "لازم تجيب 5 من صحابك يشتروا المنتج"],
   ["network_marketing", "هتاخد عمولة على كل عضو جديد"],
   ["network_marketing", "Buy the starter kit and grow your team"],
 ]
@@ -59,6 +73,29 @@ test.each([
   "mafeesh rosoom ta2deem",
 ])("reports nothing in %j", (text) => {
   expect(findScamSigns(text)).toEqual([])
+})
+
+test.each([
+  "التدريب 3 ايام بمقابل رمزي 400 جنيه",
+  "قبل ما تنزل هتعمل تحليل في معملنا ب 450",
+  "A mandatory safety certificate costs 1,500 EGP",
+])("reports a small price that is a condition of the job in %j", (sentence) => {
+  expect(findScamSigns(`المرتب 7000\n${sentence}`)).toEqual([
+    { kind: "upfront_fee", quote: sentence },
+  ])
+})
+
+test.each([
+  "فترة التدريب اسبوع ب 1000 جنيه بتاخدهم كاش",
+  "اول شهر تدريب ب 4000 جنيه",
+  "وفي سلفة 1000 جنيه قبل ما تبدأ",
+  "المقابلة يوم 25 في 120 شارع البحر",
+  "ابعت ال CV واكتب كود 305",
+  "هتبيعي كورسات سعر الكورس 1500 جنيه",
+  "استلام العربون من النزلاء بالفيزا",
+  "هتزودي اللايكات والتفاعل وهتاخدي حافز",
+])("reports nothing in %j below the pay", (sentence) => {
+  expect(findScamSigns(`المرتب 7000\n${sentence}`)).toEqual([])
 })
 
 test("shortens the quote of a long sentence around the phrase", () => {

@@ -1,41 +1,31 @@
-import type { ScamSign } from "@sekka/contract"
+import { FEE_RULES } from "./feeRules.ts"
+import type { ScamRule } from "./scamRule.ts"
 import {
   CARD_SECRET,
   FEE,
-  HIRING_STEP,
+  INCOMING_CODE,
   joinEitherWay,
   joinNear,
   LIKE_TASK,
-  PAYMENT_PRETEXT,
   PRICE,
+  SALES_DUTY,
   SUM,
   VISA,
   WALLET,
+  YOU_FORWARD,
   YOU_PAY,
   YOU_SEND,
 } from "./scamWords.ts"
-
-export interface ScamRule {
-  kind: ScamSign["kind"]
-  /** Any one of these phrases is the sign. */
-  phrases: string[]
-  /** For speed, a sentence with no Arabic is tried only if a word starts with one of these. */
-  latinStems: string
-  /** Words that must be somewhere in the ad. */
-  adContext?: string
-  /** Words that give the phrase an honest meaning when they are in its sentence. */
-  exceptions?: string
-}
 
 /** In order of precedence: a sentence shows the first kind that it matches. */
 export const SCAM_RULES: ScamRule[] = [
   {
     kind: "blank_receipt",
-    latinStems: "amana|blank|trust rec|promissory",
+    latinStems: "amana|blank|undated|trust rec|promissory",
     phrases: [
-      "(?:وصل|وصلين|ايصال|ايصالين|ايصالات|وصولات|وصلات) (?:ال)?امانه|(?:wasl|e+sal) amana|كمبيال(?:ه|ات)|شيكا?ت? ضمان",
+      "(?:وصل|وصلين|ايصال|ايصالين|ايصالات|وصولات|وصلات) (?:ال)?امانه|(?:wasl|e+sal) amana|كمبيال(?:ه|ات)|شيكا?ت? (?:ضمان|(?:بدون|من غير) (?:تاريخ|مبلغ))",
       joinNear(2, "شيكا?ت?|ورقه?|ايصال|وصل|[هب]?تمضي|توقيع|امضاء?", "ع(?:لي)? ?بياض|فاضيه?|بيضاء?"),
-      joinNear(3, "sign(?:s|ing|ed)?", "blank|trust receipts?|promissory notes?"),
+      joinNear(3, "sign(?:s|ing|ed)?", "blank|undated|trust receipts?|promissory notes?"),
       "blank (?:signed )?(?:cheque|check|trust receipt|receipt|promissory note)",
     ],
     exceptions: "قضايا|دعاوي|جنح|تحصيل|حافظه",
@@ -52,8 +42,9 @@ export const SCAM_RULES: ScamRule[] = [
       joinNear(
         3,
         CARD_SECRET,
-        "[ات]بعتي?ه(?:ولنا|ولي)?|قولي?ه(?:ولنا|ولي)?|وش و ?ضهر|front and back",
+        `${YOU_FORWARD}|وش و ?ضهر|ناحيتين|جهتين|وجهين|front and back|both sides`,
       ),
+      joinNear(6, INCOMING_CODE, YOU_FORWARD),
     ],
     exceptions:
       "api|sdk|firebase|integration|users?|customers?|تطبيق|موقع|برمجه|مستخدم(?:ين)?|عملاء",
@@ -66,31 +57,32 @@ export const SCAM_RULES: ScamRule[] = [
       joinNear(4, VISA, `${PRICE}|مقابل ${SUM}|مقابل مبلغ|للبيع|for sale`),
       joinNear(2, VISA, "fees?|deposit|مضمونه?|حره|guaranteed"),
       joinNear(5, `${YOU_PAY}|عربون|مقدم|pay`, VISA),
+      joinNear(3, "تاشيره|عقد سفر", "(?:دفع|حساب|فلوس) (?:علي|بعد|قبل|مقدما?|بالتقسيط)"),
       "guaranteed (?:work )?visas?",
     ],
-    exceptions: "كاشير|كاش|عميل|عملاء|كارد|نظام|بوابه|بوابات|mastercard|gateways?",
+    exceptions: `${SALES_DUTY}|كاشير|كاش|عميل|عملاء|كارد|نظام|بوابه|بوابات|mastercard|gateways?`,
   },
   {
     kind: "paid_government_post",
     latinStems: "exchange|return|payment|fee|connections|contacts",
     phrases: [
-      `مقابل (?:${SUM}|مبلغ|مادي|فلوس)|بالواسطه|(?:عندنا|عندي|معانا|معايا) واسطه|(?:حد|شخص|ناس) واصل(?:ين)?|عن طريق (?:واسطه|معارف)|اكراميه|حلاوه (?:ال)?تعيين`,
+      `مقابل (?:${SUM}|مبلغ|مادي|فلوس)|بالواسطه|بمعرفتنا|(?:عندنا|عندي|معانا|معايا) واسطه|(?:حد|شخص|ناس) واصل(?:ين)?|عن طريق (?:واسطه|معارف|نائب|نايب|لواء?|مستشار|عضو مجلس)|(?:المطلوب|(?:سعر|[تث]من)(?:ها|ه)?|تكلف(?:ه|تها)) ${SUM}|اكراميه|حلاوه (?:ال)?تعيين`,
       "(?:دفع|فلوس|حساب|باقي|اتعاب) بعد (?:ال)?(?:تعيين|استلام|قرار)",
       joinNear(3, "تعيين|وظيفه|عقد", `ب ?${SUM}`),
       joinEitherWay(5, `(?:ال)?مبلغ|${SUM}`, "واسطه|تعيين مضمون|بعد (?:ال)?(?:تعيين|استلام|قرار)"),
       `(?:in (?:exchange|return) for|for a (?:payment|fee) of) ${SUM}|(?:our|inside) (?:connections|contacts)`,
     ],
     adContext:
-      "حكومي[ه]?|حكومه|وزاره|ميري|قرار (?:ال)?تعيين|بترول|بريد|شهر العقاري|ضرائب|government (?:jobs?|posts?|positions?)|ministry",
+      "حكومي[ه]?|حكومه|وزاره|ميري|قرار (?:ال)?تعيين|بترول|بريد|شهر العقاري|ضرائب|هيئه|نيابه|محكمه|اوقاف|سكه (?:ال)?حديد|شركه (?:ال)?(?:مياه|كهرباء?|غاز)|government (?:jobs?|posts?|positions?)|ministry",
   },
   {
     kind: "paid_likes",
-    latinStems: "lik|earn|paid|t?eksab|te2bad|top.?up|recharge|deposit|withdraw",
+    latinStems: "lik|stars|prepaid|earn|paid|t?eksab|te2bad|top.?up|recharge|deposit|withdraw",
     phrases: [
       joinNear(
         8,
         LIKE_TASK,
-        `[هب]?[ات]كسبي?|[هب]?[ات]ربحي?|[هب]?[ات]قبضي?|[هب]?تاخدي?|مقابل|earn|get paid|teksab|te2bad|ب ?${SUM}`,
+        `[هب]?[ات]كسبي?|[هب]?[ات]ربحي?|[هب]?[ات]قبضي?|[هب]?تاخدي?|خدي?|مقابل|earn|get paid|teksab|te2bad|ب ?${SUM}`,
       ),
       joinNear(
         8,
@@ -102,7 +94,13 @@ export const SCAM_RULES: ScamRule[] = [
         "[هب]?[ات](?:كسب|قبض|ربح)ي?|[هب]?تاخدي?",
         "(?:علي|عن) كل (?:متابعه|مشاهده|تقييم|فولو)",
       ),
-      "(?:كل|علي ال|سعر ال) ?(?:لايك|اعجاب)|(?:per|each|every|kol) like|like (?:and|&) (?:rate|subscribe to)|(?:سحب|تسحب) (?:ال)?ارباحك?|withdraw your (?:earnings|commission|profits?)",
+      "(?:كل|علي ال|سعر ال) ?(?:لايك|اعجاب)|(?:per|each|every|kol) like|prepaid tasks?|te3mel like|like (?:and|&) (?:rate|subscribe to)|(?:سحب|تسحب) (?:ال)?ارباحك?|withdraw your (?:earnings|commission|profits?)",
+      joinNear(3, "كل (?:اللي عليكي?|المطلوب)|مهمتك|all you (?:(?:have|need) to )?do", LIKE_TASK),
+      joinNear(
+        2,
+        "[هب]?تدي|ادي|[هب]?تحطي?|giv(?:e|ing)|leav(?:e|ing)",
+        "(?:5|خمس|five) (?:نجوم|stars)",
+      ),
       joinNear(2, "[هب]?تعملي?|عمل|مهمتك|شغلك|شغل|مطلوب|te3mel", "لايكا?ت?|اعجاب(?:ات)?|likes"),
       joinNear(
         5,
@@ -110,15 +108,19 @@ export const SCAM_RULES: ScamRule[] = [
         "مهام|مهمات|سحب|تسحب|ارباح(?:ك)?|tasks? account|unlock|withdraw your",
       ),
     ],
-    exceptions: "للبوست|للصفحه|شير|users",
+    exceptions:
+      "للبوست|للصفحه|شير|[هب]?تزودي? (?:ال|عدد )\\p{L}+|زياده (?:ال)?(?:تفاعل|متابعين)|[هب]?تردي? علي|users",
   },
   {
     kind: "network_marketing",
     latinStems:
-      "network mark|multi.?level|mlm|qnet|down ?line|ta7tak|kit|pack|recruit|invite|bring|sign up|enrol",
+      "network mark|multi.?level|mlm|qnet|down ?line|ta7tak|passive|kit|pack|recruit|invite|bring|sign up|enrol",
     phrases: [
       "تسويق (?:ال)?(?:شبكي|هرمي)|نتورك ماركتي?نج|كيو ?نت|network marketing|multi[ -]?level marketing|mlm|qnet|down ?lines?",
       joinNear(4, "كل ما (?:تجيب|تدخل|تضم|تسجل)ي?", "[يت]شترك(?:وا)?|اعضاء|مشتركين|شبكتك"),
+      "كل ما (?:تدخل|تضم)ي? (?:ناس|حد)|كل ما فريقك يكبر",
+      joinNear(3, "[هب]?ت(?:جيب|دخل|ضم)ي?", "ا?صحابك|قرايبك|معارفك", "يشتر(?:وا|كوا)"),
+      joinEitherWay(6, "your (?:own )?(?:team|network)", "passive income"),
       "(?:everyone|every (?:person|member|friend)|each (?:person|member|friend)|people|members) you (?:recruit|sign up|bring in|enrol+)",
       joinNear(
         3,
@@ -164,42 +166,5 @@ export const SCAM_RULES: ScamRule[] = [
     exceptions:
       "مرتب(?:ك|ات)?|راتب(?:ك)?|قبض|يوميه|اجر|مستحقات(?:ك)?|[به]?[يت]تحول\\S*|[به]?نحول\\S*|[بهت]+(?:قبض|ستلم)\\S*|salary|(?:get|be|is) paid|we (?:will )?(?:pay|send|transfer)|m[ou]?ratt?ab",
   },
-  {
-    kind: "upfront_fee",
-    latinStems:
-      "fee|charge|deposit|pay|purchase|buy|refund|course|form|uniform|before you|activate|register|reserve|r[ou]s[ou]|masar|taman|este|eshte|h?a?t?edfa3",
-    phrases: [
-      joinNear(1, "رسوم|رسم|مصاريف|مصروفات|r[ou]s[ou]+m|masar[ei]+f", HIRING_STEP),
-      joinNear(3, joinNear(1, FEE, HIRING_STEP), SUM),
-      joinNear(1, SUM, FEE, HIRING_STEP),
-      joinEitherWay(4, SUM, PAYMENT_PRETEXT),
-      joinNear(
-        4,
-        HIRING_STEP,
-        joinNear(1, "تكلفت(?:ه|ها)|(?:سعر|[تث]من|رسوم|مصاريف)(?:ه|ها)", SUM),
-      ),
-      joinNear(2, SUM, "علي حسابك|[بهي]?تتدفع (?:قبل|الاول|مقدم|اول يوم)|تدفع(?:ها|هم|يها|يهم)"),
-      joinNear(
-        5,
-        "(?:you|applicants|candidates)(?: \\S+)? (?:must|(?:required|need|have) to) (?:pay|purchase|buy|deposit)",
-        `\\(?${SUM}|fees?|manual|kit|course|uniform`,
-      ),
-      joinNear(3, "[هب]?[ات]شتري", "بتاع(?:ت)?نا|مننا|من عندنا|الاول|قبل ما"),
-      "(?:small|one-time|nominal|initial) (?:deposit|fee)|(?:deposit|fee) (?:is required|applies)",
-      joinNear(2, "رسوم|عربون|اشتراك|استماره|اب[ي]?لي?كيشن|r[ou]s[ou]+m|estemara", SUM),
-      joinNear(2, "ملف|كورس|دوره|كارنيه|كشف|يوني ?فورم|تسجيل|تقديم|course|form|uniform", PRICE),
-      joinNear(2, YOU_PAY, `${SUM}|رسوم|اشتراك|تامين|مبلغ (?:بسيط|رمزي)|عربون`),
-      `جديه (?:ال)?(?:حجز|تعاقد)|مبلغ (?:ال)?تامين|${SUM} (?:رسوم|جديه|تامين (?:لل|ال)?(?:خامات|عهده|مسترد))`,
-      `تامين (?:(?:لل|ال)?(?:خامات|عهده|بضاعه|جهاز|لابتوب|مسترد) )?(?:ب ?)?${SUM}`,
-      "(?:application|registration|training|processing|admin|administrat(?:ion|ive)|joining|enroll?ment|activation|interview|uniform|onboarding|file|form|reservation|medical (?:check|exam)|background check) (?:fees?|charge)",
-      "(?:refundable|security|equipment|laptop|upfront) (?:deposit|fee)",
-      joinNear(
-        5,
-        `(?:(?:must|to|you|please|just|only|applicants|candidates|first) pay|^pay|deposit|fee)(?: of| a| only)? ${SUM}`,
-        "to (?:apply|register|start|join|book|reserve|confirm|secure)|before|first|upfront|training|course|form|uniform|kit",
-      ),
-    ],
-    exceptions:
-      "جمركيه|جمارك|ضرائب|فواتير|موردين|مس[ؤئ]وله? عن|اولياء|من (?:ال)?(?:عملاء|طلاب|طلبه|مرضي)|تحصيل(?:ها)?|سندات|قيود|settlements?|متحركه|توضيحيه|بدل|مراجعه|ميزانيه|هدفع|سادفع|collect(?:s|ing|ion)?|invoic(?:es?|ing)|allowance|budget",
-  },
+  ...FEE_RULES,
 ]

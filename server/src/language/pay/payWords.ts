@@ -59,7 +59,8 @@ export const EXTRA_LABELS = [
 
 /** Words that introduce money that the applicant would pay. */
 export const COST_LABELS = [
-  "(?:you|must|only|please|just|first|applicants|candidates|have to|need to) pay|^pay(?= $)|(?:by|after) paying|كورس|حجز|تسجيل|تفعيل|تاشيره|فيزا|مقدم|اتعاب المكتب",
+  "(?:you|must|only|please|just|first|applicants|candidates|have to|need to) pay|^pay(?= $)|(?:by|after) paying|كورس|حجز|تسجيل|تفعيل|تاشيره|فيزا|مقدم",
+  "(?:اتعاب|عموله|حق|نسبه) (?:ال)?(?:مكتب|وسيط|سمسار)|(?<!(?:مرتب|راتب|سعر|اجر|دخل|عدد|سن|طول) )المطلوب(?: منك)?(?= $)|you (?:only |just )?cover",
   "رسوم|مصاريف|استماره|اشتراك|عربون|تامين|جديه|تمن|ثمن|تكلف(?:ه|ته|تها)|سعره|مقابل|شراء|تشتري|باقه|غرامه|خصم|ايداع",
   "[هت]{1,2}دفعي?|ادفعي?|دفع|سداد|[هت]{0,2}حولي?|تحويل|اشحني?|[ات]بعتي?|وصل|ايصال",
   "fees?|deposit|top[ -]?up|send|transfer|costs?|buy|purchase|invest|e?dfa3|7aw+el|rosoo?m",
@@ -77,5 +78,5 @@ export const BOUNDS = {
   at_least:
     "فوق|اكتر من|اكثر من|اعلي من|(?:لا|ما?) ?يقلش? عن|مش اقل من|ع(?:لي)? ?الاقل|[يت]بدا من|above|over|more than|at least|min(?:imum)?|start(?:s|ing) (?:at|from)|not? less than|fo+2|aktar me?n",
   at_most:
-    "لحد|حتي|لغايه|تحت|اقل من|(?:لا|ما?) ?يزيدش? عن|مش اكتر من|[يت]و?صل (?:ل|الي)|حد اقصي|اخري|بالكتير|up ?to|under|below|less than|at most|max(?:imum)?|not? more than|le?7add?|a2al me?n",
+    "لحد|حتي|لغايه|تحت|اقل من|(?:لا|ما?) ?يزيدش? عن|مش اكتر من|[يت]و?صل(?: ل| الي)?|حد اقصي|اخري|بالكتير|up ?to|under|below|less than|at most|max(?:imum)?|not? more than|le?7add?|a2al me?n",
 }

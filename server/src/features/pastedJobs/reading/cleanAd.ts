@@ -25,7 +25,7 @@ const INTERFACE_LABEL = new RegExp(
 const LABEL_SEPARATOR = /\s*[|·•]\s*|\s{2,}| - /
 const BREADCRUMB = /^(?:home|jobs|الرئيسيه|(?:ال)?وظائف) ?[>›»/]/
 const POST_BYLINE =
-  /(?:^|· ?)(?:\d{1,2} ?(?:[hdmw]|hrs?|mins?|[سدي])|yesterday.*|امس.*|just now)(?: ?·.{0,4})?$/
+  /(?:^|· ?)(?:\d{1,2} ?(?:[hdmw]|hrs?|mins?|[سدي])|yesterday.*|امس.*|just now)(?: ?[·•](?: edited)?.{0,6})?$/
 
 const isInterfaceLine = (line: string) =>
   BREADCRUMB.test(line) ||
@@ -34,16 +34,25 @@ const isInterfaceLine = (line: string) =>
     line.split(LABEL_SEPARATOR).every((label) => !label || INTERFACE_LABEL.test(label)))
 
 const MAX_HEADER_LINE_COUNT = 3
+const INLINE_LIST = /(?:^| )[1١] ?[-)] ?\p{L}.* [2٢] ?[-)] ?\p{L}/u
+const SPACE_BEFORE_ITEM = / (?=\p{Nd} ?[-)] ?\p{L})/u
+
+/** Gives each item of «1- بائع 2- سائق» its own line. */
+const splitInlineList = (line: string) =>
+  INLINE_LIST.test(line) ? line.split(SPACE_BEFORE_ITEM) : line
 
 /**
  * Returns the ad's own lines. It only removes text from the ends of a line, so a phrase quoted from
  * the result is also verbatim in what the person pasted.
  */
 export const cleanAd = (text: string) => {
-  const lines = text.split(/\r\n?|[\n\u2028]/).map((line) => {
-    const content = line.replace(WHATSAPP_PREFIX, "").trim().replace(WRAPPING_EMPHASIS, "$2")
-    return stripDirectionMarks(content) === "" ? "" : content.replace(BULLET, "• ")
-  })
+  const lines = text
+    .split(/\r\n?|[\n\u2028]/)
+    .flatMap(splitInlineList)
+    .map((line) => {
+      const content = line.replace(WHATSAPP_PREFIX, "").trim().replace(WRAPPING_EMPHASIS, "$2")
+      return stripDirectionMarks(content) === "" ? "" : content.replace(BULLET, "• ")
+    })
   const normalizedLines = lines.map((line) => normalizeText(line).text.trim())
   // Above a Facebook post's byline are the names of the group and the author.
   const bylineIndex = normalizedLines

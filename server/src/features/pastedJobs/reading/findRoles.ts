@@ -2,7 +2,7 @@ import { toLatinDigits } from "@sekka/contract"
 import { takeWhile, uniqBy } from "es-toolkit"
 import { compileWords, normalizeText } from "#language/patterns.ts"
 import { findMoneyMentions, findPay } from "#language/pay.ts"
-import { HIRING_CUES, REQUEST_CUES, SECTION_HEADINGS } from "./adWords.ts"
+import { HIRING_CUES, ORDINALS, REQUEST_CUES, SECTION_HEADINGS } from "./adWords.ts"
 import { isGenericRole, type LineRole, namesPerson, readLineRoles } from "./lineRoles.ts"
 import { readBareFigure } from "./readBareFigure.ts"
 
@@ -18,15 +18,27 @@ export interface AdRole extends LineRole {
 const MAX_ROLE_COUNT = 12
 const MAX_LINE_COUNT = 120
 const MAX_LINE_LENGTH = 400
+const MAX_HEADING_PAY_DISTANCE = 32
 const NUMBER_MARKER = "1"
 const NUMBERED_ITEM = /^\(?\d{1,2} ?(?:[-.)/_:]|\uFE0F?\u20E3)/u
+const ORDINAL_ITEM = new RegExp(String.raw`^(?:(?:${ORDINALS})(?!\p{L})|عدد ?\(?\d)`, "u")
+const ENGLISH_TITLE = /\b[A-Z][a-z]{2,}(?:er|or|ist|ant)s?$/
 const SECTION_HEADING = new RegExp(String.raw`^\P{L}*(?:${SECTION_HEADINGS})(?!\p{L})`, "u")
 const LIST_INTRODUCTION = compileWords(`${HIRING_CUES}|${REQUEST_CUES}|roles|positions`)
 
 const readMarker = (line: string) =>
-  NUMBERED_ITEM.test(toLatinDigits(line))
+  NUMBERED_ITEM.test(toLatinDigits(line)) || ORDINAL_ITEM.test(normalizeText(line).text)
     ? NUMBER_MARKER
     : (/^[^\p{L}\p{Nd}\s]/u.exec(line)?.[0] ?? "")
+
+/** A sum far from a heading belongs to a sentence that merely starts with a role's name. */
+const hasOwnPay = (line: string, { evidence, end }: LineRole) => {
+  const pay = findPay(line)
+  if (!pay) return false
+  return (
+    evidence !== "heading" || pay.purpose === "pay" || pay.start - end <= MAX_HEADING_PAY_DISTANCE
+  )
+}
 
 const listCandidates = (lines: string[]) =>
   lines.slice(0, MAX_LINE_COUNT).flatMap((fullLine, lineIndex) => {
@@ -35,7 +47,7 @@ const listCandidates = (lines: string[]) =>
       ...role,
       lineIndex,
       marker: readMarker(line),
-      hasPay: findPay(line) !== null,
+      hasPay: hasOwnPay(line, role),
       hasBareFigure:
         findMoneyMentions(line).length === 0 && readBareFigure(line.slice(role.end)) !== null,
     }))
@@ -64,6 +76,7 @@ const selectFirstRole = (candidates: AdRole[], lines: string[]) => {
     ) ??
     candidates.find(({ evidence }) => evidence === "cue") ??
     candidates.find(({ evidence, occupationId }) => evidence === "heading" && occupationId) ??
+    candidates.find(({ evidence, title }) => evidence === "heading" && ENGLISH_TITLE.test(title)) ??
     candidates.find(isKnownPerson) ??
     candidates.find(({ occupationId }) => occupationId) ??
     candidates[0]
@@ -117,6 +130,9 @@ const listHeadingSiblings = (first: AdRole, followers: AdRole[], lines: string[]
   })
 }
 
+const containsTitle = (outer: AdRole, inner: AdRole) =>
+  outer.title.toLowerCase().includes(inner.title.toLowerCase())
+
 const listSiblings = (first: AdRole, candidates: AdRole[], lines: string[]) => {
   const later = candidates.slice(candidates.indexOf(first) + 1)
   if (first.evidence === "label") return later.filter(({ evidence }) => evidence === "label")
@@ -129,7 +145,7 @@ const listSiblings = (first: AdRole, candidates: AdRole[], lines: string[]) => {
   }
   if (first.evidence === "cue") {
     const isAnotherRole = (role: AdRole) =>
-      isKnownPerson(role) && !role.title.includes(first.title) && !first.title.includes(role.title)
+      isKnownPerson(role) && !containsTitle(role, first) && !containsTitle(first, role)
     return followers.filter(
       (role) =>
         isAnotherRole(role) &&

@@ -44,6 +44,39 @@ test.each([
   expect(readAd(text)[0].title).toBe(expected)
 })
 
+test.each([
+  ["مصنع ملابس فاتح باب التعيين لعاملات خياطة", ["عاملات خياطة"]],
+  ["مطلوب بنات لتجميع اقلام في البيت", ["بنات لتجميع اقلام"]],
+  ["مطلوب محصل لحضانة ومدرسة في الهرم", ["محصل"]],
+  ["مطلوب سكرتيرة / موظفة استقبال لمركز اشعة", ["سكرتيرة / موظفة استقبال"]],
+  ["حد يعرف محاسب كويس؟ شركة في طنطا محتاجة واحد ضروري", ["محاسب"]],
+  ["فرصة تعيين في البريد بقنا\nموظف شباك\nالمرتب 6000", ["موظف شباك"]],
+  [
+    "Mariam Adel • 2nd\nRecruiter at Paylink\n3h • Edited\nLooking for a DevOps Engineer\n#hiring #devops",
+    ["DevOps Engineer"],
+  ],
+  ["مستشفى تطلب:\nأولاً: طبيب باطنة\nثانياً: فني أشعة", ["طبيب باطنة", "فني أشعة"]],
+  ["مطلوب لمستشفى\nعدد (2) فني معمل\nعدد (4) تمريض", ["فني معمل", "تمريض"]],
+  ["مطلوب لمعرض اثاث 1- بائع 6000 2- سائق 7000", ["بائع", "سائق"]],
+  ["مدرسة الرواد تطلب:\n* مدرس علوم\n* مدرسة رياض اطفال", ["مدرس علوم", "مدرسة رياض اطفال"]],
+  [
+    "gym f Heliopolis m7tag:\n- receptionist 5k\n- personal trainer 8k",
+    ["receptionist", "personal trainer"],
+  ],
+  ["Hiring: Accountant, Storekeeper and Driver", ["Accountant", "Storekeeper", "Driver"]],
+])("reads the titles in %j", (text, expected) => {
+  expect(readAd(text).map(({ title }) => title)).toEqual(expected)
+})
+
+test.each([
+  ["مطلوب محامي في العريش\n٢٥٠٠ والمواصلات", 2500],
+  ["مطلوب محصل\nاجمالي الدخل يوصل 12000\nالاساسي 6000", 6000],
+  ["مطلوب موظف استقبال 10000\nفقط 350ج دمغات", 10000],
+  ["وظيفة عامل مسجد في الاوقاف\nالسعر 55 الف", null],
+])("reads the pay in %j", (text, expected) => {
+  expect(readAd(text)[0].budgetMin).toBe(expected)
+})
+
 test("each job of a list keeps the opening and the contact details, without the other jobs", () => {
   const [, job] = readAd("مطعم الصياد محتاج:\n1- كاشير\n2- طباخ\n3- ويتر\nللتواصل 01000000041")
   expect(job.description).toBe("مطعم الصياد محتاج:\n2- طباخ\nللتواصل 01000000041")

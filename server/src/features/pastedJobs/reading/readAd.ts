@@ -1,28 +1,17 @@
 import { readJobTypes } from "#features/jobs/tagging/readJobTypes.ts"
 import { judgeEligibility } from "#features/jobs/workplace/judgeEligibility.ts"
 import type { JobInput } from "#features/jobs/writeJobs.ts"
-import { findScamSigns } from "#features/scams/findScamSigns.ts"
 import { detectLanguage } from "#language/index.ts"
-import { findPay } from "#language/pay.ts"
 import { cleanAd } from "./cleanAd.ts"
 import { findRoles } from "./findRoles.ts"
-import { isRemoteWork, isWorkAbroad, readAdPlace } from "./readAdPlace.ts"
-import { readBareFigure } from "./readBareFigure.ts"
+import { readAdPay } from "./readAdPay.ts"
+import { isWorkAbroad, readAdPlace } from "./readAdPlace.ts"
 import { readCompany } from "./readCompany.ts"
-import { isPastedJob } from "./recognizeAd.ts"
+import { isPlausibleAd } from "./recognizeAd.ts"
+import { isRemoteWork } from "./remoteWork.ts"
 import { type AdSection, splitAd } from "./splitAd.ts"
 
 export type AdJob = Omit<JobInput, "source">
-
-const readPay = ({ title, ownText, sharedText, description }: AdSection) => {
-  const afterTitle = ownText.slice(ownText.indexOf(title) + title.length)
-  const pay = findPay(ownText) ?? readBareFigure(afterTitle) ?? findPay(sharedText)
-  // In a scam, a sum that nothing marks as pay is more likely to be the demand.
-  const isDoubtful = pay?.purpose === "unstated" && pay.period === null
-  const isDemand =
-    isDoubtful && findScamSigns(description).some(({ quote }) => findPay(quote)?.max === pay.max)
-  return isDemand ? null : pay
-}
 
 const readSectionWorkplace = ({ ownText, sharedText, description }: AdSection, adText: string) => {
   const remote = isRemoteWork(ownText) || isRemoteWork(sharedText)
@@ -50,11 +39,11 @@ export const readAd = (text: string): AdJob[] => {
   if (!firstRole) return []
   // The first line stands in for a role that the vocabulary lacks, but only in something like an ad.
   const isGuess = firstRole.evidence === "heading" && firstRole.occupationId === null
-  if (isGuess && !isPastedJob(text)) return []
+  if (isGuess && !isPlausibleAd(text)) return []
   const company = readCompany(lines, firstRole)
 
   return splitAd(lines, roles).map((section) => {
-    const pay = readPay(section)
+    const pay = readAdPay(section)
     return {
       ...readSectionWorkplace(section, lines.join("\n")),
       title: section.title,

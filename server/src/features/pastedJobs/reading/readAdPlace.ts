@@ -1,7 +1,7 @@
 import { maxBy } from "es-toolkit"
 import { FOREIGN_PLACES } from "#features/jobs/workplace/worldRegions.ts"
 import { findPlaces, type Place, readLocationField } from "#language/index.ts"
-import { compileWords, findInSource, normalizeText } from "#language/patterns.ts"
+import { findInSource, normalizeText } from "#language/patterns.ts"
 
 const CONTEXT_LENGTH = 56
 const SCORES = { labelled: 4, afterPreposition: 3, mentioned: 2, incidental: 1 }
@@ -18,15 +18,6 @@ const WORK_ABROAD = new RegExp(
   String.raw`(?<!\p{L})(?:(?:في|الي|لدوله|بدوله|in|to|location:|المكان:) (?:the |دوله |المملكه العربيه )?|ب|ل(?=ل))(?:${FOREIGN_PLACES.replaceAll(/(?<=^|\|)ال/g, "ا?ل")})(?!\p{L})`,
   "u",
 )
-
-const REMOTE_WORDS =
-  "عن بعد|من (?:ال)?(?:بيت|منزل)ك?|ريموت(?:لي)?|remote(?:ly)?(?! (?:control|sensing|sites?|areas?))|from (?:your )?home|from anywhere|home[ -]based|wfh|me?n el ?be+i?t"
-const ONLINE_WORK =
-  "(?:مطلوب|شغل|عمل|وظيفه|تدريس|حصص|تحفيظ|مدرسه?|معلمه?|محفظه?|sho8l|shoghl|work|job|teach|tutor|teacher)(?: (?!ل|متجر|براند|مبيعات|تسويق|سيلز)\\S+){0,2} (?:اون ?لاين|online)|online (?:job|work|\\S+ (?:tutor|teacher)|tutor|teacher)|من (?:ال)?موبايلك?"
-const REMOTE = compileWords(`${REMOTE_WORDS}|${ONLINE_WORK}`, "g")
-const NOT_FULLY_REMOTE_BEFORE =
-  /(?<!\p{L})(?:و?(?:مش|ليس|ليست|مفيش|لا يوجد|غير متاح)|no|not|m[ei]?sh|يوم|يومين|ايام|days?)(?: (?:an?|per|week|work|في|الاسبوع|واحد|شغل|(?:ال)?عمل))* $/u
-const HYBRID = compileWords("hybrid|هايبرد|هجين")
 
 interface ScoredPlace extends Place {
   score: number
@@ -67,15 +58,4 @@ export const readAdPlace = (text: string): Place | null => {
 export const isWorkAbroad = (text: string) => {
   const [abroad] = findInSource(text, WORK_ABROAD)
   return abroad !== undefined && !findPlaces(text.slice(0, abroad.start)).length
-}
-
-export const isRemoteWork = (source: string) => {
-  const { text } = normalizeText(source)
-  return (
-    !HYBRID.test(text) &&
-    [...text.matchAll(REMOTE)].some(
-      ({ index }) =>
-        !NOT_FULLY_REMOTE_BEFORE.test(text.slice(Math.max(0, index - CONTEXT_LENGTH), index)),
-    )
-  )
 }

@@ -1,7 +1,7 @@
 import { parsePayField } from "#language/pay.ts"
 
 const MAX_DISTANCE = 60
-const MIN_BARE_PAY = 1000
+export const MIN_BARE_PAY = 1000
 const REMARK = /\([^)]*\)(?=.*\p{Nd})/gu
 
 /** In a list such as «كاشير 5500» no word says that the figure is pay. A year is not round. */

@@ -13,15 +13,17 @@ const NAME_BEFORE_VERB = new RegExp(
 const NAME_AFTER_PREPOSITION = new RegExp(
   String.raw`(?<=\b(?:at|[Jj]oin|I am \w+ from) )${CAPITALIZED_NAME}`,
 )
-const NAME_END = `${HIRING_CUES}|${REQUEST_CUES}|[يت]علن|عن|في|ف|من|علي|فرع|بمرتب|براتب|خبره|بال\\S+|بمدينه|بمحافظه|بمنطقه`
+const NAME_END = `${HIRING_CUES}|${REQUEST_CUES}|[يت]علن|عن|في|ف|من|علي|فرع|ترخيص|بمرتب|براتب|خبره|بال\\S+|بمدينه|بمحافظه|بمنطقه`
 // «شركة كبرى» and «مصنع ملابس» say what the employer is, not who.
 const DESCRIPTIVE_WORD =
   "كبري|كبيره?|رائده|عالميه|خاصه?|جديده?|شهيره?|معروفه?|محاماه|ملابس|مقاولات|ادويه|شحن|مواد|اسنان|سياحيه?|مباشره"
 const ARABIC_NAME = new RegExp(
-  String.raw`(?<=(?:^|\P{L})[لب]?)(?<!(?:${HIRING_CUES}) )(?:${EMPLOYER_NOUNS})(?! (?:${DESCRIPTIVE_WORD})(?!\p{L}))(?: (?!(?:${NAME_END})(?!\p{L}))\p{L}+){1,4}`,
+  String.raw`(?<=(?:^|\P{L})[لب]?)(?<!(?:${HIRING_CUES}) )(?:${EMPLOYER_NOUNS})(?! (?:${DESCRIPTIVE_WORD})(?!\p{L}))(?: (?!(?:${NAME_END})(?!\p{L}))(?:د[./] ?)?\p{L}+){1,4}`,
   "u",
 )
-const NAME_UNDER_TITLE = new RegExp(`^${CAPITALIZED_NAME}(?= [·|–-] |$)`)
+const NAME_UNDER_TITLE = new RegExp(
+  `^(?!(?:Full|Part)[ -][Tt]ime|Remote|Hybrid|On-site)${CAPITALIZED_NAME}(?= [·|–-] |$)`,
+)
 
 const findText = (text: string, pattern: RegExp) => {
   const [range] = findInSource(text, pattern)

@@ -30,7 +30,7 @@ const CV_HEADING = compileWords(
 )
 
 const EMPLOYER_VOICE = compileWords(
-  `مطلوب(?:ه|ين)?|محتاجين|عاو?ي?زين|طالبين|[يتن]طلب|نبحث عن|بندور علي|[يت]علن|فرصه? (?:عمل|شغل)|وظائف (?:خاليه|شاغره)|وظيفه (?:خاليه|شاغره)|متاح وظيفه|hiring|vacanc(?:y|ies)|open roles|(?:we|are|is|re) (?:looking for|seeking|need)|needs an?|join our|about the (?:job|role)|job description|الوصف الوظيفي|matl[ou]+ba?|me?[7h]tag[ei]+n|${TRAILING_CUES}|^(?:${TITLE_LABELS})(?= ?:)`,
+  `مطلوب(?:ه|ين)?|محتاجين|عاو?ي?زين|طالبين|[يتن]طلب|نبحث عن|بندور علي|[يت]علن|فرصه? (?:عمل|شغل|تعيين|توظيف)|باب (?:ال)?(?:تعيين|توظيف)|ناقصنا|وظائف (?:خاليه|شاغره)|وظيفه (?:خاليه|شاغره)|متاح وظيفه|hiring|vacanc(?:y|ies)|open roles|(?:we|are|is|re) (?:looking for|seeking|need)|needs an?|join our|about the (?:job|role)|job description|الوصف الوظيفي|matl[ou]+ba?|me?[7h]tag[ei]+n|${TRAILING_CUES}|^(?:${TITLE_LABELS})(?= ?:)`,
   "m",
 )
 const REQUEST = compileWords(REQUEST_CUES)
@@ -44,7 +44,7 @@ const TERMS = compileWords(
 
 const countWords = (text: string) => text.match(/\p{L}+/gu)?.length ?? 0
 
-const isAdText = (source: string) => {
+const scoreAdText = (source: string) => {
   const { text } = normalizeText(source)
   const hasEmployerVoice = EMPLOYER_VOICE.test(text)
   const hasInstructions = HOW_TO_APPLY.test(text)
@@ -54,7 +54,7 @@ const isAdText = (source: string) => {
     countWords(text) < MIN_AD_WORD_COUNT ||
     (isPersonal && !(hasEmployerVoice && hasInstructions))
   )
-    return false
+    return 0
 
   const lineCount = source.trim().split("\n").length
   const signals = [
@@ -68,10 +68,14 @@ const isAdText = (source: string) => {
     signals.push(TERMS.test(text), findPay(source) !== null)
   }
   return (
-    sumBy(signals, Number) + (hasEmployerVoice ? 2 : Number(lineCount > 1 && REQUEST.test(text))) >=
-    MIN_AD_SCORE
+    sumBy(signals, Number) + (hasEmployerVoice ? 2 : Number(lineCount > 1 && REQUEST.test(text)))
   )
 }
+
+const isAdText = (text: string) => scoreAdText(text) >= MIN_AD_SCORE
+
+/** Text that the person submitted as an ad needs less evidence than a message to the coach. */
+export const isPlausibleAd = (text: string) => scoreAdText(text) >= MIN_AD_SCORE - 1
 
 /** Returns the link if `text` is a link to an ad, with at most a few words beside it. */
 export const findPastedLink = (text: string) => {

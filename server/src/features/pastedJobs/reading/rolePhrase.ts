@@ -33,6 +33,7 @@ const TITLE_END = new RegExp(
   "gu",
 )
 const ROLE_PREFIX = new RegExp(`^(?:ل(?!ل|${EMPLOYER_NOUNS})|(?:بنت|بنات|شاب|شباب|انسه|انسات) )`)
+const WORKER_START = /^(?:عامل|عمال|موظف|فني|مشرف|مساعد|اخصائي|مس[ؤئ]ول|مندوب|سائق|مهندس)/
 const DANGLING_END = /(?:[\s&/.-]| (?:و|and|or|el))+$/i
 
 export const findOccupations = (text: string) =>
@@ -41,10 +42,13 @@ export const findOccupations = (text: string) =>
 export const truncateAtWord = (text: string, maxLength: number) =>
   text.length <= maxLength ? text : text.slice(0, maxLength + 1).replace(/\s+\S*$|.$/u, "")
 
+const startsWithRole = (text: string) =>
+  WORKER_START.test(normalizeText(text).text) || findOccupations(text)[0]?.start === 0
+
 /** «حاجتها لصيدلي» attaches a preposition to the role, and «بنت مودريتور» puts a person first. */
 const countPrefixLetters = (text: string) => {
   const length = findInSource(text, ROLE_PREFIX)[0]?.end ?? 0
-  return length > 0 && findOccupations(text.slice(length))[0]?.start === 0 ? length : 0
+  return length > 0 && startsWithRole(text.slice(length)) ? length : 0
 }
 
 /** Reads the role that `text` starts with: «سواق رخصة تانية لمخزن» gives «سواق». */
