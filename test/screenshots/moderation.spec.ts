@@ -18,6 +18,10 @@ test("reporting", async ({ server, openApp, t, language, capture }) => {
   await steps.pressButton("report_coach_reply")
   await steps.chooseReason("misleading")
   await capture(page, "report-reply")
+
+  await page.goto(`/jobs/${reply.jobs.find(({ source }) => source === "external").id}`)
+  await steps.pressButton("report_job")
+  await capture(page, "report-job")
 })
 
 test("queue", async ({ server, openApp, t, capture }) => {

@@ -24,8 +24,10 @@ const stageCopy = async (
 /** Copies images under new ids. The copies expire unless `detachCopies` follows. */
 export const stageCopies = async (context: ServerContext, imageIds: string[]) => {
   const rows = await context.db.select().from(images).where(inArray(images.id, imageIds))
-  const orderedRows = sortBy(rows, [({ id }) => imageIds.indexOf(id)])
-  return compact(await Promise.all(orderedRows.map((row) => stageCopy(context, row))))
+  const copies = []
+  for (const row of sortBy(rows, [({ id }) => imageIds.indexOf(id)]))
+    copies.push(await stageCopy(context, row))
+  return compact(copies)
 }
 
 /** Deletes the copies' rows, so that neither expiry nor their owner's erasure deletes the files. */

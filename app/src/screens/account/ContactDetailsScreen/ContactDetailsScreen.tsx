@@ -30,7 +30,7 @@ const ContactDetailsScreen = ({ navigation }: StackScreenProps<"ContactDetails">
       isScrollable
       header={<ScreenHeader title={t("contacts")} />}
       footer={<Button label={t("save")} isLoading={accountUpdate.isPending} onPress={submit} />}
-      contentClassName="gap-4"
+      contentClassName="mt-2 gap-4"
     >
       <FormProvider {...form}>
         <ContactFields />

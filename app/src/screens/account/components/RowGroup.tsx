@@ -6,7 +6,7 @@ import SectionHeader from "#components/SectionHeader/SectionHeader.tsx"
 const RowGroup = ({ title, children }: PropsWithChildren<{ title?: string }>) => (
   <View className="gap-2">
     {title !== undefined && <SectionHeader title={title} />}
-    <Card variant="outline" padding="none" className="px-4">
+    <Card variant="outline" padding="none" className="px-4 py-1">
       {children}
     </Card>
   </View>

@@ -27,8 +27,6 @@ const ReportCard = ({ report }: { report: QueuedReport }) => {
   const { t } = useTranslation("account")
   const { formatTimeAgo } = useFormatters()
   const navigation = useNavigation()
-  const itemName = t(`item_${report.item.type}`)
-  const subjectName = report.target?.name ?? report.job_title
 
   return (
     <Card
@@ -44,9 +42,14 @@ const ReportCard = ({ report }: { report: QueuedReport }) => {
         <IconTile icon={ITEM_ICONS[report.item.type]} tone="neutral" />
         <View className="flex-1">
           <Text variant="cardTitle">{t(`reason_${report.reason}`)}</Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {subjectName ? `${itemName} · ${subjectName}` : itemName}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text variant="caption" weight="medium">
+              {t(`item_${report.item.type}`)}
+            </Text>
+            <Text isUserText variant="caption" color="muted" numberOfLines={1} className="shrink">
+              {report.target?.name ?? report.job_title}
+            </Text>
+          </View>
         </View>
       </View>
       {report.details !== "" && (

@@ -1,16 +1,18 @@
 import type { ReportDetails } from "@sekka/contract"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import QuestionList from "#components/QuestionList/QuestionList.tsx"
+import Button from "#components/Button/Button.tsx"
 import Card from "#components/Card/Card.tsx"
 import { useImageViewer } from "#components/ImageViewer/useImageViewer.tsx"
 import ListRow from "#components/ListRow/ListRow.tsx"
 import Paragraphs from "#components/Paragraphs/Paragraphs.tsx"
+import QuestionList from "#components/QuestionList/QuestionList.tsx"
 import SampleGrid from "#components/SampleGrid/SampleGrid.tsx"
 import SectionHeader from "#components/SectionHeader/SectionHeader.tsx"
 import StarRating from "#components/StarRating/StarRating.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
+import { useOpenPage } from "#services/pageViewer/useOpenPage.ts"
 import ChatEvidence from "./ChatEvidence.tsx"
 
 interface TitledTextProps {
@@ -34,6 +36,19 @@ const TitledText = ({ title, subtitle, body }: TitledTextProps) => (
     {body !== "" && <Paragraphs text={body} />}
   </>
 )
+
+const OriginalPageButton = ({ url }: { url: string }) => {
+  const { t } = useTranslation("trackers")
+  const openPage = useOpenPage()
+  return (
+    <Button
+      variant="outline"
+      size="medium"
+      label={t("open_original")}
+      onPress={() => void openPage(url)}
+    />
+  )
+}
 
 const EvidenceText = ({ report }: { report: ReportDetails }) => {
   const { formatMoney } = useFormatters()
@@ -78,11 +93,7 @@ const EvidenceText = ({ report }: { report: ReportDetails }) => {
             body={evidence.description}
           />
           {evidence.questions.length > 0 && <QuestionList questions={evidence.questions} />}
-          {evidence.original_url !== null && (
-            <Text isUserText selectable variant="caption" color="muted">
-              {evidence.original_url}
-            </Text>
-          )}
+          {evidence.original_url !== null && <OriginalPageButton url={evidence.original_url} />}
         </>
       )
     case "review":
