@@ -1,45 +1,9 @@
+import { NUMBER_SPELLINGS } from "@sekka/contract"
 import { createLookup, joinAlternatives } from "./patterns.ts"
 
-const SMALL_NUMBERS: Record<string, string> = {
-  1: "واحد|one",
-  2: "اتنين|اثنين|two|etnee?n",
-  3: "[تث]لا[تث]ه?|three|ta?lata?",
-  4: "اربعه?|four|arba3a?",
-  5: "خمسه?|five|(?:kh|5)ama?sa?",
-  6: "سته?|six|sett?a",
-  7: "سبعه?|seven|saba?3a?",
-  8: "[تث]ما?ن(?:يه|ي)?|eight|taman(?:ya)?",
-  9: "تسعه?|nine|tesa?3a?",
-  10: "عشره?|ten|3ashara?",
-  11: "ا?حداشر|eleven",
-  12: "اتناشر|twelve",
-  13: "تلا?تاشر|thirteen",
-  14: "اربعتاشر|fourteen",
-  15: "خمستاشر|fifteen",
-  16: "ستاشر|sixteen",
-  17: "سبعتاشر|seventeen",
-  18: "تما?نتاشر|eighteen",
-  19: "تسعتاشر|nineteen",
-  20: "عشر[يو]ن|twenty",
-  30: "[تث]لا[تث][يو]ن|thirty",
-  40: "اربع[يو]ن|forty",
-  50: "خمس[يو]ن|fifty",
-  60: "ست[يو]ن|sixty",
-  70: "سبع[يو]ن|seventy",
-  80: "[تث]مان[يو]ن|eighty",
-  90: "تسع[يو]ن|ninety",
-}
-
-const HUNDRED = "(?:مي[هت]|ما?ئه)"
-const LARGE_NUMBERS: Record<string, string> = {
-  200: "ميتين|ما?ئتين|meet[ae]+n",
-  300: `[تث]لا?[تث]${HUNDRED}`,
-  400: `ا?ربع${HUNDRED}`,
-  500: `خمس${HUNDRED}`,
-  600: `ست${HUNDRED}`,
-  700: `سبع${HUNDRED}`,
-  800: `[تث]ما?ن${HUNDRED}`,
-  900: `تسع${HUNDRED}`,
+const { 100: HUNDRED, ...VALUES_BELOW_THOUSAND } = NUMBER_SPELLINGS
+const VALUES: Record<string, string> = {
+  ...VALUES_BELOW_THOUSAND,
   2000: "الفين|الفان|alf(?:ee?|ei|ai|ay|i)n",
 }
 const SCALES: Record<string, string> = {
@@ -52,11 +16,11 @@ const FRACTIONS: Record<string, string> = {
   "0.25": "ربع|rob3",
 }
 
-const lookUpValue = createLookup({ ...SMALL_NUMBERS, ...LARGE_NUMBERS })
+const lookUpValue = createLookup(VALUES)
 const lookUpScale = createLookup({ ...SCALES, 1000: `${SCALES[1000]}|k|ك` })
 const lookUpFraction = createLookup(FRACTIONS)
 
-const VALUE_WORD = `(?:${joinAlternatives(LARGE_NUMBERS)}|${joinAlternatives(SMALL_NUMBERS)})`
+const VALUE_WORD = `(?:${joinAlternatives(VALUES)})`
 const SCALE_WORD = `(?:${joinAlternatives(SCALES)})`
 // «خمستلاف» is written as one word.
 const WORD = String.raw`(?:${VALUE_WORD}(?=تا?لاف)|(?:${VALUE_WORD}|${SCALE_WORD})(?!\p{L}))`

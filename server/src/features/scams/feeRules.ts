@@ -63,7 +63,7 @@ export const FEE_RULES: ScamRule[] = [
       joinNear(2, "رسوم|عربون|اشتراك|استماره|اب[ي]?لي?كيشن|r[ou]s[ou]+m|estemara", SUM),
       joinNear(2, "ملف|كورس|دوره|كارنيه|كشف|يوني ?فورم|تسجيل|تقديم|course|form|uniform", PRICE),
       joinNear(2, YOU_PAY, `${SUM}|رسوم|اشتراك|تامين|مبلغ (?:بسيط|رمزي)|عربون`),
-      `جديه (?:ال)?(?:حجز|تعاقد)|مبلغ (?:ال)?تامين|${SUM} (?:رسوم|جديه|تامين (?:لل|ال)?(?:خامات|عهده|مسترد))`,
+      `جديه (?:ال)?(?:حجز|تعاقد)|مبلغ (?:ال)?تامين|${SUM} (?:رسوم|جديه|ضمان(?! اجتماعي)|تامين (?:لل|ال)?(?:خامات|عهده|مسترد))`,
       `تامين (?:(?:لل|ال)?(?:خامات|عهده|بضاعه|جهاز|لابتوب|مسترد) )?(?:ب ?)?${SUM}`,
       "(?:application|registration|training|processing|admin|administrat(?:ion|ive)|joining|enroll?ment|activation|interview|uniform|onboarding|file|form|reservation|medical (?:check|exam)|background check) (?:fees?|charge)",
       "(?:refundable|security|equipment|laptop|upfront) (?:deposit|fee)",

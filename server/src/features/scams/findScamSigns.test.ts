@@ -33,6 +33,7 @@ const SCAM_SENTENCES = [
   ["paid_visa", "Pay for your work permit and fly next week"],
   ["paid_government_post", "تعيين في وزارة العدل مقابل ٨٠ ألف"],
   ["paid_government_post", "عقد دائم في شركة المياه عن طريق نائب"],
+  ["paid_government_post", "وظيفة في المحكمة والمبلغ 90 الف على دفعتين"],
   ["blank_receipt", "مطلوب ضامن وشيك بدون تاريخ"],
   ["blank_receipt", "لازم تمضي إيصال أمانة على بياض"],
   ["blank_receipt", "New hires sign a blank cheque"],
@@ -42,6 +43,7 @@ const SCAM_SENTENCES = [
   ["card_details", "هيوصلك رسالة فيها 6 ارقام ابعتهالنا"],
   ["card_details", "صوري الفيزا من الناحيتين"],
   ["network_marketing", "لازم تجيب 5 من صحابك يشتروا المنتج"],
+  ["network_marketing", "Join with a 5,000 EGP product package"],
   ["network_marketing", "هتاخد عمولة على كل عضو جديد"],
   ["network_marketing", "Buy the starter kit and grow your team"],
 ]
@@ -96,6 +98,10 @@ test.each([
   "هتزودي اللايكات والتفاعل وهتاخدي حافز",
 ])("reports nothing in %j below the pay", (sentence) => {
   expect(findScamSigns(`المرتب 7000\n${sentence}`)).toEqual([])
+})
+
+test("takes no part's price in a project for a fee", () => {
+  expect(findScamSigns("لوجو 1000 جنيه\nوالمنيو 200 جنيه ولازم يخلص قبل الخميس")).toEqual([])
 })
 
 test("shortens the quote of a long sentence around the phrase", () => {

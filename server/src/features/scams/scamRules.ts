@@ -69,7 +69,11 @@ export const SCAM_RULES: ScamRule[] = [
       `مقابل (?:${SUM}|مبلغ|مادي|فلوس)|بالواسطه|بمعرفتنا|(?:عندنا|عندي|معانا|معايا) واسطه|(?:حد|شخص|ناس) واصل(?:ين)?|عن طريق (?:واسطه|معارف|نائب|نايب|لواء?|مستشار|عضو مجلس)|(?:المطلوب|(?:سعر|[تث]من)(?:ها|ه)?|تكلف(?:ه|تها)) ${SUM}|اكراميه|حلاوه (?:ال)?تعيين`,
       "(?:دفع|فلوس|حساب|باقي|اتعاب) بعد (?:ال)?(?:تعيين|استلام|قرار)",
       joinNear(3, "تعيين|وظيفه|عقد", `ب ?${SUM}`),
-      joinEitherWay(5, `(?:ال)?مبلغ|${SUM}`, "واسطه|تعيين مضمون|بعد (?:ال)?(?:تعيين|استلام|قرار)"),
+      joinEitherWay(
+        5,
+        `(?:ال)?مبلغ|${SUM}`,
+        "واسطه|تعيين (?:مضمون|اكيد)|دفعتين|بعد (?:ال)?(?:تعيين|استلام|قرار)",
+      ),
       `(?:in (?:exchange|return) for|for a (?:payment|fee) of) ${SUM}|(?:our|inside) (?:connections|contacts)`,
     ],
     adContext:
@@ -114,12 +118,18 @@ export const SCAM_RULES: ScamRule[] = [
   {
     kind: "network_marketing",
     latinStems:
-      "network mark|multi.?level|mlm|qnet|down ?line|ta7tak|passive|kit|pack|recruit|invite|bring|sign up|enrol",
+      "network mark|multi.?level|mlm|qnet|down ?line|ta7tak|passive|below you|under you|kit|pack|recruit|invite|bring|sign up|enrol",
     phrases: [
       "تسويق (?:ال)?(?:شبكي|هرمي)|نتورك ماركتي?نج|كيو ?نت|network marketing|multi[ -]?level marketing|mlm|qnet|down ?lines?",
       joinNear(4, "كل ما (?:تجيب|تدخل|تضم|تسجل)ي?", "[يت]شترك(?:وا)?|اعضاء|مشتركين|شبكتك"),
       "كل ما (?:تدخل|تضم)ي? (?:ناس|حد)|كل ما فريقك يكبر",
       joinNear(3, "[هب]?ت(?:جيب|دخل|ضم)ي?", "ا?صحابك|قرايبك|معارفك", "يشتر(?:وا|كوا)"),
+      joinNear(
+        2,
+        "(?:join|start|register) with",
+        "(?:starter|product|membership) (?:kit|pack|package)",
+      ),
+      joinNear(4, "earn|commissions?", "(?:levels?|members?|everyone) (?:below|under) you"),
       joinEitherWay(6, "your (?:own )?(?:team|network)", "passive income"),
       "(?:everyone|every (?:person|member|friend)|each (?:person|member|friend)|people|members) you (?:recruit|sign up|bring in|enrol+)",
       joinNear(

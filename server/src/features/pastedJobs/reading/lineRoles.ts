@@ -57,13 +57,21 @@ const readPhraseAt = (line: string, offset: number) => {
   return phrase && { ...phrase, start: phrase.start + offset, end: phrase.end + offset }
 }
 
+/** «مدرسة النيل» is a school, but «مدرسة رياض اطفال» is an occupation of several words. */
+const isEmployerName = (title: string) =>
+  EMPLOYER_NAME.test(normalizeText(title).text) &&
+  !findOccupations(title).some(
+    ({ start, end }) => start === 0 && /^مدرس[ةه] /.test(title.slice(0, end)),
+  )
+
 /** In «مطلوب للعمل بمصنع في طنطا فني صيانة» the role comes well after the cue. */
 const readLaterRole = (line: string, offset: number) => {
   const starts = findOccupations(line.slice(offset)).map(({ start }) => offset + start)
   const start = starts.find(
     (index) => !EMPLOYER_BEFORE.test(normalizeText(line.slice(0, index)).text),
   )
-  return start === undefined ? null : readPhraseAt(line, start)
+  const phrase = start === undefined ? null : readPhraseAt(line, start)
+  return phrase && !isEmployerName(phrase.title) ? phrase : null
 }
 
 export const isGenericRole = ({ title }: RolePhrase) => GENERIC_ROLE.test(normalizeText(title).text)
@@ -92,13 +100,6 @@ const readCuedRole = (line: string) => {
   const laterRole = offset === undefined ? null : readLaterRole(line, offset)
   return laterRole ?? (phrase && appendTask(line, phrase))
 }
-
-/** «مدرسة النيل» is a school, but «مدرسة رياض اطفال» is an occupation of several words. */
-const isEmployerName = (title: string) =>
-  EMPLOYER_NAME.test(normalizeText(title).text) &&
-  !findOccupations(title).some(
-    ({ start, end }) => start === 0 && /^مدرس[ةه] /.test(title.slice(0, end)),
-  )
 
 const readFirstRole = (line: string): LineRole | null => {
   const [label] = findInSource(line, LABEL)
