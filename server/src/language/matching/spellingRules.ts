@@ -65,7 +65,8 @@ const FRANCO_ROWS: RuleRow[] = [
   ["d th", "ذ ظ", RARE],
   ["g", "ق", RARE],
   ["a aa e o", "ع", RARE],
-  ["<a", "<عا <قا <ق", RARE],
+  ["a aa", "عا", RARE],
+  ["<a", "<قا <ق", RARE],
   ["_", "ا ي", 0.2],
 ]
 

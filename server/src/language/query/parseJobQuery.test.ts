@@ -44,6 +44,7 @@ describe("a request", () => {
     ["عايز احول من التدريس للمبيعات", { concepts: ["salesperson"], exclusions: ["teacher"] }],
     ["بعيد عن الزربكس والمبيعات", { concepts: [], exclusions: ["salesperson"] }],
     ["sales team", { concepts: ["salesperson"] }],
+    ["mohandes mabiat", { concepts: ["sales-engineer"] }],
     ["5arig tegara", { background: ["accounting-finance"], exclusions: [] }],
     ["طباخ في فندق", { concepts: ["chef"], background: ["hotel-worker"] }],
     ["pharmacist in quality control", { concepts: ["pharmacist", "quality-specialist"] }],

@@ -1,6 +1,6 @@
 import { MIN_DEFINING_WEIGHT } from "#features/jobs/tagging/jobTags.ts"
 import { VOCABULARY } from "#language/index.ts"
-import { cachePerJob } from "./cachePerJob.ts"
+import { memoizeWeakly } from "#platform/memoizeWeakly.ts"
 import type { RankableJob } from "./rankableJob.ts"
 
 /** Languages that few applicants speak, so that a job built on one suits only those who do. */
@@ -14,7 +14,7 @@ const UNSPOKEN_LANGUAGE_FIT = 0.8
 const UNUSED_LANGUAGE_FIT = 0.45
 const MENTIONED_LANGUAGE_FIT = 0.8
 
-const getRequiredLanguageIds = cachePerJob(({ tags }) =>
+const getRequiredLanguageIds = memoizeWeakly(({ tags }: RankableJob) =>
   Object.keys(tags).filter(
     (id) => RARE_LANGUAGE_IDS.has(id) && (tags[id] ?? 0) >= MIN_DEFINING_WEIGHT,
   ),

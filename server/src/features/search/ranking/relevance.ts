@@ -2,7 +2,7 @@ import type { JobQuery } from "@sekka/contract"
 import { maxBy, memoize, sumBy } from "es-toolkit"
 import { MIN_DEFINING_WEIGHT, type JobTags } from "#features/jobs/tagging/jobTags.ts"
 import { getConcept, listContentStems, stemWord } from "#language/index.ts"
-import { cachePerJob } from "./cachePerJob.ts"
+import { memoizeWeakly } from "#platform/memoizeWeakly.ts"
 import { listQueryTargets, type QueryTarget } from "./queryTargets.ts"
 import { listHeadingStems, type RankableJob } from "./rankableJob.ts"
 
@@ -50,7 +50,7 @@ const matchTarget = (target: QueryTarget, tags: JobTags) => {
   }
 }
 
-const getHeadingStems = cachePerJob(listHeadingStems)
+const getHeadingStems = memoizeWeakly(listHeadingStems)
 
 const getNameStems = memoize((conceptId: string) =>
   listContentStems(getConcept(conceptId)?.name.en ?? ""),
