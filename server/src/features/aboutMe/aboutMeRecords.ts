@@ -1,13 +1,22 @@
 import { EMPTY_ABOUT_ME, type AboutMe, type AboutMeInput } from "@sekka/contract"
-import { eq } from "drizzle-orm"
+import { eq, sql } from "drizzle-orm"
 import { uniq, uniqBy } from "es-toolkit"
 import { assertKnownSkills } from "#features/skills/assertKnownSkills.ts"
 import { toConcepts } from "#language/index.ts"
 import type { DataContext } from "#platform/context.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
 import { aboutMeRecords } from "./tables.ts"
 
+const getAboutMeQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(aboutMeRecords)
+    .where(eq(aboutMeRecords.userId, sql.placeholder("userId")))
+    .prepare("load_about_me"),
+)
+
 export const loadAboutMe = async ({ db }: DataContext, userId: string): Promise<AboutMe> => {
-  const [row] = await db.select().from(aboutMeRecords).where(eq(aboutMeRecords.userId, userId))
+  const [row] = await getAboutMeQuery(db).execute({ userId })
   if (!row) return EMPTY_ABOUT_ME
   const { education, experienceYears, experience, skills, languages } = row
   return {

@@ -1,8 +1,8 @@
-import { and, desc, eq, getTableColumns } from "drizzle-orm"
+import { and, desc, eq, getTableColumns, sql, type SQLWrapper } from "drizzle-orm"
 import { truncate } from "es-toolkit/compat"
 import type { DataContext } from "#platform/context.ts"
-import { getOnlyRow } from "#platform/database/rows.ts"
-import { withTransaction } from "#platform/database/transaction.ts"
+import type { Database } from "#platform/database/connection.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
 import { threadMessages, threads, type ThreadMessageRow, type ThreadRow } from "./tables.ts"
 
@@ -16,39 +16,62 @@ interface ThreadWrite extends Pick<ThreadRow, "userId" | "kind" | "title" | "sta
 
 type NewMessage = Pick<typeof threadMessages.$inferInsert, "role" | "text" | "attachments">
 
-const writeThread = async (
-  { db, clock }: DataContext,
-  { id, userId, kind, title, ...fields }: ThreadWrite,
-) => {
-  const changes = {
-    ...fields,
-    title: truncate(title.replace(/\s+/g, " "), { length: MAX_TITLE_LENGTH, omission: "…" }),
-    updatedAt: clock.now(),
-  }
-  const [thread] = id
-    ? await db
-        .update(threads)
-        .set(changes)
-        .where(and(eq(threads.id, id), eq(threads.userId, userId)))
-        .returning({ id: threads.id })
-    : await db
-        .insert(threads)
-        .values({ ...changes, userId, kind })
-        .returning({ id: threads.id })
-  return requireFound(thread).id
+/** A placeholder that Drizzle passes on without its column's encoding. */
+const toParameter = (name: string) => sql`${sql.placeholder(name)}`
+
+const THREAD_CHANGES = {
+  title: toParameter("title"),
+  state: toParameter("state"),
+  interviewFeedback: toParameter("interviewFeedback"),
+  updatedAt: toParameter("now"),
 }
 
-/** Creates or updates a thread and appends `messages` to it, atomically. Returns the last message. */
-export const saveTurn = (context: DataContext, thread: ThreadWrite, messages: NewMessage[]) =>
-  withTransaction(context, async (transactionContext) => {
-    const threadId = await writeThread(transactionContext, thread)
-    const createdAt = context.clock.now()
-    const rows = await transactionContext.db
-      .insert(threadMessages)
-      .values(messages.map((message) => ({ ...message, threadId, createdAt })))
-      .returning()
-    return getOnlyRow(rows.slice(-1))
+/** Appends the messages to the thread that `threadWrite` returns, or nothing if it returns none. */
+const buildTurnQuery = (db: Database, threadWrite: SQLWrapper) => {
+  const thread = db.$with("thread", { id: threads.id }).as(threadWrite.getSQL())
+  const appended = db.$with("appended", getTableColumns(threadMessages)).as(sql`
+    insert into ${threadMessages} (thread_id, role, text, attachments, created_at)
+    select thread.id, message.*, ${sql.placeholder("now")}::timestamptz
+    from thread, jsonb_to_recordset(${sql.placeholder("messages")})
+      as message (role text, text text, attachments jsonb)
+    returning *`)
+  return db.with(thread, appended).select().from(appended).orderBy(desc(appended.position)).limit(1)
+}
+
+const getFirstTurnQuery = definePreparedQuery((db) => {
+  const values = { ...THREAD_CHANGES, userId: toParameter("userId"), kind: toParameter("kind") }
+  const insertion = db.insert(threads).values(values).returning({ id: threads.id })
+  return buildTurnQuery(db, insertion).prepare("save_first_turn")
+})
+
+const getLaterTurnQuery = definePreparedQuery((db) => {
+  const update = db
+    .update(threads)
+    .set(THREAD_CHANGES)
+    .where(
+      and(eq(threads.id, sql.placeholder("id")), eq(threads.userId, sql.placeholder("userId"))),
+    )
+    .returning({ id: threads.id })
+  return buildTurnQuery(db, update).prepare("save_later_turn")
+})
+
+/** Creates or updates a thread and appends `messages`, in one statement. Returns the last message. */
+export const saveTurn = async (
+  { db, clock }: DataContext,
+  thread: ThreadWrite,
+  messages: NewMessage[],
+): Promise<ThreadMessageRow> => {
+  const getQuery = thread.id ? getLaterTurnQuery : getFirstTurnQuery
+  const [lastMessage] = await getQuery(db).execute({
+    ...thread,
+    title: truncate(thread.title.replace(/\s+/g, " "), { length: MAX_TITLE_LENGTH, omission: "…" }),
+    state: JSON.stringify(thread.state),
+    interviewFeedback: thread.interviewFeedback ? JSON.stringify(thread.interviewFeedback) : null,
+    messages: JSON.stringify(messages),
+    now: clock.now(),
   })
+  return requireFound(lastMessage)
+}
 
 /** Returns the thread's last `limit` messages, oldest first. */
 export const listRecentMessages = async ({ db }: DataContext, threadId: string, limit: number) => {
