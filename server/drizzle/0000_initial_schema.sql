@@ -520,6 +520,7 @@ CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_moderators" ON "users" USING btree ("id") WHERE 'moderator' = any("users"."role_flags");--> statement-breakpoint
+CREATE INDEX "users_inactive" ON "users" USING btree ("id") WHERE "users"."suspended_at" is not null or "users"."deletion_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_awaiting_erasure" ON "users" USING btree ("deletion_due_at") WHERE "users"."deletion_due_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "applications_freelancer_id_index" ON "applications" USING btree ("freelancer_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint

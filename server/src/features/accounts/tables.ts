@@ -31,6 +31,9 @@ export const users = pgTable(
     index("users_moderators")
       .on(table.id)
       .where(sql`'moderator' = any(${table.roleFlags})`),
+    index("users_inactive")
+      .on(table.id)
+      .where(sql`${table.suspendedAt} is not null or ${table.deletionDueAt} is not null`),
     index("users_awaiting_erasure")
       .on(table.deletionDueAt)
       .where(sql`${table.deletionDueAt} is not null and ${table.erasedAt} is null`),

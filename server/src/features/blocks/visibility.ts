@@ -4,11 +4,15 @@ import type { DataContext } from "#platform/context.ts"
 /** A user id, or a column or expression that holds one. */
 type UserReference = string | SQLWrapper
 
-/** SQL: the account is neither suspended, awaiting deletion nor erased. */
-export const isActiveUser = (userId: UserReference) => sql<boolean>`exists (
-  select from users active_user
-  where active_user.id = ${userId}
-    and active_user.suspended_at is null and active_user.deletion_due_at is null)`
+/**
+ * SQL: the account is neither suspended, awaiting deletion nor erased. It assumes that the account
+ * exists. OFFSET keeps this one probe of users_inactive, where the planner might hash every user.
+ */
+export const isActiveUser = (userId: UserReference) => sql<boolean>`(not exists (
+  select from users inactive_user
+  where inactive_user.id = ${userId}
+    and (inactive_user.suspended_at is not null or inactive_user.deletion_due_at is not null)
+  offset 0))`
 
 /** SQL: either user has blocked the other. */
 export const hasBlockBetween = (
@@ -24,6 +28,8 @@ export const isUserVisibleTo = (viewerId: UserReference, userId: UserReference) 
   sql<boolean>`(${isActiveUser(userId)} and not ${hasBlockBetween(viewerId, userId)})`
 
 export const canSeeUser = async ({ db }: DataContext, viewerId: string, userId: string) => {
-  const { rowCount } = await db.execute(sql`select where ${isUserVisibleTo(viewerId, userId)}`)
+  const { rowCount } = await db.execute(
+    sql`select from users where id = ${userId} and ${isUserVisibleTo(viewerId, userId)}`,
+  )
   return rowCount === 1
 }
