@@ -32,7 +32,7 @@ export const eraseAccountTask = defineTask({
         .select()
         .from(users)
         .where(and(eq(users.id, userId), isErasureDue(context)))
-        .for("update")
+        .for("no key update")
       if (!user) return
       if (user.suspendedAt) await banIdentities(context, userId)
       for (const feature of context.features) await feature.erasePersonalData?.(context, userId)

@@ -1,14 +1,13 @@
 import { and, eq, inArray, sql } from "drizzle-orm"
 import { escapeRegExp } from "es-toolkit"
 import { z } from "zod"
-import { users } from "#features/accounts/tables.ts"
+import { getUser } from "#features/accounts/users.ts"
 import { isPostedBy } from "#features/jobPosts/ownPosts.ts"
 import { jobs } from "#features/jobs/tables.ts"
 import { notifications } from "#features/notifications/tables.ts"
 import { threadMessages, threads } from "#features/threads/tables.ts"
 import { trackers } from "#features/trackers/tables.ts"
 import type { DataContext } from "#platform/context.ts"
-import { getOnlyRow } from "#platform/database/rows.ts"
 
 const NAME_PLACEHOLDER = "…"
 
@@ -72,9 +71,8 @@ const redactThreads = async ({ db }: DataContext, recordIds: string[], name: str
 
 /** A hirer's name is their posts' company, so other people's plans and coach replies repeat it. */
 export const eraseHirerMentions = async (context: DataContext, hirerId: string) => {
-  const { db } = context
-  const { name } = getOnlyRow(await db.select().from(users).where(eq(users.id, hirerId)))
-  const posts = await db.select({ id: jobs.id }).from(jobs).where(isPostedBy(hirerId))
+  const { name } = await getUser(context, hirerId)
+  const posts = await context.db.select({ id: jobs.id }).from(jobs).where(isPostedBy(hirerId))
   if (posts.length === 0) return
 
   const postIds = posts.map(({ id }) => id)
