@@ -22,7 +22,16 @@ export type NewPractice = z.infer<typeof newPracticeSchema>
 
 export const answerFeedbackSchema = interviewFeedbackSchema
   .extend({
-    verdict: z.enum(["strong", "fair", "vague", "off_topic", "unanswered", "unreadable"]),
+    verdict: z.enum([
+      "strong",
+      "fair",
+      "unrated",
+      "vague",
+      "off_topic",
+      "risky",
+      "unanswered",
+      "unreadable",
+    ]),
     /** The parts of a stronger answer, in order. */
     outline: z.array(z.string()),
   })

@@ -92,7 +92,11 @@ export const answerMessage = async (
   const intent = command ?? (await understandMessage(incoming))
   // A tapped label and a pasted ad are not the person's own words.
   const isOwnWords = !command && intent.type !== "pasted_ad"
-  const aboutMeAdditions = isOwnWords ? findAboutMeAdditions(aboutMe, extractAboutMe(text)) : null
+  // "My English isn't good" claims no skill.
+  const mayStateFacts = isOwnWords && intent.type !== "common_question"
+  const aboutMeAdditions = mayStateFacts
+    ? findAboutMeAdditions(aboutMe, extractAboutMe(text))
+    : null
   const typedLanguage = isOwnWords && intent.type !== "pasted_cv" ? detectLanguage(text) : null
   const turn = {
     ...addStatedFacts(incoming, aboutMeAdditions),

@@ -15,6 +15,7 @@ import { z } from "zod"
 import type { UserRow } from "#features/accounts/tables.ts"
 import type { ServerContext } from "#platform/context.ts"
 import type { AdTopic } from "./understanding/cuePhrases.ts"
+import type { CommonQuestion } from "./wording/commonQuestion.ts"
 
 /** What the coach remembers between turns. Defaults let a thread stored by an older release open. */
 export const coachStateSchema = z.object({
@@ -57,7 +58,8 @@ export type SmallTalkTopic =
 export type Intent =
   | CoachCommand
   | { type: "small_talk"; topic: SmallTalkTopic }
-  | { type: "skills" | "follow"; query: JobQuery }
+  | { type: "common_question"; question: CommonQuestion }
+  | { type: "skills" | "follow" | "work_abroad"; query: JobQuery }
   | { type: "ad_question"; job_id: string; topic: AdTopic | "scams" }
   | { type: "save" | "details"; job_id: string }
   | { type: "act_for_me"; job_id?: string }

@@ -201,7 +201,7 @@ describe("with a language model", () => {
   it("searches for the service that the model names", async () => {
     model.generate.mockResolvedValueOnce({ services: ["logo design", "dragon taming"] })
 
-    const { reply } = await ask("I need a little emblem with a lighthouse")
+    const { reply } = await ask("I need a little insignia with a lighthouse")
 
     expect(reply.groups.map(({ title }) => title)).toEqual(["Logo design"])
   })

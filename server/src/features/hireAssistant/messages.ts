@@ -19,6 +19,10 @@ export const replies = {
     en: "Message a freelancer or post a job, both for free. You agree the price in chat, then you see each other's contacts and you pay them directly. Sekka takes no fee.",
     ar: "الرسايل والإعلانات ببلاش. بتتفقوا على السعر في المحادثة، وبعدها بيانات التواصل بتظهر والدفع بينكم مباشرة. سِكّة مش بتاخد عمولة.",
   },
+  details: {
+    en: "The closest match comes first, and each card has a starting price. Tap a card for their work, delivery time and reviews. For an exact quote or anything else, message them.",
+    ar: "الأنسب لطلبك في الأول، وكل كارت عليه السعر اللي بيبدأ منه. دوس على الكارت تشوف الشغل ومدة التسليم والتقييمات، وابعت رسالة للسعر النهائي أو أي سؤال تاني.",
+  },
   delegation: {
     en: "I never message or hire anyone for you. Tap Message on the card of the person you like, and agree the deal together.",
     ar: "أنا مش ببعت ولا بتفق مع حد بدالك. دوس «ابعت» على كارت اللي يعجبك، واتفقوا مع بعض.",
@@ -51,6 +55,10 @@ export const replies = {
   nobody: {
     en: "I found nobody who fits yet. Post the job for free, and freelancers will send you their prices.",
     ar: "ما لقيتش حد مناسب دلوقتي. انشر إعلان ببلاش، والفريلانسرز يبعتوا لك أسعارهم.",
+  },
+  unknownWork: {
+    en: "I'm not sure who does that. Name the trade, such as a plumber or a designer, or post the job in your own words for free.",
+    ar: "مش متأكد دي شغلانة مين. قولّي الصنعة، زي سبّاك أو مصمم، أو انشر إعلان بكلامك ببلاش.",
   },
   nobodyElse: {
     en: "That was everyone who fits. Post the job for free to reach more people.",

@@ -5,7 +5,14 @@ import { jobMessages } from "../wording/jobMessages.ts"
 import { searchMessages } from "../wording/searchMessages.ts"
 import { replyFromAd } from "./adQuestionReply.ts"
 import { replyToOutcome, replyWithTrackerChange } from "./checkinReplies.ts"
-import { declineToAct, offerPractice, replyToSmallTalk, replyWithAdvice } from "./generalReplies.ts"
+import {
+  declineToAct,
+  offerPractice,
+  replyToCommonQuestion,
+  replyToSmallTalk,
+  replyToWorkAbroad,
+  replyWithAdvice,
+} from "./generalReplies.ts"
 import {
   MISSING_JOB_REPLY,
   replyWithBestFit,
@@ -76,6 +83,10 @@ export const composeReply = (turn: Turn, intent: Intent): Reply | Promise<Reply>
       return replyWithAdvice(intent.topic)
     case "small_talk":
       return replyToSmallTalk(intent.topic)
+    case "common_question":
+      return replyToCommonQuestion(intent.question)
+    case "work_abroad":
+      return replyToWorkAbroad(intent.query)
     case "act_for_me":
       return declineToAct(intent.job_id)
     case "practice":

@@ -1,6 +1,12 @@
-import { createJobQuery, type AdviceTopic, type LocalizedText } from "@sekka/contract"
+import {
+  createJobQuery,
+  type AdviceTopic,
+  type JobQuery,
+  type LocalizedText,
+} from "@sekka/contract"
 import type { Reply, ReplySuggestion, SmallTalkTopic, Turn } from "../turn.ts"
 import { ADVICE } from "../wording/advice.ts"
+import type { CommonQuestion } from "../wording/commonQuestion.ts"
 import { jobMessages } from "../wording/jobMessages.ts"
 import { SMALL_TALK } from "../wording/smallTalk.ts"
 import {
@@ -48,6 +54,24 @@ export const replyWithAdvice = (topic: AdviceTopic): Reply => {
 export const replyToSmallTalk = (topic: SmallTalkTopic): Reply => ({
   text: SMALL_TALK[topic],
   suggestions: topic === "hiring" ? [OPEN_HIRE_ASSISTANT, FIND_JOBS] : GENERAL_SUGGESTIONS,
+})
+
+export const replyToCommonQuestion = ({ answer, relatedTopic }: CommonQuestion): Reply => ({
+  text: answer,
+  suggestions: [
+    relatedTopic === "interview" ? suggestPractice() : FIND_JOBS,
+    relatedTopic ? suggestAdvice(relatedTopic) : NEXT_STEPS,
+  ],
+})
+
+/** Keeps the kind of work, so that "then in Alexandria" continues from it. */
+export const replyToWorkAbroad = (query: JobQuery): Reply => ({
+  text: SMALL_TALK.abroad,
+  suggestions: [
+    suggestSearch({ en: "This work in Egypt", ar: "نفس الشغل في مصر" }, query),
+    suggestAdvice("scams"),
+  ],
+  state: { query, nextCursor: null },
 })
 
 export const declineToAct = (jobId?: string): Reply => ({

@@ -1,7 +1,7 @@
 import { createJobQuery, type JobQuery } from "@sekka/contract"
 import { compact, uniq } from "es-toolkit"
 import { searchJobs } from "#features/search/searchJobs.ts"
-import { findConcepts, hasSubject, toConcepts } from "#language/index.ts"
+import { findConcepts, hasSubject, listQueryChips, toConcepts } from "#language/index.ts"
 import type { Reply, Turn } from "../turn.ts"
 import { joinTexts } from "../wording/composeText.ts"
 import { searchMessages } from "../wording/searchMessages.ts"
@@ -65,9 +65,22 @@ const describeAmpleResults = (query: JobQuery, { directCount, isCountCapped }: R
   return isCountCapped ? searchMessages.foundCountless : searchMessages.foundMany(directCount)
 }
 
+/** Unknown words that no ad has are usually conversation, as in «من البيت عشان عندي بيبي». */
+const replyWithoutKeywords = async (turn: Turn, query: JobQuery): Promise<Reply> => {
+  const knownQuery = { ...query, keywords: [] }
+  if (listQueryChips(knownQuery).length === 0)
+    return { text: searchMessages.workNotRecognized, suggestions: suggestKindsOfWork(turn) }
+
+  const reply = await replyWithSearch(turn, knownQuery)
+  return { ...reply, text: joinTexts([searchMessages.keywordsDropped, reply.text]) }
+}
+
 export const replyWithSearch = async (turn: Turn, query: JobQuery): Promise<Reply> => {
   const results = await findJobs(turn, query)
   const { directCount, jobs } = results
+  if (jobs.length === 0 && !hasSubject(query) && query.keywords.length > 0)
+    return replyWithoutKeywords(turn, query)
+
   const reply = presentResults(query, results)
   if (directCount >= FEW_RESULTS) return { ...reply, text: describeAmpleResults(query, results) }
 

@@ -1,7 +1,15 @@
 import { GAZETTEER, type JobQuery, type LocalizedText } from "@sekka/contract"
 import { isEqual, uniq, uniqBy } from "es-toolkit"
 import { countJobs } from "#features/search/searchJobs.ts"
-import { getAncestorIds, getRelatedIds, getTown, getTradeId, toConcepts } from "#language/index.ts"
+import {
+  getAncestorIds,
+  getRelatedIds,
+  getTown,
+  getTradeId,
+  hasSubject,
+  listQueryChips,
+  toConcepts,
+} from "#language/index.ts"
 import type { Turn } from "../turn.ts"
 import { appendCount } from "../wording/composeText.ts"
 import { widenLabels } from "../wording/searchMessages.ts"
@@ -30,8 +38,12 @@ const listLooserFilters = (query: JobQuery): Alternative[] => {
       label: widenLabels.anyTerms,
       changes: { level: null, experience_years: null, job_types: [], min_pay: null },
     },
+    { label: widenLabels.anyWork, changes: hasSubject(query) ? {} : { keywords: [] } },
   ]
-  return alternatives.filter(({ changes }) => !isEqual(query, { ...query, ...changes }))
+  return alternatives.filter(({ changes }) => {
+    const widerQuery = { ...query, ...changes }
+    return !isEqual(query, widerQuery) && listQueryChips(widerQuery).length > 0
+  })
 }
 
 const listRelatedWork = ({ concepts }: JobQuery): Alternative[] => {

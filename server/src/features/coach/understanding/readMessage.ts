@@ -30,7 +30,8 @@ export const readMessage = (text: string) => {
   const hasCue = (...names: CueName[]) => cues.some((cue) => names.includes(cue.value))
   // The "need" of "what skills do I need" and the "job" of "I got the job" request nothing.
   const isInsideCue = (term: Term) =>
-    ["request", "job"].includes(term.type) && cues.some((cue) => areOverlapping(cue, term))
+    ["request", "job"].includes(term.type) &&
+    cues.some((cue) => cue.value !== "anyWork" && areOverlapping(cue, term))
   const hasTerm = (...types: Term["type"][]) =>
     terms.some((term) => types.includes(term.type) && !isInsideCue(term))
   const listIndex = position?.index ?? null

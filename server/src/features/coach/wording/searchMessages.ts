@@ -23,6 +23,14 @@ export const searchMessages = {
     en: "What kind of work are you after? A job title, or what you studied, is enough.",
     ar: "إيه نوع الشغل اللي في بالك؟ اسم الوظيفة أو مجال دراستك كفاية.",
   },
+  workNotRecognized: {
+    en: "No open job has those words, so let's start from you: what did you study, or what have you done before?",
+    ar: "مفيش وظيفة مفتوحة بالكلام ده، فنبدأ من عندك: دراستك إيه، أو إيه اللي اشتغلته قبل كده؟",
+  },
+  keywordsDropped: {
+    en: "I left out the words that no ad has.",
+    ar: "شلت من البحث الكلام اللي مش موجود في أي إعلان.",
+  },
   foundMany: (count: number): LocalizedText => ({
     en: `I found ${formatOpenJobs(count).en}. These fit you best:`,
     ar: `لقيت لك ${formatOpenJobs(count).ar}. دول أنسبهم ليك:`,
@@ -106,5 +114,6 @@ export const widenLabels = {
   nearby: { en: "Nearby", ar: "محافظات قريبة" },
   remote: { en: "Remote", ar: "من البيت" },
   anywhere: { en: "All of Egypt", ar: "مصر كلها" },
+  anyWork: { en: "Any kind of work", ar: "أي نوع شغل" },
   anyTerms: { en: "Any level, type or pay", ar: "أي خبرة أو دوام أو مرتب" },
 }

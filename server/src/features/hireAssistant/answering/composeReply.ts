@@ -60,7 +60,7 @@ const answerWithoutSearch = (
   request: HireRequest,
 ): ReplyContent => {
   if (request.needs.length === 0) {
-    const text = intent === "draft" ? replies.unclear : replies[intent]
+    const text = intent === "draft" || intent === "details" ? replies.unclear : replies[intent]
     return { text, request, groups: [], suggestions: EXAMPLE_NEEDS }
   }
   return {

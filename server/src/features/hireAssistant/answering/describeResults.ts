@@ -42,7 +42,8 @@ export const selectHeadline = (answers: NeedAnswer[], request: HireRequest) => {
   const cardCount = answers.flatMap(({ cards }) => cards).length
   if (cardCount === 0) {
     const hasShownSome = request.needs.some((need) => need.excludedUserIds.length > 0)
-    return hasShownSome ? replies.nobodyElse : replies.nobody
+    if (hasShownSome) return replies.nobodyElse
+    return request.needs.some((need) => need.conceptId) ? replies.nobody : replies.unknownWork
   }
   if (request.sort === "price")
     return answers.every(isNoCheaper) ? replies.nothingCheaper : replies.cheapestFirst

@@ -1,10 +1,15 @@
 import type { FreelancerCard } from "@sekka/contract"
 import { compact } from "es-toolkit"
 import type { FreelancerSearch } from "#features/freelancers/search/searchFreelancers.ts"
-import { listProviderIds } from "#features/freelancers/search/workConcepts.ts"
-import { getConcept } from "#language/index.ts"
+import {
+  listProviderIds,
+  listTypicalServiceIds,
+} from "#features/freelancers/search/workConcepts.ts"
+import { getConcept, type VocabularyEntry } from "#language/index.ts"
 import type { HireRequest, Need } from "../hireRequest.ts"
 import { statesWork, suggestsDetail } from "./cardFacts.ts"
+
+const MAX_SUBSTITUTE_COUNT = 3
 
 /** One reading of the work asked for. */
 interface WorkMatch {
@@ -18,6 +23,12 @@ export interface Attempt extends WorkMatch, Pick<FreelancerSearch, "maxPriceEgp"
   isOverBudget: boolean
 }
 
+/** An occupation's parent can be as wide as "technician", so its services stand in for it instead. */
+const listSubstituteIds = ({ id, kind, parentId }: VocabularyEntry) =>
+  kind === "skill"
+    ? compact([parentId, ...listProviderIds(id)])
+    : listTypicalServiceIds(id).slice(0, 1)
+
 /** Lists ever broader readings of a need. */
 const listWorkMatches = ({ conceptId, detailIds }: Need): WorkMatch[] => {
   const entry = getConcept(conceptId ?? "")
@@ -26,14 +37,14 @@ const listWorkMatches = ({ conceptId, detailIds }: Need): WorkMatch[] => {
   const isExactMatch = (card: FreelancerCard) =>
     (entry.skillType !== "service" || statesWork(card, entry.id)) &&
     detailIds.every((detailId) => suggestsDetail(card, detailId))
-  // An occupation's parent can be as wide as "technician", who is no substitute for a plumber.
-  const substituteId = entry.kind === "skill" && (entry.parentId ?? listProviderIds(entry.id)[0])
 
-  return compact<WorkMatch | false | "" | undefined>([
+  return compact<WorkMatch | false>([
     detailIds.length > 0 && { conceptIds: [entry.id, ...detailIds], isApproximate: false },
     { conceptIds: [entry.id], accepts: isExactMatch, isApproximate: false },
     { conceptIds: [entry.id], isApproximate: true },
-    substituteId && { conceptIds: [substituteId], isApproximate: true },
+    ...listSubstituteIds(entry)
+      .slice(0, MAX_SUBSTITUTE_COUNT)
+      .map((id) => ({ conceptIds: [id], isApproximate: true })),
   ])
 }
 

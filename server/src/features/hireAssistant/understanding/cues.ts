@@ -4,7 +4,7 @@ import { splitPhrases } from "#language/index.ts"
 /** Words that give a hirer's message its structure. Franco spellings follow by transliteration. */
 const MARKER_PHRASES = {
   request: `want, need, needs, looking for, look for, searching for, find, show me, would like,
-    id like, hire, hiring, recommend,
+    id like, hire, hiring, recommend, i mean, قصدي, have no, dont have, but no, معنديش, معندناش, ناقصني,
     عايز, عاوز, محتاج, بدور على, مطلوب, اريد, ابحث عن, هات, هاتلي, شوفلي, رشحلي, وريني`,
   someone: `someone, somebody, anyone, freelancer, حد, واحد, شخص, فريلانسر`,
   self: `i am, im, we are, i have, we have, i own, we own, i run, we run, i work as, i sell, we sell,
@@ -37,13 +37,15 @@ const MARKER_PHRASES = {
     قوله, قولها, اتفق معاه, اتفق معاها, احجزلي`,
   help: `how does it work, how does this work, how do i pay, is it free, commission, phone number,
     her number, his number, ادفع ازاي, الدفع ازاي, هدفع ازاي, عموله, رقمه, رقمها, رقم تليفون`,
+  details: `how much, how long, which one, which is best, who is best, tell me more, more about, is he, is she,
+    female, male, woman, بكام, ياخد كام, قد ايه, مين احسن, مين فيهم, انهي واحد, تفاصيل, مضمون`,
   greeting: `hi, hello, hey, good morning, good evening, what can you do, who are you,
     اهلا, مرحبا, هاي, السلام عليكم, سلام عليكم, صباح الخير, مساء الخير, ازيك, انت مين, بتعمل ايه`,
   thanks: `thanks, thank you, thx, شكرا, متشكر, تسلم, ميرسي`,
   // Listing a common word stops it from being corrected into a similar skill or town.
   filler: `come, make, create, people, person, job, work, price, cost, budget, ready, professional,
-    june, july, march, quickly, only, just, but, or, max, يجي, ييجي, يشوف, يشوفه, يعمل, يعملي, يخلص, يكون, شاطر, محترف,
-    ناس, شغل, شغلانه, سعر, بكام, ميزانيه, ميزانيتي, حدود, معايا, بس, فقط, لازم`,
+    business, project, مشروع, محتار, حقنا, مراتي, مساعده, خدمه, june, july, march, quickly, only, just, but, or, max, يجي, ييجي, يشوف, يشوفه, يعمل, يعملي, يخلص, يكون, شاطر, محترف,
+    ناس, شغل, شغلانه, سعر, ميزانيه, ميزانيتي, حدود, معايا, بس, فقط, لازم`,
 }
 
 type Marker = keyof typeof MARKER_PHRASES
@@ -70,6 +72,12 @@ const CLIENT_PHRASES = [
   "hotel, فندق",
   "factory, مصنع",
   "law firm, مكتب محاماة",
+  "office, مكتب, مكتبي",
+  "workshop, ورشة",
+  "showroom, معرض",
+  "academy, أكاديمية",
+  "learning centre, سنتر دروس, سنتر تعليمي",
+  "charity, جمعية خيرية, ngo, جمعية",
   "startup, شركة ناشئة, ستارت اب",
   "company, شركة, شركتي",
   "small business, مشروع صغير, مشروعي",

@@ -34,7 +34,7 @@ export const inferNeeds = async (context: ServerContext, userId: string, reading
     .map((need) => ({ ...need, sourceText }))
   if (needs.length > 0) return uniqBy(needs, (need) => need.conceptId)
 
-  const guessedId = guessServiceId(unknownWords)
+  const guessedId = reading.guessedConceptId ?? guessServiceId(unknownWords)
   if (guessedId) return [createNeed({ conceptId: guessedId, isGuess: true, sourceText })]
 
   const wording = upperFirst(

@@ -1,4 +1,4 @@
-import { findConcepts, getTradeId, type VocabularyEntry } from "#language/index.ts"
+import { findConcepts, getTradeId, type Span, type VocabularyEntry } from "#language/index.ts"
 import { isRequestCue } from "./cues.ts"
 import type { HireTerm } from "./readHireTerms.ts"
 
@@ -13,12 +13,24 @@ export type MentionRole = "requested" | "self" | "purpose" | "excluded"
 
 export interface Mention {
   entry: VocabularyEntry
+  span: Span
   role: MentionRole
   /** Mentions that no conjunction or punctuation separates share a segment. */
   segmentIndex: number
   /** Whether it qualifies other work: "dentist" in "dentist website", or "my site". */
   isModifier: boolean
+  /** Whether it is spoken of as something that exists already: "the site is slow", «موقعي». */
+  isExisting: boolean
+  /** Whether it is one word in the middle of a clause, which often has another sense there. */
+  isIncidental: boolean
 }
+
+/** «و» before an article, a verb or «حد», where it cannot be a word's own letter. */
+const ATTACHED_CONJUNCTION = /^و(?:ال(?!د)|حد |ي(?!ب |ندوز|تر ))/
+const LEAD_IN_TYPES = [undefined, "request", "conjunction", "also"]
+const POSSESSIVES = ["my", "our"]
+const ARTICLES = ["the", "el", "al"]
+const DEFINITE_NOUN = /^(?:[وب]?ال|\p{Script=Arabic}{3,}(?:ي|نا)(?!\p{L}))/u
 
 const FUNCTION_WORD_TYPES = new Set<HireTerm["type"]>([
   "stopWord",
@@ -35,8 +47,13 @@ export const hasPrefix = (term: HireTerm, text: string, prefix: "و" | "ل") => 
   return written[1] === prefix || !ownInitial.test(term.phrase)
 }
 
+export const isConjunction = (term: HireTerm, text: string) =>
+  term.type === "conjunction" ||
+  hasPrefix(term, text, "و") ||
+  ATTACHED_CONJUNCTION.test(text.slice(term.start))
+
 const startsSegment = (term: HireTerm, text: string) =>
-  term.startsClause || ["conjunction", "also"].includes(term.type) || hasPrefix(term, text, "و")
+  term.startsClause || term.type === "also" || isConjunction(term, text)
 
 const getRoleAt = (term: HireTerm, text: string, role: MentionRole): MentionRole => {
   if (term.type === "negation") return "excluded"
@@ -65,8 +82,22 @@ const continuesList = (term: HireTerm, earlierTerms: HireTerm[], text: string) =
 
 const isModifierAt = (terms: HireTerm[], index: number) => {
   const nextTerm = terms.slice(index + 1).find(({ type }) => type !== "client")
-  const isOwned = ["my", "our"].includes(terms[index - 1]?.phrase ?? "")
+  const isOwned = POSSESSIVES.includes(terms[index - 1]?.phrase ?? "")
   return isOwned || (nextTerm?.type === "concept" && !nextTerm.startsClause)
+}
+
+/** Returns the type of the nearest earlier term that carries meaning. */
+const findGovernorType = (terms: HireTerm[], index: number) =>
+  terms.slice(0, index).findLast(({ type }) => !["stopWord", "filler", "number"].includes(type))
+    ?.type
+
+const isExistingAt = (terms: HireTerm[], index: number, text: string) => {
+  const determiner = terms[index - 1]?.phrase ?? ""
+  if (POSSESSIVES.includes(determiner)) return true
+  const isDefinite =
+    ARTICLES.includes(determiner) || DEFINITE_NOUN.test(text.slice(terms[index]?.start))
+  // «عايز حد يعمل اللوجو» asks for the logo despite the article.
+  return isDefinite && !isRequestCue(findGovernorType(terms, index) ?? "")
 }
 
 export const listMentions = (terms: HireTerm[], text: string) => {
@@ -92,9 +123,15 @@ export const listMentions = (terms: HireTerm[], text: string) => {
     if (term.type === "concept")
       mentions.push({
         entry: term.entry,
+        span: { start: term.start, end: term.end },
         role,
         segmentIndex,
         isModifier: isModifierAt(terms, index),
+        isExisting: isExistingAt(terms, index, text),
+        isIncidental:
+          !term.phrase.includes(" ") &&
+          !startsSegment(term, text) &&
+          !LEAD_IN_TYPES.includes(findGovernorType(terms, index)),
       })
     // A negation reaches only the next content word: «التكييف مش بيسقع عايز فني».
     if (role === "excluded" && !FUNCTION_WORD_TYPES.has(term.type)) role = getDefaultRole(index)

@@ -1,7 +1,9 @@
 import { LANGUAGES } from "@sekka/contract"
 import { describe, expect, it } from "vitest"
+import { getConcept } from "#language/index.ts"
 import { EXAMPLE_NEEDS, suggestions } from "../messages.ts"
 import { readHireMessage } from "./readHireMessage.ts"
+import { SITUATIONS } from "./situations/findSituations.ts"
 
 /** Sunday 10 January 2027. */
 const NOW = new Date("2027-01-10T10:00:00Z")
@@ -36,7 +38,7 @@ describe("needs", () => {
     ["محتاج سباك يصلح الحنفية", "leak-repair"],
     ["My sink is leaking, I need a plumber", "leak-repair"],
     ["a photographer for my wedding", "wedding-photography"],
-    ["خطوبة اختي وعايزين حد يصورنا", "photographer"],
+    ["خطوبة اختي وعايزين حد يصورنا", "wedding-photography"],
     ["7ad yenazamly 3eed milad", "party-planning"],
     ["photos of the menu", "food-photography"],
     ["get my site on the first page of google", "seo"],
@@ -50,6 +52,52 @@ describe("needs", () => {
 
   it("keeps a language as a detail of the work", () => {
     expect(read("motargem faransawy").needs).toMatchObject([{ detailIds: ["french"] }])
+  })
+})
+
+describe("work that is described instead of named", () => {
+  it.each([
+    ["There's water coming through the bathroom ceiling", "leak-repair"],
+    ["الصفحة بتاعتي نايمة ومحدش بيرد على الرسايل", "page-management"],
+    ["استلمت شقة ومش عارفة افرشها", "room-design"],
+    ["el page beta3ty nayma", "page-management"],
+    ["التكييف بينزل مية ومش بيسقع", "ac-repair"],
+  ])("is found in %s", (text, expected) => {
+    expect(readConceptIds(text)).toEqual([expected])
+  })
+
+  it.each([
+    ["موقعي مش بيظهر في جوجل", "seo"],
+    ["I have a contract in Arabic that I need in English", "legal-translation"],
+    ["محتاج حد يدير حسابات المطعم على السوشيال", "page-management"],
+  ])("outweighs the work that %s only mentions", (text, expected) => {
+    expect(readConceptIds(text)).toEqual([expected])
+  })
+
+  it("narrows the named work", () => {
+    expect(readConceptIds("I need a website where customers can order")).toEqual(["online-store"])
+  })
+
+  it("is a second need after a conjunction", () => {
+    expect(readConceptIds("محتاجة لوجو وحد يمسك الانستا")).toEqual([
+      "logo-design",
+      "page-management",
+    ])
+  })
+
+  it("is not what the hirer's shop sells", () => {
+    expect(readConceptIds("عندي محل موبايلات وعايز اظبط الحسابات")).toEqual(["bookkeeping"])
+  })
+
+  it("is only guessed from a subject without a sign", () => {
+    expect(read("something for the lawn")).toMatchObject({
+      needs: [],
+      guessedConceptId: "landscaping",
+    })
+  })
+
+  it("is always a concept of the vocabulary", () => {
+    expect(SITUATIONS.map(([id]) => id).filter((id) => !getConcept(id))).toEqual([])
   })
 })
 

@@ -1,15 +1,17 @@
-import { findContacts, type Language, type LocalizedText } from "@sekka/contract"
+import { detectMainScript, findContacts, type Language, type LocalizedText } from "@sekka/contract"
 import { dropWhile, takeWhile } from "es-toolkit"
 import { findDeadline } from "#language/dates.ts"
 import { detectLanguage, findPlaces } from "#language/index.ts"
 import { createNeed } from "../hireRequest.ts"
+import { addDescribedNeeds } from "./addDescribedNeeds.ts"
 import { isRequestCue } from "./cues.ts"
 import { findBudgetMentions } from "./findBudgets.ts"
 import { joinSplitPhrases } from "./joinSplitPhrases.ts"
-import { hasPrefix, listMentions } from "./listMentions.ts"
+import { isConjunction, listMentions } from "./listMentions.ts"
 import { blankSpans } from "#language/text/blankSpans.ts"
 import { readHireTerms, type HireTerm } from "./readHireTerms.ts"
 import { selectNeeds } from "./selectNeeds.ts"
+import { findSituationWords, guessConceptId } from "./situations/findSituations.ts"
 
 const PLACE_LEAD_IN = /(?:^|\s)(?:in|at|near|around|el|f[eiy]?l?|في|فى|ف|جنب|ناحية)\s/i
 
@@ -69,20 +71,27 @@ export const readHireMessage = (sourceText: string, now: Date, defaultLanguage: 
   const mentions = listMentions(terms, text)
   const cues = new Set(terms.map((term) => term.type))
   const [firstTerm] = terms
-  const startsWithAnd =
-    firstTerm && (firstTerm.type === "conjunction" || hasPrefix(firstTerm, text, "و"))
+  const exclusions = mentions.filter(({ role }) => role === "excluded")
+  const situationWords = findSituationWords(
+    blankSpans(
+      text,
+      exclusions.map(({ span }) => span),
+    ),
+    language === "ar" && detectMainScript(text) === "en",
+  )
+  const needs = addDescribedNeeds(selectNeeds(mentions, language), situationWords, terms, text)
 
   return {
     sourceText,
     language,
     cues,
     isRequest: terms.some(({ type }) => isRequestCue(type)),
-    needs: selectNeeds(mentions, language).map((need) => createNeed({ ...need, sourceText })),
-    excludedConceptIds: mentions.flatMap(({ role, entry }) =>
-      role === "excluded" ? entry.id : [],
-    ),
+    needs: needs.map((need) => createNeed({ ...need, sourceText })),
+    /** What the message hints at, for when `needs` is empty. */
+    guessedConceptId: guessConceptId(situationWords),
+    excludedConceptIds: exclusions.map(({ entry }) => entry.id),
     /** Whether `needs` join the thread's earlier needs instead of replacing them. */
-    isAddition: cues.has("also") || startsWithAnd === true,
+    isAddition: cues.has("also") || (firstTerm !== undefined && isConjunction(firstTerm, text)),
     unknownWords: terms.flatMap(({ type, start, end }) =>
       type === "unknown" && end - start > 1 ? text.slice(start, end) : [],
     ),

@@ -11,5 +11,8 @@ const PRONOUN_SUFFIX =
 
 const readTerms = createTermReader<HireCue | WorkMeaning>([...HIRE_CUE_PHRASES, ...WORK_PHRASES])
 
+export const blankMatches = (text: string, pattern: RegExp) =>
+  text.replace(pattern, (match) => " ".repeat(match.length))
+
 export const readHireTerms = (text: string): HireTerm[] =>
-  readTerms(text.replace(PRONOUN_SUFFIX, (suffix) => " ".repeat(suffix.length)))
+  readTerms(blankMatches(text, PRONOUN_SUFFIX))

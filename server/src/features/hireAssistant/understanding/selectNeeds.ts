@@ -48,7 +48,12 @@ const selectHead = (segment: Mention[], language: Language) =>
 
 /** Chooses one concept for each distinct piece of work, and the tools or languages named with it. */
 export const selectNeeds = (allMentions: Mention[], language: Language) => {
-  const mentions = allMentions.filter((mention) => mention.role !== "excluded")
+  // "Our NGO" and «الريسبشن» are not asked for, although each is also a word for an occupation.
+  const mentions = allMentions.filter(
+    (mention) =>
+      mention.role !== "excluded" &&
+      !(mention.isExisting && mention.role !== "requested" && mention.entry.kind !== "skill"),
+  )
   const candidates =
     CANDIDATE_TESTS.map((test) => mentions.filter(test)).find((list) => list.length > 0) ?? []
   const segments = Object.values(groupBy(candidates, (mention) => mention.segmentIndex))
@@ -69,8 +74,13 @@ export const selectNeeds = (allMentions: Mention[], language: Language) => {
     )
     return {
       conceptId: (service ?? head).entry.id,
+      span: (service ?? head).span,
+      isExplicit:
+        head.role === "requested" && isWork(head) && !head.isExisting && !head.isIncidental,
       detailIds: uniq(details.map(({ entry }) => entry.id)).slice(0, MAX_DETAIL_COUNT),
     }
   })
   return uniqBy(needs, (need) => need.conceptId).slice(0, MAX_NEED_COUNT)
 }
+
+export type NamedNeed = ReturnType<typeof selectNeeds>[number]

@@ -5,7 +5,14 @@ import { inferNeeds } from "./inferNeeds.ts"
 import { readHireMessage, type HireReading } from "./readHireMessage.ts"
 import { isRefinement, updateRequest } from "./updateRequest.ts"
 
-const CONVERSATIONAL_INTENTS = ["draft", "delegation", "help", "thanks", "greeting"] as const
+const CONVERSATIONAL_INTENTS = [
+  "draft",
+  "delegation",
+  "help",
+  "details",
+  "thanks",
+  "greeting",
+] as const
 
 export type Intent = (typeof CONVERSATIONAL_INTENTS)[number] | "search" | "unclear"
 
@@ -23,7 +30,8 @@ const namesUnknownWork = (reading: HireReading, previous: HireRequest) => {
   if (reading.needs.length > 0 || reading.unknownWords.length === 0) return false
   if (previous.needs.length > 0 && isRefinement(reading)) return false
   const intent = findConversationalIntent(reading)
-  if (intent === undefined) return reading.isRequest || previous.needs.length === 0
+  if (intent === undefined || (intent === "details" && previous.needs.length === 0))
+    return reading.isRequest || previous.needs.length === 0
   return intent === "greeting" && reading.isRequest
 }
 
@@ -40,8 +48,8 @@ export const understandMessage = async (
   const { language } = reading
 
   const conversationalIntent = reading.needs.length === 0 && findConversationalIntent(reading)
-  const isCourtesy = conversationalIntent === "thanks" || conversationalIntent === "greeting"
-  if (conversationalIntent && !(isCourtesy && isRefinement(reading)))
+  const yieldsToRefinement = ["details", "thanks", "greeting"].includes(conversationalIntent || "")
+  if (conversationalIntent && !(yieldsToRefinement && isRefinement(reading)))
     return { intent: conversationalIntent, request: previous.request, language }
 
   const request = updateRequest(previous.request, reading)

@@ -8,13 +8,13 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
   // Design
   "brand-identity": `rebrand, brand colours, brand guide, هويه, براندينج`,
   "social-media-design": `design posts, instagram posts, facebook posts, يصمم بوستات, بوستات`,
-  "presentation-design": `presentation, slides, deck, برزنتيشن, بريزنتيشن, سلايدز`,
+  "presentation-design": `presentation, slides, deck, powerpoint, باوربوينت, بوربوينت, برزنتيشن, بريزنتيشن, سلايدز`,
   "company-profile-design": `profile brochure, business profile, سابقه اعمال`,
   "invitation-design": `invites, دعاوي, دعوات`,
   "portrait-drawing": `draw portrait, draw photo, يرسم بورتريه, يرسم صوره`,
   "room-design": `design flat, design villa, design room, design home, decorate flat, decorate home,
-    redecorate, furnish, يصمم فيلا, يصمم اوضه, ديكور شقه, يفرش شقه`,
-  "architectural-design": `villa plans, house plans, floor plan, رسم فيلا, رسم بيت, كروكي`,
+    redecorate, furnish, يصمم فيلا, يصمم اوضه, ديكور شقه, مهندسه ديكور, يفرش شقه`,
+  "architectural-design": `villa plans, house plans, floor plan, تصميم واجهه عماره, رسم فيلا, رسم بيت, كروكي`,
 
   // Photos, video and sound
   photographer: `photo, picture, pics, shoot, photograph, صور, يصور`,
@@ -22,7 +22,7 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
   "food-photography": `food pictures, dish photos, shoot dishes, shoot menu, صور اطباق`,
   "video-editor": `edit video, cut video, edit footage, edit clips, يمنتج, يقص فيديو, يظبط فيديو`,
   "logo-animation": `animate logo, move logo, يتحرك لوجو`,
-  "voice-over": `narrator, narrate, read script, record voice, يسجل صوت, يقرا كتاب, بصوته, بصوتها,
+  "voice-over": `vo, narrator, narrate, read script, record voice, يسجل صوت, يقرا كتاب, بصوته, بصوتها,
     صوت رجالي, صوت نسائي`,
 
   // Writing
@@ -41,7 +41,7 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
   "payment-integration": `card payments, online payments, دفع اونلاين, دفع فيزا`,
   "website-maintenance": `fix website, fix site, slow website, website hacked, موقع بطيء, موقع واقع`,
   "mobile-app": `application, android app, ios app, iphone app`,
-  seo: `on google, in google, first page google, google ranking, google results, في جوجل, على جوجل`,
+  seo: `seo audit, on google, in google, first page google, google ranking, google results, في جوجل, على جوجل`,
   "page-management": `run instagram, run facebook, run page, manage instagram, manage facebook,
     manage page, handle instagram, manage tiktok, followers, يمسك page, يمسك انستجرام, يمسك انستا,
     يمسك فيسبوك, يمسك سوشيال, يمسك صفحتي, يدير صفحتي, يكبر صفحه, تفاعل, فولورز, متابعين`,
@@ -67,6 +67,8 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
   "english-teacher": `learn english, teach english, improve english, اتعلم انجليزي, يعلم انجليزي`,
   "exam-preparation": `ielts, toefl, ايلتس, تويفل`,
   "personal-training": `lose weight, get fit, build muscle, اخس, يخسس`,
+  cakes: `cake`,
+  "makeup-artist": `mua`,
   "wedding-planning": `organise wedding, plan wedding, arrange wedding, organise engagement`,
   "party-planning": `organise birthday, plan birthday, organise party, plan party`,
 }

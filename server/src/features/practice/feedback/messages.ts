@@ -71,6 +71,26 @@ export const remarks = {
     en: `“${quote}” is too general: any candidate could say it.`,
     ar: `«${quote}» كلام عام، أي حد ممكن يقوله.`,
   }),
+  tooShort: (quote: string): LocalizedText => ({
+    en: `“${quote}” is too short to judge you by. Add two or three sentences.`,
+    ar: `«${quote}» إجابة قصيرة ومش كفاية للحكم عليك. زوّد جملتين أو تلاتة.`,
+  }),
+  repeated: (quote: string): LocalizedText => ({
+    en: `You also gave “${quote}” for another question. Each question needs its own answer.`,
+    ar: `«${quote}» هي نفس إجابتك على سؤال تاني. كل سؤال محتاج إجابة خاصة بيه.`,
+  }),
+  unrated: (quote: string): LocalizedText => ({
+    en: `I can't tell from its wording how well “${quote}” answers this question. Compare it with the outline.`,
+    ar: `مش قادر أحكم من الكلام نفسه «${quote}» بترد على السؤال قد إيه. قارنها بخطوات الإجابة الأحسن.`,
+  }),
+  misconduct: (quote: string): LocalizedText => ({
+    en: `“${quote}” would worry an interviewer. They are listening for calm and honesty.`,
+    ar: `«${quote}» هتقلّق اللي بيعمل المقابلة. هو مستني يسمع منك هدوء وأمانة.`,
+  }),
+  nameSubject: {
+    en: "Use the question's own words in your first sentence, so that the link is plain.",
+    ar: "استخدم كلام السؤال نفسه في أول جملة، عشان الربط يبان.",
+  },
   tooLong: {
     en: "It runs long. Cut it to what you can say in a minute and a half.",
     ar: "الإجابة طويلة. اختصرها في دقيقة ونص كلام.",

@@ -95,3 +95,65 @@ describe("a story", () => {
     expect(reviewAnswer(disagreement, disagreement.text.en).strengths).toEqual([])
   })
 })
+
+describe("a good answer in the candidate's own words", () => {
+  const [weakness, salary] = GENERAL_QUESTIONS.closing
+
+  it.each([
+    ["Between 20 and 25 thousand.", salary],
+    ["الانجليزي بتاعي مش قوي في الكلام، وعشان كده مشترك في كورس بقالي تلات شهور", weakness],
+    [
+      "هقوله معرفش بصراحة بس هسأل وارجع لحضرتك خلال ساعة",
+      listTradeQuestions("customer-service")[1],
+    ],
+    [
+      "كان عندنا جرد ٣٠٠٠ صنف، عملت شيت بمعادلات يطلع الفرق لوحده ووفرنا يومين شغل",
+      listSkillQuestions("excel")[0],
+    ],
+    [
+      "bakalem el zeboon a2olo hat2akhar 2ad eh w ashoof taree2 tany 3al maps",
+      listTradeQuestions("transport")[1],
+    ],
+  ])("is praised: %s", (answer, question) => {
+    expect(reviewAnswer(question, answer).strengths).not.toEqual([])
+  })
+
+  it("is not called off topic for lacking the expected words", () => {
+    const answer =
+      "I show three other brands and ask which feels closer, and that usually gets them talking."
+    expect(reviewAnswer(listTradeQuestions("design")[1], answer).verdict).toBe("unrated")
+  })
+})
+
+describe("a bad answer that has the question's words", () => {
+  it.each([
+    [
+      "I have never used SQL in my life, not even once, sorry about that.",
+      listSkillQuestions("sql")[0],
+    ],
+    [
+      "هزعقله زي ما بيزعق واقفل السكة في وشه عشان دي مش غلطتي",
+      listTradeQuestions("customer-service")[0],
+    ],
+    [
+      "The price is high because the price is high and the customer should pay the price.",
+      listTradeQuestions("sales")[0],
+    ],
+  ])("earns no praise: %s", (answer, question) => {
+    expect(reviewAnswer(question, answer).strengths).toEqual([])
+  })
+})
+
+it("praises one story only once, however many questions it is given to", () => {
+  const questions = GENERAL_QUESTIONS.behavior
+  const story =
+    "Last year I made a mistake under a tight deadline. I told my manager, worked overtime and corrected the error, and in the end we finished on time."
+  const feedback = reviewAnswers(
+    questions,
+    questions.map(() => story),
+    "en",
+    "en",
+  )
+
+  expect(feedback.filter(({ strengths }) => strengths.length > 0)).toHaveLength(1)
+})

@@ -43,10 +43,9 @@ export const chooseQuestions = (
     sortUnaskedFirst(listSkillIds(subject).flatMap(listSkillQuestions)),
     ({ skillId }) => skillId,
   )
-  const trade = sortUnaskedFirst(
-    listTradeQuestions(getConcept(subject.conceptIds[0] ?? "")?.tradeId ?? ""),
-  )
-  const duty = takeQuestions(subject.job ? listDutyQuestions(subject.job, language) : [])
+  const tradeId = getConcept(subject.conceptIds[0] ?? "")?.tradeId
+  const trade = sortUnaskedFirst(listTradeQuestions(tradeId ?? ""))
+  const duty = takeQuestions(subject.job ? listDutyQuestions(subject.job, language, tradeId) : [])
   const workQuestions = [
     ...skills.slice(0, 1),
     ...trade.slice(0, 1),

@@ -1,6 +1,7 @@
 import { detectMainScript, type Job, type Language, type LocalizedText } from "@sekka/contract"
 import { extractDuties } from "#features/requirements/extractRequirements.ts"
 import { formatSkillName } from "#features/plans/writing/skillNames.ts"
+import { getConcept } from "#language/index.ts"
 import type { Question } from "./question.ts"
 
 const DUTY_LENGTH = { min: 25, max: 120 }
@@ -28,11 +29,12 @@ export const listSkillQuestions = (skillId: string): Question[] => {
     text: createText(skill),
     tip,
     skillId,
+    tradeId: getConcept(skillId)?.tradeId,
   }))
 }
 
 /** A duty is quoted, so only those written in the language of the questions are used. */
-export const listDutyQuestions = (job: Job, language: Language): Question[] =>
+export const listDutyQuestions = (job: Job, language: Language, tradeId?: string): Question[] =>
   extractDuties(job)
     .map((duty) => duty.replace(/[.،]$/, ""))
     .filter(
@@ -43,6 +45,7 @@ export const listDutyQuestions = (job: Job, language: Language): Question[] =>
     )
     .map((duty) => ({
       style: "process",
+      tradeId,
       text: {
         en: `The ad lists this duty: “${duty}”. How would you go about it?`,
         ar: `من مهام الوظيفة: «${duty}». هتعملها إزاي؟`,

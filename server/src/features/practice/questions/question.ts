@@ -11,5 +11,7 @@ export const questionSchema = z.object({
   keywords: z.string().optional(),
   /** For a question about one skill, which a relevant answer has to be about. */
   skillId: z.string().optional(),
+  /** For a question about a skill or a duty, whose answer may use any words of the trade. */
+  tradeId: z.string().optional(),
 })
 export type Question = z.infer<typeof questionSchema>

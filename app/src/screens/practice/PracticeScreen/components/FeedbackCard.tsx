@@ -12,7 +12,9 @@ import type { ColorName, Tone } from "#theme/tokens.ts"
 const VERDICT_TONES: Record<AnswerFeedback["verdict"], Tone> = {
   strong: "success",
   fair: "neutral",
+  unrated: "neutral",
   vague: "warning",
+  risky: "warning",
   off_topic: "warning",
   unanswered: "warning",
   unreadable: "warning",

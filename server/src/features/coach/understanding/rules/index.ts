@@ -1,3 +1,4 @@
+import { matchCommonQuestion } from "./commonQuestionRule.ts"
 import type { IntentRule } from "./intentRule.ts"
 import {
   matchActForMe,
@@ -17,6 +18,8 @@ import {
   matchSmallTalk,
 } from "./questionRules.ts"
 import {
+  matchAnyWork,
+  matchBackToResults,
   matchCueAsWork,
   matchFollow,
   matchKeywordSearch,
@@ -29,6 +32,7 @@ import {
 
 /** Most specific first. The first rule that matches decides. */
 export const INTENT_RULES: IntentRule[] = [
+  matchCommonQuestion,
   matchAboutSekka,
   matchActForMe,
   matchOutcome,
@@ -45,6 +49,8 @@ export const INTENT_RULES: IntentRule[] = [
   matchSearch,
   matchNextSteps,
   matchMore,
+  matchBackToResults,
+  matchAnyWork,
   matchVagueRequest,
   matchSmallTalk,
   matchUnsupportedFilter,

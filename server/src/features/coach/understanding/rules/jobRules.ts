@@ -18,13 +18,13 @@ export const matchOutcome: IntentRule = ({ state }, message) => {
   if (!outcome || message.hasCue("negotiation", "papers", "contract", "scams", "practice"))
     return null
   if (message.isJobRequest && message.hasTerm("request", "job")) return null
+  const isAsked = state.pendingQuestion === "job_outcome"
+  // "I applied and heard nothing" is about the silence.
+  if (outcome === "applied" && !isAsked && message.hasCue("waiting", "no_reply")) return null
 
   const describesInterview =
     outcome.startsWith("went_") && message.hasCue("interview") && !message.hasCue("how", "question")
-  const isNews =
-    state.pendingQuestion === "job_outcome" ||
-    UNPROMPTED_OUTCOMES.includes(outcome) ||
-    describesInterview
+  const isNews = isAsked || UNPROMPTED_OUTCOMES.includes(outcome) || describesInterview
   return isNews ? { type: "outcome", outcome } : null
 }
 
@@ -45,15 +45,21 @@ export const matchAdQuestion: IntentRule = async (turn, message) => {
   const topic =
     AD_TOPICS.find((name) => message.hasCue(name)) ??
     (message.hasCue("scams") && message.pointsAtJob ? "scams" : null)
-  const isFilter = message.isJobRequest || message.hasTerm("negation", "only")
+  const isFilter =
+    message.isJobRequest || message.hasTerm("negation", "only") || message.hasCue("something")
   if (!topic || (isFilter && !message.pointsAtJob)) return null
   const jobId = await findReferencedJobId(turn, message)
-  return jobId ? { type: "ad_question", topic, job_id: jobId } : null
+  if (jobId) return { type: "ad_question", topic, job_id: jobId }
+  return turn.state.query && message.pointsAtJob && topic !== "scams"
+    ? { type: "missing_job" }
+    : null
 }
 
 const findJobAction = (message: MessageReading) => {
   const action = (["plan", "fit", "save", "details"] as const).find((name) => message.hasCue(name))
   if (action) return action
+  // A plan holds the drafted application.
+  if (message.hasCue("cover_letter") && message.pointsAtJob) return "plan"
   if (message.hasCue("apply") && (message.hasCue("how") || message.pointsAtJob)) return "plan"
   return message.listIndex !== null && !message.hasCriteria && !message.hasCue("pay")
     ? "details"

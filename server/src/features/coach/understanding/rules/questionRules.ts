@@ -23,10 +23,10 @@ const ADVICE_PRIORITY: AdviceTopic[] = [
 /** How many unknown words a message may have and still be only about that topic. */
 const SMALL_TALK_KEYWORD_LIMITS: [SmallTalkTopic & CueName, number][] = [
   ["discouraged", Infinity],
-  ["capabilities", 0],
   ["farewell", 1],
-  ["greeting", 1],
   ["thanks", 1],
+  ["capabilities", 0],
+  ["greeting", 1],
 ]
 
 export const matchAboutSekka: IntentRule = (_turn, message) => {

@@ -6,11 +6,17 @@ import type { IntentRule } from "./intentRule.ts"
 /** Longer runs of unknown words are a sentence about something else, not a company or a title. */
 const MAX_BARE_KEYWORDS = 3
 
+/** The work that someone is leaving: "switch from teaching to HR", «أحول من المبيعات للتسويق». */
+const FORMER_WORK =
+  /(?:switch|mov|chang|shift|transition)\w* (?:careers? )?from (?:\S+ ){1,3}?(?=(?:in)?to )|[اأ](?:حول|تنقل|نقل|غير) من (?:\S+ ){1,3}?(?=ل|[اإ]ل[ىي] )/i
+
 /** Remote work for a foreign firm, or past work abroad, is an ordinary search. */
-export const matchWorkAbroad: IntentRule = (_turn, { hasCue, hasTerm }) =>
-  hasCue("abroad") && !hasTerm("remote", "negation", "background", "place")
-    ? { type: "small_talk", topic: "abroad" }
-    : null
+export const matchWorkAbroad: IntentRule = (_turn, { hasCue, hasTerm, namesWork, remainder }) => {
+  if (!hasCue("abroad") || hasTerm("remote", "negation", "background", "place")) return null
+  return namesWork
+    ? { type: "work_abroad", query: createJobQuery({ concepts: remainder.concepts }) }
+    : { type: "small_talk", topic: "abroad" }
+}
 
 export const matchFollow: IntentRule = ({ state }, { hasCue, hasCriteria, remainder }) => {
   if (!hasCue("follow")) return null
@@ -25,7 +31,8 @@ export const matchSearch: IntentRule = ({ state, text }, message) => {
     message.hasCue("how") || (message.hasCue("howMuch") && !message.isJobRequest)
   if (isOtherQuestion && !message.hasTerm("job", "request") && !message.hasCue("availability"))
     return null
-  return { type: "search", query: mergeFollowUp(state.query ?? createJobQuery(), text) }
+  const request = text.replace(FORMER_WORK, "")
+  return { type: "search", query: mergeFollowUp(state.query ?? createJobQuery(), request) }
 }
 
 export const matchMore: IntentRule = ({ state }, message) =>
@@ -33,17 +40,30 @@ export const matchMore: IntentRule = ({ state }, message) =>
     ? { type: "more" }
     : null
 
+export const matchBackToResults: IntentRule = ({ state: { query } }, { hasCue }) => {
+  if (!hasCue("backToResults")) return null
+  return query ? { type: "search", query } : { type: "start_search" }
+}
+
+/** Asking again what work they want would ignore the answer "anything". */
+export const matchAnyWork: IntentRule = ({ user: { city } }, { hasCue, remainder }) =>
+  city && hasCue("anyWork") && remainder.keywords.length === 0
+    ? { type: "search", query: createJobQuery({ cities: [city] }) }
+    : null
+
 export const matchVagueRequest: IntentRule = (_turn, { hasCue, hasTerm, remainder }) => {
   const asksForAnyJob =
-    hasTerm("job") && remainder.keywords.length === 0 && !hasCue("discouraged", "capabilities")
+    (hasTerm("job") || hasCue("anyWork")) &&
+    remainder.keywords.length === 0 &&
+    !hasCue("discouraged", "capabilities")
   return asksForAnyJob || hasCue("startOver") ? { type: "start_search" } : null
 }
 
 export const matchUnsupportedFilter: IntentRule = ({ state }, { hasCue, hasTerm, remainder }) => {
-  const namesCondition = hasCue(...AD_TOPICS) || remainder.keywords.length === 1
-  return state.query && namesCondition && hasTerm("negation", "only")
-    ? { type: "small_talk", topic: "unsupportedFilter" }
-    : null
+  const namesCondition =
+    hasCue(...AD_TOPICS, "something") ||
+    (remainder.keywords.length === 1 && hasTerm("negation", "only"))
+  return state.query && namesCondition ? { type: "small_talk", topic: "unsupportedFilter" } : null
 }
 
 /** A cue that no earlier rule acted on may be the work itself, as "medical insurance" is. */

@@ -1,8 +1,8 @@
 import { jobPostInputSchema } from "@sekka/contract"
 import { beforeAll, describe, expect, it } from "vitest"
-import { seedTestUsers } from "../../../../dev/server/seed/sampleAccounts.ts"
-import { seedFreelancers } from "../../../../dev/server/seed/seedFreelancers.ts"
-import { setUpTestServer } from "../../../../test/server/testServer.ts"
+import { seedTestUsers } from "../../dev/server/seed/sampleAccounts.ts"
+import { seedFreelancers } from "../../dev/server/seed/seedFreelancers.ts"
+import { setUpTestServer } from "./testServer.ts"
 
 const SEED_TIMEOUT_MS = 120_000
 

@@ -1,0 +1,177 @@
+import {
+  LEARN,
+  MADE_TO_ORDER,
+  MAKE,
+  ORGANIZE,
+  PARTY,
+  REQUEST,
+  WEDDING,
+  type Situation,
+} from "./situation.ts"
+
+const CLOTHES = `dress, gown, suit, trousers, pants, jeans, jacket, skirt, shirt, abaya, sleeve,
+    zip, uniform, فستان, فساتين, بدله, بنطلون, جاكيت, جيبه, قميص, عبايه, بلوزه, سوسته, يونيفورم,
+    قماش`
+const CARE = `look after, care, watch, sit with, stay with, mind, alone, يقعد, يرعي, يراعي, رعايه,
+    ياخد بال, يخلي بال, يخدم, لوحد`
+
+export const PERSONAL_SITUATIONS: Situation[] = [
+  [
+    "maths-teacher",
+    `maths, math, algebra, geometry, calculus, fractions, equations, رياضيات, رياضه, ماث, حساب, جبر,
+    هندسه, تفاضل, مثلثات, جدول الضرب, قسمه, كسور`,
+    LEARN,
+  ],
+  [
+    "english-teacher",
+    `english, conversation practice, spoken, fluency, انجليزي, انجلش`,
+    `${LEARN}, speak, conversation, fluent, practise, accent, meeting, interview, freeze, abroad,
+    canada, move, trainer, training, coach, emails, يتكلم, محادثه, نطق, لسان, انترفيو, سفر, مدرب,
+    من الصفر`,
+  ],
+  [
+    "science-teacher",
+    `science, physics, chemistry, biology, علوم, ساينس, فيزيا, كيميا, احياء`,
+    LEARN,
+  ],
+  ["arabic-teacher", `arabic, عربي, نحو, بلاغه`, LEARN],
+  ["french-teacher", `french, فرنساوي, فرنسي, فرنش`, LEARN],
+  ["german-teacher", `german, الماني`, LEARN],
+  [
+    "early-literacy",
+    `read, alphabet, letters, يقرا, قرايه, حروف`,
+    `son, daughter, kid, child, kg, ابن, بنتي, طفل, كي جي`,
+  ],
+  [
+    "quran-lessons",
+    `quran, tajweed, قران, تجويد, جزء عم, محفظ, تحفيظ`,
+    `${LEARN}, memorise, يحفظ, شيخ, بنات, اطفال`,
+  ],
+  ["music-lessons", `piano, guitar, violin, oud, singing, بيانو, جيتار, كمانجه, عود, عزف`, LEARN],
+  ["swimming-lessons", `swim, عوم, يعوم, سباحه`, LEARN],
+  [
+    "speech-therapist",
+    `stutter, stammer, lisp, speech delay, not talking, يتهته, تهتهه, لدغه, الدغ, تلعثم,
+    متاخر في الكلام, مش يتكلم`,
+    `son, daughter, kid, child, toddler, year old, ابن, بنتي, طفل`,
+  ],
+  [
+    "personal-training",
+    `weight, kilos, kg, muscle, belly, shape, workout, exercise, fitness, gym, marathon, abs, fit,
+    وزن, كيلو, كرش, عضل, جسم, تمرين, تمارين, لياقه, فتنس, جيم, فورمه`,
+    `lose, gain, build, get in, back in, train, coach, program, trainer, home, unfit, يخس, ينزل,
+    يشد, يتمرن, يمرن, يتابع, يظبط, زاد, كابتن, مدرب, تخين, تخنت`,
+  ],
+  ["diet-plans", `diet, meal plan, what to eat, دايت, رجيم, نظام اكل`, `${REQUEST}, diabetes, سكر`],
+  [
+    "bridal-makeup",
+    `makeup, make up, face, glam, makeup artist, mekup, mikup, ميكب, ميك اب, مكياج, ميكاب, يمكيج,
+    يزوق, وشي`,
+    `${WEDDING}, ${PARTY}, سواريه`,
+  ],
+  ["henna", `henna, حنه`, `${REQUEST}, draw, night, يرسم, نقش, ليله`],
+  ["hair-styling", `hair, شعر, تسريحه, طرحه`, `${WEDDING}, cut, style, done, يقص, يلف, لفه, سشوار`],
+  [
+    "clothing-alterations",
+    `${CLOTHES}, clothes, هدوم`,
+    `too long, too big, too tight, loose, shorten, take in, taken in, hem, alter, torn, broken, fix,
+    resize, واسع, ضيق, طويل, يضيق, يوسع, يقصر, مقطوع, اتقطع, بايظ, يظبط, يصلح, وسعت, ضاق`,
+  ],
+  [
+    "dressmaking",
+    CLOTHES,
+    `${MADE_TO_ORDER}, sew, sewn, fabric, copy, same as, design, يخيط, نفس, موديل`,
+  ],
+  [
+    "embroidery",
+    `embroider, stitch, crochet, stitched, sewn on, monogrammed, يطرز, مطرز, كروشيه`,
+    `${REQUEST}, name, logo, apron, shirt, cap, towel, اسم, منديل, لوجو, مريله, تيشيرت, فوط`,
+  ],
+  ["leatherwork", `leather, جلد`, `wallet, bag, belt, handmade, محفظه, شنطه, حزام, طبيعي`],
+  [
+    "handmade-gifts",
+    `gift, favours, favors, giveaway, souvenir, هديه, هدايا, توزيعات, تذكار`,
+    `handmade, handcrafted, by hand, personalised, guest, unique, local, هاند ميد, يدوي, معازيم,
+    ضيوف, سبوع, مميز, بالاسم`,
+  ],
+  [
+    "cakes",
+    `cake, cupcake, tart, cheesecake, تورته, كيكه, كيك, جاتوه, تشيز كيك`,
+    `${REQUEST}, ${MAKE}, tier, chocolate, birthday, people, order, شوكولاته, دورين, ادوار,
+    عيد ميلاد, فرد`,
+  ],
+  [
+    "desserts",
+    `dessert, sweets, cookies, brownies, حلويات, كحك, بسكوت, كنافه, بسبوسه, كوكيز, بيتي فور`,
+    `${PARTY}, order, tray, box, guest, homemade, صينيه, صواني, كيلو, عزومه, بيتي, العيد`,
+  ],
+  [
+    "catering",
+    `food, dinner, lunch, iftar, buffet, cook, اكل, غدا, عشا, فطار, بوفيه, يطبخ`,
+    `guest, people, gathering, عزومه, فرد, نفر, ضيوف, معازيم, عازم`,
+  ],
+  ["wedding-planning", WEDDING, `${ORGANIZE}, overwhelm, where to start, تفاصيل, منين, يشيل عن`],
+  ["party-planning", `${PARTY}, عيد جوازنا`, `${ORGANIZE}, ${MAKE}, help, ideas, افكار, يساعد`],
+  [
+    "conference-organising",
+    `conference, event, exhibition, launch, مؤتمر, ايفنت, افتتاح`,
+    ORGANIZE,
+  ],
+  [
+    "event-decoration",
+    `${WEDDING}, ${PARTY}, proposal, entrance, stage`,
+    `decorate, decoration, decor, balloon, backdrop, flowers, arch, theme, setup, يزين, تزيين, زينه,
+    بلالين, كوشه, ديكور, ورد, ثيم, انوار`,
+  ],
+  [
+    "kids-entertainment",
+    `clown, magician, puppet, entertain, مهرج, بلياتشو, ساحر, اراجوز, يسلي, يلعب`,
+    `${PARTY}, kid, children, اطفال, عيال`,
+  ],
+  [
+    "live-music",
+    `band, singer, violinist, zaffa, فرقه, مطرب, زفه, عازف, يغني`,
+    `${WEDDING}, ${PARTY}`,
+  ],
+  [
+    "babysitting",
+    `baby, toddler, kid, children, son, daughter, twins, newborn, year old, بيبي, طفل, اطفال, عيال,
+    ولاد, ابن, بنتي, توام, رضيع, طفله`,
+    CARE,
+  ],
+  [
+    "elderly-care",
+    `mother, mum, mom, father, dad, grandmother, grandfather, elderly, والد, والده, امي, ابويا,
+    ماما, بابا, جدي, جده, مسن`,
+    CARE,
+  ],
+  [
+    "pet-care",
+    `dog, cat, puppy, pet, كلب, قطه, قطط`,
+    `${CARE}, walk, feed, groom, train, يمشي, ياكل, يدرب, يحمي`,
+  ],
+  [
+    "home-nursing",
+    `injection, wound, catheter, iv drip, محلول, محاليل, جرح, كانيولا, قسطره`,
+    `${REQUEST}, home, بيت`,
+  ],
+  [
+    "rehabilitation",
+    `knee, back pain, shoulder, stroke, injury, ركبه, ضهر, كتف, غضروف, جلطه, رباط صليبي`,
+    `session, recover, surgery, exercise, جلسات, عمليه, تمارين, وجع, يوجع, علاج`,
+  ],
+  ["personal-training", `كابتن, كوتش, مدرب`, `يجي, البيت, برايفت, خاص, يمرن`],
+  [
+    "personal-training",
+    `strength, cardio, crossfit, boxing, weights, كارديو, كروس فت, حديد`,
+    `training, coach, trainer, session, تمرين, يتمرن, مدرب`,
+  ],
+  [
+    "home-cooking",
+    `meals, cook, وجبات, يطبخ, طبيخ`,
+    `weekly, a week, home, family, الاسبوع, اسبوعي, البيت`,
+  ],
+  ["tutor", `homework, all subjects, واجبات, كل المواد, مذاكره`, `${LEARN}`],
+  ["hair-treatment", `hair, شعر`, `dye, colour, keratin, damaged, يصبغ, يفرد, بروتين, هايش`],
+  ["massage", `back, neck, muscles, ضهر, رقبه`, `stiff, sore, knots, relax, متشنج, مكسر, استرخاء`],
+]
