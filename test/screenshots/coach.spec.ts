@@ -1,5 +1,6 @@
 import { createCoachSteps } from "../journeys/harness/coachSteps.ts"
 import { expect, test } from "./harness/fixtures.ts"
+import { closeSheet } from "./harness/pageActions.ts"
 
 const QUESTIONS = {
   en: {
@@ -30,6 +31,10 @@ test("coach", async ({ server, openApp, t, language, capture }) => {
   await page.getByRole("button", { name: t("coach:history_empty_action") }).click()
 
   for (const [scene, question] of Object.entries(QUESTIONS[language])) {
+    if (scene === "about") {
+      await page.getByRole("button", { name: t("coach:new_thread") }).click()
+      await capture(page, "home-with-threads")
+    }
     await coach.ask(question)
     await expect(coach.composer).toHaveValue("")
     await capture(page, scene)
@@ -38,6 +43,12 @@ test("coach", async ({ server, openApp, t, language, capture }) => {
   await page.getByRole("button", { name: t("coach:history") }).click()
   await expect(page.getByRole("heading", { name: t("coach:history") })).toBeVisible()
   await capture(page, "history")
+  await page
+    .getByRole("button", { name: t("coach:delete_thread", { title: "" }) })
+    .first()
+    .click()
+  await capture(page, "delete-thread")
+  await closeSheet(page, t)
   await page.getByRole("button", { name: t("back") }).click()
 
   await page.context().setOffline(true)

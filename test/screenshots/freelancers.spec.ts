@@ -1,14 +1,22 @@
 import { createImageFiles, pickFiles } from "../journeys/harness/profileSteps.ts"
 import { expect, test } from "./harness/fixtures.ts"
+import { closeSheet, scrollToTop } from "./harness/pageActions.ts"
 
 const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).last().click()
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView())
 
 test("browse", async ({ server, openApp, capture, t, language }) => {
   const page = await openApp(await server.signInAs("hirer"), "/browse")
   const searchField = page.getByRole("textbox", { name: t("freelancers:search_placeholder") })
   await expect(page.getByTestId("freelancer-card").first()).toBeVisible()
   await capture(page, "browse")
+
+  await pressButton(page, t("governorate"))
+  await capture(page, "browse-governorate")
+  await closeSheet(page, t)
+
+  await pressButton(page, t("freelancers:filters"))
+  await capture(page, "browse-filters")
+  await closeSheet(page, t)
 
   await searchField.fill(
     { en: "logo designer in Alexandria", ar: "مصمم لوجو في اسكندرية" }[language],
@@ -21,7 +29,7 @@ test("browse", async ({ server, openApp, capture, t, language }) => {
   await pressButton(page, t("close"))
 
   await pressButton(page, t("freelancers:filters"))
-  await capture(page, "browse-filters")
+  await capture(page, "browse-remaining-filters")
   await pressButton(page, t("close"))
 
   await searchField.fill({ en: "logo in Beheira", ar: "لوجو في البحيرة" }[language])
@@ -51,6 +59,7 @@ test("profile", async ({ server, openApp, capture, t }) => {
   await pressButton(page, t("close"))
 
   await pressButton(page, t("more_options"))
+  await capture(page, "profile-menu")
   await pressButton(page, t("freelancers:block"))
   await capture(page, "profile-block")
 })
@@ -78,7 +87,7 @@ test("editor", async ({ server, openApp, capture, t }) => {
 
   await pressButton(page, "لوجو نادي شراع")
   await capture(page, "editor-sample")
-  await pressButton(page, t("close"))
+  await closeSheet(page, t)
 
   await page.getByRole("textbox", { name: t("freelancers:phone") }).fill("0101")
   await pressButton(page, t("freelancers:save_changes"))
@@ -87,6 +96,14 @@ test("editor", async ({ server, openApp, capture, t }) => {
 
   await scrollToTop(getHeading("services"))
   await capture(page, "editor-services")
+
+  await pressButton(page, t("freelancers:discard"))
+  await capture(page, "editor-discard")
+  await closeSheet(page, t)
+
+  await pressButton(page, "لوجو نادي شراع")
+  await pressButton(page, t("delete"))
+  await capture(page, "editor-delete-sample")
 })
 
 test.describe(() => {

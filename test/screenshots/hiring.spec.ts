@@ -1,5 +1,6 @@
 import { postJob } from "../server/hiring.ts"
 import { expect, test } from "./harness/fixtures.ts"
+import { closeSheet, scrollToTop } from "./harness/pageActions.ts"
 
 const NEEDS = {
   en: {
@@ -10,13 +11,6 @@ const NEEDS = {
 }
 
 const press = (page, name) => page.getByRole("button", { name, exact: true }).first().click()
-
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView())
-
-const closeSheet = async (page, t) => {
-  await press(page.getByRole("dialog"), t("close"))
-  await expect(page.getByRole("dialog")).toHaveCount(0)
-}
 
 const sendNeed = async (page, t, text) => {
   await page.getByRole("textbox").fill(text)
@@ -55,6 +49,8 @@ test("assistant and draft", async ({ openApp, server, t, language, capture }) =>
   await page.goto("/my-posts")
   await expect(page.getByTestId("post-card").first()).toBeVisible()
   await capture(page, "my-posts")
+  await press(page, t("hiring:delete_draft"))
+  await capture(page, "delete-draft")
 })
 
 test("applications", async ({ openApp, server, t, capture }) => {
@@ -68,6 +64,9 @@ test("applications", async ({ openApp, server, t, capture }) => {
   await page.getByRole("link", { name: "Logo for a café" }).click()
   await expect(page.getByTestId("application-card").first()).toBeVisible()
   await capture(page, "applications")
+  await press(page, t("hiring:options_for", { name: "Karim Nabil" }))
+  await capture(page, "applicant-menu")
+  await closeSheet(page, t)
   await scrollToTop(page.getByTestId("application-card").nth(1))
   await capture(page, "applications-scrolled")
   await press(page, t("hiring:decide_shortlisted"))
@@ -78,8 +77,11 @@ test("applications", async ({ openApp, server, t, capture }) => {
 test("applying", async ({ openApp, server, t, capture }) => {
   const { items: posts } = await (await server.signInAs("hirer")).call("listJobPosts")
   const page = await openApp(await server.signInAs("freelancer"), `/jobs/${posts[0].id}`)
+  await press(page, t("more_options"))
+  await capture(page, "hirer-post-menu")
+  await closeSheet(page, t)
   await press(page, t("hiring:apply"))
-  await page.getByRole("textbox", { name: t("hiring:your_price") }).fill("1500")
+  await page.getByRole("textbox", { name: t("hiring:your_price"), exact: true }).fill("1500")
   await capture(page, "apply")
   await page.getByRole("checkbox").first().click()
   await press(page, t("hiring:send_application"))

@@ -23,3 +23,12 @@ for (const [scene, condition] of Object.entries(SCENES)) {
     await capture(page, `${scene}-description`)
   })
 }
+
+test("returning from the original ad", async ({ server, openApp, t, capture }) => {
+  const [job] = await server.context.db.select().from(jobs).where(SCENES.imported)
+  const page = await openApp(await server.signUp(), `/jobs/${job.id}`)
+  await page.getByRole("button", { name: t("trackers:open_original") }).click()
+  await page.getByTestId("close-page-viewer").click()
+  await expect(page.getByRole("button", { name: t("trackers:did_you_apply_yes") })).toBeVisible()
+  await capture(page, "did-you-apply")
+})

@@ -1,4 +1,5 @@
 import { expect, test } from "./harness/fixtures.ts"
+import { closeSheet } from "./harness/pageActions.ts"
 
 const CV = `Nour Samir
 Education
@@ -11,15 +12,6 @@ Languages
 Arabic (native), English (good)`
 
 const press = (page, name) => page.getByRole("button", { name }).last().click()
-
-const closeSheet = async (page, t) => {
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: t("close"), exact: true })
-    .last()
-    .click()
-  await expect(page.getByRole("dialog")).toHaveCount(0)
-}
 
 test("my jobs and plans", async ({ openApp, server, t, capture }) => {
   const page = await openApp(await server.signInAs("seeker"), "/my-jobs")
@@ -34,6 +26,11 @@ test("my jobs and plans", async ({ openApp, server, t, capture }) => {
 
   await press(page, /^Junior Accountant/)
   await capture(page, "plan")
+  await press(page, t("trackers:step_options"))
+  await capture(page, "step-menu")
+  await press(page, t("trackers:step_remove"))
+  await capture(page, "remove-step")
+  await closeSheet(page, t)
   await press(page, t("trackers:step_options"))
   await press(page, t("trackers:step_edit_with_draft"))
   await capture(page, "edit-step")

@@ -1,11 +1,12 @@
 import { basename, join } from "node:path"
 import AxeBuilder from "@axe-core/playwright"
+import { PHONE_VIEWPORT } from "../../journeys/harness/baseConfig.ts"
 import { expect, test as journeyTest } from "../../journeys/harness/fixtures.ts"
 import { SCREENSHOTS_DIRECTORY, VIEWPORTS } from "./output.ts"
 
 const SERIOUS_IMPACTS = ["serious", "critical"]
 // Sheets and lists move from JavaScript, so Playwright cannot tell when they have stopped.
-const LAYOUT_SETTLE_MS = 450
+export const LAYOUT_SETTLE_MS = 600
 
 const findSeriousViolations = async (page) => {
   const { violations } = await new AxeBuilder({ page })
@@ -35,6 +36,7 @@ export const test = journeyTest.extend({
         )
         await page.screenshot({ path })
       }
+      await page.setViewportSize(PHONE_VIEWPORT)
       expect.soft(await findSeriousViolations(page), `axe on ${sceneName}`).toEqual([])
     })
   },

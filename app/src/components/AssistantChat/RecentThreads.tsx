@@ -1,5 +1,7 @@
+import MessageCircle from "lucide-react-native/icons/message-circle"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import IconTile from "#components/IconTile/IconTile.tsx"
 import ListRow from "#components/ListRow/ListRow.tsx"
 import SectionHeader from "#components/SectionHeader/SectionHeader.tsx"
 import { useFormatters } from "#hooks/useFormatters.ts"
@@ -30,6 +32,7 @@ const RecentThreads = ({ assistant, onOpenHistory }: RecentThreadsProps) => {
         <ListRow
           key={id}
           label={title}
+          leading={<IconTile icon={MessageCircle} tone="neutral" />}
           description={formatTimeAgo(updatedAt)}
           onPress={() => openThread(id)}
         />

@@ -1,4 +1,5 @@
 import type { ThreadSummary } from "@sekka/contract"
+import MessageCircle from "lucide-react-native/icons/message-circle"
 import Trash2 from "lucide-react-native/icons/trash-2"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -6,6 +7,7 @@ import { View } from "react-native"
 import ConfirmSheet from "#components/ConfirmSheet/ConfirmSheet.tsx"
 import EmptyState from "#components/EmptyState/EmptyState.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
+import IconTile from "#components/IconTile/IconTile.tsx"
 import ListRow from "#components/ListRow/ListRow.tsx"
 import PagedList from "#components/PagedList/PagedList.tsx"
 import Screen from "#components/Screen/Screen.tsx"
@@ -43,6 +45,7 @@ const ThreadHistory = ({ assistant, onOpenAssistant }: ThreadHistoryProps) => {
       <View className="flex-1">
         <ListRow
           label={thread.title}
+          leading={<IconTile icon={MessageCircle} tone="neutral" />}
           description={formatTimeAgo(thread.updated_at)}
           hasChevron={false}
           onPress={() => handleThreadPress(thread.id)}
@@ -54,6 +57,7 @@ const ThreadHistory = ({ assistant, onOpenAssistant }: ThreadHistoryProps) => {
         color="muted"
         label={t("delete_thread", { title: thread.title })}
         onPress={() => setThreadToDelete(thread)}
+        className="-me-3"
       />
     </View>
   )

@@ -2,7 +2,7 @@ import { detectMainScript } from "@sekka/contract"
 import { avatarColors } from "#theme/tokens.ts"
 
 const WORD = /[A-Za-z0-9\u00C0-\u024F\u0621-\u064A]+/g
-const ARABIC_BUSINESS_PREFIX = /^(شركة|مصنع|مؤسسة|مجموعة|مكتب)\s+(ال)?/
+const ARABIC_BUSINESS_PREFIX = /^(ال)?(شركة|مصنع|مؤسسة|مجموعة|مكتب)\s+(ال)?/
 
 /** Two letters for a Latin name; one for an Arabic name, where two would join into a word. */
 export const getInitials = (name: string) => {

@@ -16,10 +16,11 @@ const HiredOffer = ({ jobId }: { jobId: string }) => {
 
   return (
     <Banner
+      tone="success"
       icon={PartyPopper}
       message={t("hired_offer")}
       onDismiss={() => setIsDismissed(true)}
-      className="mx-4 mt-2"
+      className="mx-4 my-2"
     >
       <Button
         variant="text"

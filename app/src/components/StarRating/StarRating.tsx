@@ -19,7 +19,7 @@ const StarRating = ({ value, variant = "average", caption, size = 14 }: StarRati
   const { t } = useTranslation()
   const figure = variant === "average" ? value.toFixed(1) : String(value)
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1">
+    <View className="flex-row flex-wrap items-center gap-x-1.5">
       <View
         accessible
         role="img"

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react"
 import { View } from "react-native"
 import Field, { type FieldProps } from "#components/Field/Field.tsx"
 import Input, { type InputProps } from "#components/Input/Input.tsx"
+import { useGrowingHeight } from "#components/Input/useGrowingHeight.ts"
 import Text from "#components/Text/Text.tsx"
 
 const SINGLE_LINE_HEIGHT = 46
@@ -37,17 +38,18 @@ const TextField = ({
   ...inputProps
 }: TextFieldProps) => {
   const [isFocused, setIsFocused] = useState(false)
+  const { heightStyle, handleContentSizeChange } = useGrowingHeight(
+    inputProps.value ?? "",
+    minHeight ?? MULTILINE_MIN_HEIGHT,
+    MULTILINE_MAX_HEIGHT,
+  )
   const counter =
     counterLimit === undefined
       ? undefined
       : `${formatNumber(inputProps.value?.length ?? 0)}/${formatNumber(counterLimit)}`
   const validBorderClassName = isFocused ? "border-ink" : "border-border"
   const sizeStyle = inputProps.multiline
-    ? {
-        minHeight: minHeight ?? MULTILINE_MIN_HEIGHT,
-        maxHeight: MULTILINE_MAX_HEIGHT,
-        paddingVertical: 12,
-      }
+    ? { ...heightStyle, paddingVertical: 12 }
     : { minHeight: minHeight ?? SINGLE_LINE_HEIGHT }
 
   return (
@@ -71,6 +73,7 @@ const TextField = ({
           aria-label={label}
           {...inputProps}
           style={[sizeStyle, style]}
+          onContentSizeChange={handleContentSizeChange}
           onFocus={(event) => {
             setIsFocused(true)
             onFocus?.(event)

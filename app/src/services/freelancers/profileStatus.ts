@@ -16,10 +16,17 @@ const STRENGTH_CHECKS = {
 
 const HINT_NAMES = Object.keys(STRENGTH_CHECKS) as (keyof typeof STRENGTH_CHECKS)[]
 
-/** Returns what would strengthen a profile, and the share of the advice that it already follows. */
+/** Returns what would strengthen a profile, and its completeness, required fields included. */
 export const assessProfile = (profile: OwnProfile) => {
   const hints = HINT_NAMES.filter((name) => !STRENGTH_CHECKS[name](profile))
-  return { hints, percent: Math.round(100 * (1 - hints.length / HINT_NAMES.length)) }
+  const checkResults = [
+    profile.headline !== "",
+    profile.concepts.length > 0,
+    profile.rate_egp !== null,
+    ...HINT_NAMES.map((name) => !hints.includes(name)),
+  ]
+  const passedCount = checkResults.filter(Boolean).length
+  return { hints, percent: Math.round((100 * passedCount) / checkResults.length) }
 }
 
 export const getProfileStatus = (profile: OwnProfile) => {

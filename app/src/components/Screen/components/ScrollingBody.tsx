@@ -23,6 +23,7 @@ const ScrollingBody = ({ footer, bottomInset, onRefresh, children }: ScrollingBo
   return (
     <>
       <KeyboardAwareScrollView
+        tabIndex={0}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

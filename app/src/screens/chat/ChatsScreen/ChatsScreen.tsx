@@ -49,6 +49,11 @@ const ChatsScreen = () => {
               illustration="search"
               title={t("no_match_title")}
               message={t("no_match_message")}
+              action={{
+                label: t("clear_search"),
+                variant: "outline",
+                onPress: () => setSearchText(""),
+              }}
             />
           )
         }

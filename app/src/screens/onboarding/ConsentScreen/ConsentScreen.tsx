@@ -1,5 +1,5 @@
-import MessageCircleHeart from "lucide-react-native/icons/message-circle-heart"
-import Sunrise from "lucide-react-native/icons/sunrise"
+import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
+import Sparkles from "lucide-react-native/icons/sparkles"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import Card from "#components/Card/Card.tsx"
@@ -36,14 +36,14 @@ const ConsentScreen = ({ route }: SetupScreenProps<"Consent">) => {
       <Card variant="outline" padding="none" className="px-4">
         <SwitchRow
           hasDivider
-          icon={Sunrise}
+          icon={BriefcaseBusiness}
           label={t("consent_digest")}
           description={t("consent_digest_description")}
           isOn={isDigestOn}
           onChange={setIsDigestOn}
         />
         <SwitchRow
-          icon={MessageCircleHeart}
+          icon={Sparkles}
           label={t("consent_checkins")}
           description={t("consent_checkins_description")}
           isOn={hasCheckinConsent}

@@ -35,7 +35,8 @@ const getSignalMatcher = once(() =>
 
 export type AnswerSignals = Partial<Record<Signal, string[]>>
 
-export const quoteOpening = (answer: string) => excerptClause(answer, 0, MAX_QUOTE_LENGTH)
+export const quoteOpening = (answer: string) =>
+  excerptClause(answer.split(SENTENCE_BREAK).find(Boolean) ?? answer, 0, MAX_QUOTE_LENGTH)
 
 /** Returns, for each signal, a verbatim quote of every place where the answer shows it. */
 export const findSignals = (answer: string) => {

@@ -7,11 +7,14 @@ import AssistantWelcome from "#components/AssistantChat/AssistantWelcome.tsx"
 import QuickAction from "#components/AssistantChat/QuickAction.tsx"
 import RecentThreads from "#components/AssistantChat/RecentThreads.tsx"
 import type { SendMessage } from "#services/assistant/assistants.ts"
+import { useNextStep } from "#services/trackers/useTrackers.ts"
 import NextStepCard from "./NextStepCard.tsx"
+import ProfileInvitation from "./ProfileInvitation.tsx"
 
 const CoachHome = ({ onSend }: { onSend: SendMessage<"coach"> }) => {
   const { t } = useTranslation("coach")
   const navigation = useNavigation()
+  const nextStep = useNextStep()
 
   return (
     <AssistantWelcome prompt={t("prompt")}>
@@ -34,6 +37,7 @@ const CoachHome = ({ onSend }: { onSend: SendMessage<"coach"> }) => {
         description={t("practise_description")}
         onPress={() => navigation.navigate("PracticeSetup")}
       />
+      {!nextStep && <ProfileInvitation />}
       <RecentThreads assistant="coach" onOpenHistory={() => navigation.navigate("CoachHistory")} />
     </AssistantWelcome>
   )

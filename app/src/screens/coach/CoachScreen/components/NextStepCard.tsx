@@ -16,10 +16,11 @@ const NextStepCard = () => {
   if (!nextStep) return null
 
   const { tracker, step, stepNumber, stepCount } = nextStep
+  const jobName = tracker.job.company ?? tracker.job.title
   const details = [
     t("step_position", { position: stepNumber, total: stepCount }),
     step.due && formatDay(step.due),
-    tracker.job.company ?? tracker.job.title,
+    !step.text.includes(jobName) && jobName,
   ]
 
   return (

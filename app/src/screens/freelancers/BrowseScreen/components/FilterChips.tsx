@@ -101,6 +101,8 @@ const FilterChips = ({ search, recognized }: FilterChipsProps) => {
       <Sheet {...sheets.getProps("filters")} title={t("filters")}>
         <FiltersForm
           choices={choices}
+          isSkillTyped={isRecognized("skill")}
+          isCityTyped={isRecognized("city")}
           onApply={(newChoices) => {
             sheets.close()
             updateChoices(newChoices)

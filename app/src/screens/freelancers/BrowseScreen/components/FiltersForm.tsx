@@ -36,10 +36,13 @@ const priceRangeSchema = z
 
 interface FiltersFormProps {
   choices: FilterChoices
+  /** A filter that the search text already sets has no field here. */
+  isSkillTyped: boolean
+  isCityTyped: boolean
   onApply: (choices: FilterChoices) => void
 }
 
-const FiltersForm = ({ choices, onApply }: FiltersFormProps) => {
+const FiltersForm = ({ choices, isSkillTyped, isCityTyped, onApply }: FiltersFormProps) => {
   const { t } = useTranslation("freelancers")
   const { language } = useLanguage()
   const skillSheet = useDisclosure()
@@ -53,18 +56,25 @@ const FiltersForm = ({ choices, onApply }: FiltersFormProps) => {
 
   return (
     <View className="gap-4">
-      <SelectField
-        label={t("skill")}
-        icon={Shapes}
-        value={draft.skill?.name[language]}
-        placeholder={t("any_skill")}
-        onPress={skillSheet.open}
-      />
-      <GovernorateField
-        value={draft.city ?? null}
-        onChange={(city) => updateDraft({ city })}
-        emptyOption={{ label: t("all_of_egypt"), onSelect: () => updateDraft({ city: undefined }) }}
-      />
+      {!isSkillTyped && (
+        <SelectField
+          label={t("skill")}
+          icon={Shapes}
+          value={draft.skill?.name[language]}
+          placeholder={t("any_skill")}
+          onPress={skillSheet.open}
+        />
+      )}
+      {!isCityTyped && (
+        <GovernorateField
+          value={draft.city ?? null}
+          onChange={(city) => updateDraft({ city })}
+          emptyOption={{
+            label: t("all_of_egypt"),
+            onSelect: () => updateDraft({ city: undefined }),
+          }}
+        />
+      )}
       <View className="flex-row gap-3">
         {(["from", "to"] as const).map((name) => (
           <FormTextField

@@ -3,9 +3,9 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
-import ProgressBar from "#components/ProgressBar/ProgressBar.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
+import StepLine from "#components/StepLine/StepLine.tsx"
 import Text from "#components/Text/Text.tsx"
 import type { ProfileEditor } from "../useProfileEditor.ts"
 import CardPreview from "./CardPreview.tsx"
@@ -73,16 +73,11 @@ const GuidedSetup = ({ editor }: { editor: ProfileEditor }) => {
       header={
         <>
           <ScreenHeader title={progressLabel} />
-          <ProgressBar
-            label={progressLabel}
-            value={stepIndex + 1}
-            max={STEPS.length}
-            className="mx-4"
-          />
+          <StepLine label={progressLabel} currentIndex={stepIndex} stepCount={STEPS.length} />
         </>
       }
     >
-      <View className="gap-1 pt-3">
+      <View className="gap-1 pt-1">
         <Text role="heading" variant="title">
           {t(`step_${step.name}`)}
         </Text>

@@ -1,5 +1,5 @@
 import { PROFILE_LIMITS } from "@sekka/contract"
-import Sparkles from "lucide-react-native/icons/sparkles"
+import Plus from "lucide-react-native/icons/plus"
 import { useController, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -47,7 +47,7 @@ const WorkFields = ({ control }: ProfileFieldProps) => {
             {suggestions.map((concept) => (
               <Chip
                 key={concept.id}
-                icon={Sparkles}
+                icon={Plus}
                 label={concept.name[language]}
                 onPress={() => setSkills([...skills, concept])}
               />

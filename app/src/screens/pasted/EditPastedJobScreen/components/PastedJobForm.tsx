@@ -44,8 +44,8 @@ const PastedJobForm = ({ job, onSaved }: PastedJobFormProps) => {
             <SegmentedControl
               label={t("edit_workplace")}
               options={[
-                { value: "on_site", label: t("on_site") },
                 { value: "remote", label: t("remote") },
+                { value: "on_site", label: t("on_site") },
               ]}
               value={field.value ? "remote" : "on_site"}
               onChange={(value) => field.onChange(value === "remote")}

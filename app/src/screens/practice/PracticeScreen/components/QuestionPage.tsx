@@ -6,9 +6,9 @@ import { View } from "react-native"
 import Button from "#components/Button/Button.tsx"
 import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import IconButton from "#components/IconButton/IconButton.tsx"
-import ProgressBar from "#components/ProgressBar/ProgressBar.tsx"
 import Screen from "#components/Screen/Screen.tsx"
 import ScreenHeader from "#components/ScreenHeader/ScreenHeader.tsx"
+import StepLine from "#components/StepLine/StepLine.tsx"
 import Text from "#components/Text/Text.tsx"
 import { useSchemaForm } from "#hooks/useSchemaForm.ts"
 import { useAnswerQuestion } from "#services/practice/usePractice.ts"
@@ -48,7 +48,7 @@ const QuestionPage = ({ practice, index, onChangeIndex }: QuestionPageProps) => 
           <IconButton icon={X} label={t("finish_later")} onPress={() => navigation.goBack()} />
         }
       />
-      <ProgressBar label={position} value={index + 1} max={practice.total} className="mx-4" />
+      <StepLine label={position} currentIndex={index} stepCount={practice.total} />
     </>
   )
 

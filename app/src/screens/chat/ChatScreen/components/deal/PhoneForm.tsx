@@ -7,6 +7,7 @@ import FormTextField from "#components/FormTextField/FormTextField.tsx"
 import { useSchemaForm } from "#hooks/useSchemaForm.ts"
 import { useCurrentUser } from "#services/session/useCurrentUser.ts"
 import { useUpdateMe } from "#services/session/useUpdateMe.ts"
+import { toNationalPhone } from "#utils/formatIdentifier.ts"
 
 const phoneFormSchema = z.object({ phone_e164: phoneSchema })
 
@@ -15,7 +16,7 @@ const PhoneForm = ({ onSaved }: { onSaved: () => void }) => {
   const updateMe = useUpdateMe()
   const signInMobile = useCurrentUser().identifiers.find((identifier) => !identifier.includes("@"))
   const { form, submit } = useSchemaForm(phoneFormSchema, {
-    defaultValues: { phone_e164: signInMobile ?? "" },
+    defaultValues: { phone_e164: toNationalPhone(signInMobile ?? "") },
     onSubmit: (body) => updateMe.mutateAsync({ body }).then(onSaved),
   })
 
