@@ -14,7 +14,9 @@ const ProfileMenu = ({ person }: { person: Pick<Person, "id" | "name"> }) => {
   const { safetyItems, safetySheets } = useSafetyMenu({
     item: { type: "profile", id: person.id },
     person,
-    onBlocked: () => navigation.goBack(),
+    onBlocked: () => {
+      if (navigation.isFocused()) navigation.goBack()
+    },
   })
   return (
     <>

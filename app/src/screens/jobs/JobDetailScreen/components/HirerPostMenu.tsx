@@ -14,7 +14,9 @@ const HirerPostMenu = ({ job, hirerId }: { job: Job; hirerId: string }) => {
   const { safetyItems, safetySheets } = useSafetyMenu({
     item: { type: "job", id: job.id },
     person: { id: hirerId, name: job.company },
-    onBlocked: () => navigation.goBack(),
+    onBlocked: () => {
+      if (navigation.isFocused()) navigation.goBack()
+    },
   })
   return (
     <>
