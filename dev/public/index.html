@@ -22,6 +22,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Focusing a field of a sheet that is still rising would scroll the sheet's containers. */
+      #root div:has([role="dialog"]) {
+        overflow: clip !important;
+      }
       /* Tailwind's reset would override placeholderTextColor. */
       #root ::placeholder {
         color: var(--placeholderTextColor);

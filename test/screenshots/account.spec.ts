@@ -27,6 +27,8 @@ test("settings", async ({ server, openApp, t, capture }) => {
   }
   await page.getByText(/1\.\d+\.\d+/).scrollIntoViewIfNeeded()
   await capture(page, "tab-end")
+  await page.getByRole("button", { name: t("account:sign_out"), exact: true }).click()
+  await capture(page, "sign-out")
 })
 
 test("standing", async ({ server, openApp, t, language, capture }) => {

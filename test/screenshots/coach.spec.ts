@@ -55,3 +55,18 @@ test("coach", async ({ server, openApp, t, language, capture }) => {
   await expect(page.getByText(t("coach:needs_connection"))).toBeVisible()
   await capture(page, "offline")
 })
+
+test("check-in and About me", async ({ server, openApp, t, language, capture }) => {
+  const seeker = await server.signInAs("seeker")
+  const { items: trackers } = await seeker.call("listTrackers")
+  const { id } = trackers.find(({ stage }) => stage === "interview")
+  const page = await openApp(seeker, `/coach?checkinTrackerId=${id}`)
+  await expect(createCoachSteps(page, t).latestExchange).toBeVisible()
+  await capture(page, "check-in")
+
+  const newcomerPage = await openApp(await server.signUp())
+  await createCoachSteps(newcomerPage, t).ask(QUESTIONS[language].about)
+  const saveButton = newcomerPage.getByText(t("coach:about_me_save"))
+  await expect(() => saveButton.scrollIntoViewIfNeeded()).toPass()
+  await capture(newcomerPage, "about-me-proposal")
+})

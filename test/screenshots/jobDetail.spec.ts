@@ -27,8 +27,11 @@ for (const [scene, condition] of Object.entries(SCENES)) {
 test("returning from the original ad", async ({ server, openApp, t, capture }) => {
   const [job] = await server.context.db.select().from(jobs).where(SCENES.imported)
   const page = await openApp(await server.signUp(), `/jobs/${job.id}`)
+  const originalPage = page.context().waitForEvent("page")
   await page.getByRole("button", { name: t("trackers:open_original") }).click()
+  await originalPage
+  await page.bringToFront()
   await page.getByTestId("close-page-viewer").click()
-  await expect(page.getByRole("button", { name: t("trackers:did_you_apply_yes") })).toBeVisible()
+  await expect(page.getByRole("button", { name: t("trackers:did_you_apply_yes") })).toBeInViewport()
   await capture(page, "did-you-apply")
 })

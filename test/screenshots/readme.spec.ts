@@ -10,6 +10,7 @@ import { expect, LAYOUT_SETTLE_MS, test } from "./harness/fixtures.ts"
 import { SCREENSHOTS_DIRECTORY } from "./harness/output.ts"
 
 const GAP = 36
+const STATUS_BAR_HEIGHT = 36
 const CORNER_RADIUS = 44
 const BACKGROUND = "#E9E9EE"
 
@@ -18,7 +19,10 @@ const TEXTS = {
     jobSearch: "accountant job in Mansoura or from home, I just graduated",
     freelancerSearch: "logo designer",
     freelancerName: "Mona Adel",
-    question: "Can you do the logo and the menu by Thursday?",
+    questions: [
+      "Hi Mona, I'm opening a café in Smouha.",
+      "Can you do the logo and the menu by Thursday?",
+    ],
     answer: "Yes, both for 2,500. Call me on 01000000002",
     scope: "Logo with 3 concepts and a 2-page menu",
   },
@@ -26,11 +30,14 @@ const TEXTS = {
     jobSearch: "عايز شغل محاسب في المنصورة أو من البيت، لسه متخرج",
     freelancerSearch: "مصمم لوجو",
     freelancerName: "منى عادل",
-    question: "ينفع اللوجو والمنيو يخلصوا الخميس؟",
+    questions: ["أهلًا يا منى، بفتح كافيه في سموحة. ينفع اللوجو والمنيو يخلصوا الخميس؟"],
     answer: "أيوه، الاتنين بـ2,500. كلّمني على 01000000002",
     scope: "لوجو بـ3 أفكار ومنيو صفحتين",
   },
 }
+
+const addStatusBarInset = (screenshot) =>
+  sharp(screenshot).extend({ top: STATUS_BAR_HEIGHT, background: "white" }).toBuffer()
 
 const writeOverview = async (screenshots, outputPath) => {
   const { width, height } = await sharp(screenshots[0]).metadata()
@@ -67,7 +74,7 @@ test("the README's picture, to copy into docs/images", async ({ server, openApp,
     await expect(locator.first()).toBeVisible()
     await locator.page().evaluate(() => document.activeElement.blur())
     await locator.page().waitForTimeout(2 * LAYOUT_SETTLE_MS)
-    screenshots.push(await locator.page().screenshot())
+    screenshots.push(await addStatusBarInset(await locator.page().screenshot()))
   }
 
   const seeker = await server.signInAs("seeker")
@@ -96,7 +103,7 @@ test("the README's picture, to copy into docs/images", async ({ server, openApp,
   const freelancer = await server.signUp({ name: texts.freelancerName })
   await publishProfile(freelancer)
   const chat = await startChat(server, { hirer, freelancer })
-  await sendText(server, chat, hirer, texts.question)
+  for (const question of texts.questions) await sendText(server, chat, hirer, question)
   await sendText(server, chat, freelancer, texts.answer)
   await freelancer.call("proposeDeal", {
     params: chat.params,

@@ -35,8 +35,11 @@ test("jobs tab", async ({ openApp, server, t, language, capture }) => {
   await capture(page, "skill-sheet")
 })
 
-test("jobs that fit a rate", async ({ openApp, server, t, capture }) => {
-  const page = await openApp(await signUpFreelancer(server), "/jobs")
+test("jobs that fit a rate", async ({ openApp, server, t, language, capture }) => {
+  const page = await openApp(
+    await signUpFreelancer(server, { account: { lang: language } }),
+    "/jobs",
+  )
   await page.getByRole("button", { name: t("search:fits_rate"), exact: true }).click()
   await expect(page.getByRole("heading", { name: t("search:searching") })).toBeHidden()
   await expect(page.getByTestId("job-card").first()).toContainText(t("jobs:fits_rate"))

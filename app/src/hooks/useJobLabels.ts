@@ -4,6 +4,7 @@ import { useFormatters } from "./useFormatters.ts"
 import { useLanguage } from "./useLanguage.ts"
 
 const SITE_NAME = /^https?:\/\/(?:[^/@]*@)?(?:www\.)?([^/:?#]+)/i
+const NO_BREAK_SPACE = "\u00A0"
 
 /** A job's place and origin as short lines in the interface language. */
 export const useJobLabels = (job: Job) => {
@@ -14,7 +15,8 @@ export const useJobLabels = (job: Job) => {
   const place = (job.town ?? (job.city && GOVERNORATE_NAMES[job.city]))?.[language]
   const places =
     place && job.other_cities.length > 0 ? `${place} +${job.other_cities.length}` : place
-  const workplace = job.remote ? [t("remote")] : [places, t("on_site")]
+  const workMode = t(job.remote ? "remote" : "on_site").replaceAll(" ", NO_BREAK_SPACE)
+  const workplace = job.remote ? [workMode] : [places, workMode]
   const siteName = job.source === "external" ? job.original_url?.match(SITE_NAME)?.[1] : undefined
 
   return {

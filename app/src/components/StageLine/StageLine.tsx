@@ -3,6 +3,7 @@ import clsx from "clsx"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import Text from "#components/Text/Text.tsx"
+import { useLanguage } from "#hooks/useLanguage.ts"
 import { colors } from "#theme/tokens.ts"
 
 const PALETTES = {
@@ -32,6 +33,7 @@ interface StageLineProps {
 /** A job's five stages, drawn as a metro line with stations. */
 const StageLine = ({ stage, isInverse = false, className }: StageLineProps) => {
   const { t } = useTranslation()
+  const { language } = useLanguage()
   const palette = PALETTES[isInverse ? "inverse" : "light"]
   const currentIndex = STAGES.indexOf(stage)
 
@@ -54,8 +56,9 @@ const StageLine = ({ stage, isInverse = false, className }: StageLineProps) => {
     >
       {STAGES.map((markerStage, index) => {
         const isCurrent = index === currentIndex
+        const hasLongLabel = language === "en" && markerStage === "interview"
         return (
-          <View key={markerStage} className="flex-1 gap-1">
+          <View key={markerStage} className={clsx("gap-1", hasLongLabel ? "flex-[1.2]" : "flex-1")}>
             <View className="h-[18px] flex-row items-center">
               <View
                 className="-me-px h-1 flex-1"

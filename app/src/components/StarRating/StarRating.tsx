@@ -19,12 +19,12 @@ const StarRating = ({ value, variant = "average", caption, size = 14 }: StarRati
   const { t } = useTranslation()
   const figure = variant === "average" ? value.toFixed(1) : String(value)
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1.5">
+    <View className="flex-row flex-wrap items-start gap-x-1.5">
       <View
         accessible
         role="img"
         aria-label={t("rating_value", { value: figure })}
-        className="flex-row items-center gap-[3px]"
+        className="min-h-[18px] flex-row items-center gap-[3px]"
       >
         {variant === "stars" ? (
           STAR_VALUES.map((starValue) => (

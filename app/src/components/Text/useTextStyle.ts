@@ -37,7 +37,8 @@ export const useTextStyle = (text: string, options: TextStyleOptions = {}) => {
   const defaultAlignment = isUserText && writingDirection !== direction ? "end" : "start"
 
   return {
-    ...getFontStyle(variant, getFontScript(text, language), weight),
+    // Arabic metrics would push digits and bullets off centre, so text without letters is Latin.
+    ...getFontStyle(variant, getFontScript(text, "en"), weight),
     color: colors[color],
     textAlign: toTextAlign(align ?? defaultAlignment, isRtl),
     writingDirection,

@@ -16,8 +16,10 @@ const SAVE_INTERVAL_MS = 300
 export const persistQueryClient = (queryClient: QueryClient, store: AppStore, callApi: CallApi) => {
   // A query's `meta` is that of its latest observer, so a request to persist it is remembered here.
   const persistedHashes = new Set<string>()
+  let hasUnsavedQuery = false
 
   const saveSnapshot = () => {
+    hasUnsavedQuery = false
     const snapshot = createOfflineSnapshot(queryClient, ({ queryHash }) =>
       persistedHashes.has(queryHash),
     )
@@ -40,13 +42,15 @@ export const persistQueryClient = (queryClient: QueryClient, store: AppStore, ca
 
   const unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
     const { meta, queryHash } = event.query
-    const isNewlyPersisted = meta?.isPersisted && !persistedHashes.has(queryHash)
-    const hasNewData = event.type === "updated" && event.action.type === "success"
-    // React Query adds a query during rendering, when the store must not change.
-    if (event.type === "added") return
-    if (isNewlyPersisted) persistedHashes.add(queryHash)
+    if (meta?.isPersisted && !persistedHashes.has(queryHash)) {
+      persistedHashes.add(queryHash)
+      hasUnsavedQuery = true
+    }
     if (!persistedHashes.has(queryHash)) return
-    if (isNewlyPersisted || hasNewData || event.type === "removed") saveThrottled()
+    // Other events can fire during rendering, when the store must not change.
+    const hasNewData = event.type === "updated" && event.action.type === "success"
+    const isNewlyObserved = event.type === "observerAdded" && hasUnsavedQuery
+    if (hasNewData || isNewlyObserved || event.type === "removed") saveThrottled()
   })
   const unsubscribeFromMutations = queryClient.getMutationCache().subscribe((event) => {
     if (event.type === "updated" && event.mutation.meta?.isQueuedOffline) saveSnapshot()

@@ -1,6 +1,7 @@
 import { EMPTY_ABOUT_ME } from "@sekka/contract"
 import { beforeEach, describe, expect, it } from "vitest"
 import { addJob } from "../../../../test/server/addJob.ts"
+import { PUBLISHED_PROFILE } from "../../../../test/server/freelancers.ts"
 import { setUpTestServer } from "../../../../test/server/testServer.ts"
 import { ACCOUNTANT_JOB } from "../../../../test/server/trackers.ts"
 
@@ -48,6 +49,13 @@ describe("job fit", () => {
       ["Familiarity with e-invoicing", "missing"],
       ["Good English", "unknown"],
     ])
+  })
+
+  it("counts the skills of the freelancer profile", async () => {
+    await user.call("saveProfile", { body: { ...PUBLISHED_PROFILE, skills: ["excel"] } })
+    const { id } = await addJob(server, ACCOUNTANT_JOB)
+    const { requirements } = await user.call("getJobFit", { params: { id } })
+    expect(requirements.find(({ quote }) => quote === "Good Excel").status).toBe("met")
   })
 
   it("is 404 for a job that somebody else pasted", async () => {

@@ -1,5 +1,6 @@
 import { endpoints, isAboutMeEmpty, type Language, type RequirementFit } from "@sekka/contract"
 import { upperFirst } from "es-toolkit"
+import { findProfile } from "#features/freelancers/profiles.ts"
 import { getVisibleJob } from "#features/jobs/visibleJobs.ts"
 import { assessJobFit, type AssessedRequirement } from "#features/requirements/assessJobFit.ts"
 import { toConcepts } from "#language/index.ts"
@@ -38,7 +39,14 @@ export const aboutMeRoutes = [
 
   defineRoute(endpoints.getJobFit, async (context, { user, params, language }) => {
     const job = await getVisibleJob(context, user.id, params.id)
-    const aboutMe = await loadAboutMe(context, user.id)
+    const [savedAboutMe, profile] = await Promise.all([
+      loadAboutMe(context, user.id),
+      findProfile(context, user.id),
+    ])
+    const aboutMe = {
+      ...savedAboutMe,
+      skills: [...savedAboutMe.skills, ...toConcepts(profile?.skills ?? [])],
+    }
     return {
       has_about_me: !isAboutMeEmpty(aboutMe),
       requirements: assessJobFit(job, aboutMe).map((requirement) =>

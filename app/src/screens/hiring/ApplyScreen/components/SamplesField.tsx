@@ -5,6 +5,7 @@ import { useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import Field from "#components/Field/Field.tsx"
 import PortfolioUploader from "#components/PortfolioUploader/PortfolioUploader.tsx"
+import Text from "#components/Text/Text.tsx"
 import { showToast } from "#components/Toast/toastStore.ts"
 import type { ApplicationFormControl } from "#services/hiring/applicationForm.ts"
 
@@ -39,10 +40,12 @@ const SamplesField = ({ control, portfolio }: SamplesFieldProps) => {
   return (
     <Field
       label={t("your_samples")}
-      hint={t("your_samples_hint", { limit: MAX_SAMPLE_COUNT })}
       counter={`${selectedIds.length}/${MAX_SAMPLE_COUNT}`}
       error={fieldState.error?.message}
     >
+      <Text variant="caption" color="muted">
+        {t("your_samples_hint", { limit: MAX_SAMPLE_COUNT })}
+      </Text>
       <PortfolioUploader items={portfolio} selectedIds={selectedIds} onItemPress={handleToggle} />
     </Field>
   )
