@@ -60,9 +60,8 @@ export const matchPeerOf = (userId: string | SQLWrapper) =>
 /** Selects an AccessedConversation. */
 export const ACCESSED_CONVERSATION_COLUMNS = {
   ...getTableColumns(conversations),
-  // Outside a scalar subquery, the planner may answer each EXISTS by hashing every user.
-  isReadOnly: sql<boolean>`(select not (${isActiveUser(conversations.hirerId)}
-    and ${isUserVisibleTo(conversations.hirerId, conversations.freelancerId)}))`,
+  isReadOnly: sql<boolean>`not (${isActiveUser(conversations.hirerId)}
+    and ${isUserVisibleTo(conversations.hirerId, conversations.freelancerId)})`,
 }
 
 export const getRole = (conversation: ConversationRow, userId: string): DealRole =>
