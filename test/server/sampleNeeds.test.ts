@@ -57,3 +57,9 @@ describe.each(NEEDS)("%s", (text, fittingNames) => {
     expect(jobPostInputSchema.safeParse(draft).error).toBeUndefined()
   })
 })
+
+it("offers no teacher of another subject for physics", async () => {
+  const reply = await hirer.call("sendHireMessage", { body: { text: "physics teacher" } })
+
+  expect(reply.freelancers).toEqual([])
+})

@@ -37,6 +37,9 @@ describe("a request for work that resembles something else", () => {
     "اترفدت من الشغل ومحتاج شغل سواق",
     "I quit my job last month, looking for something in marketing",
     "I know how to edit videos, any job for that?",
+    "CS agent",
+    "بعمل بوستات",
+    "بعمل انترفيوهات وبفرز سيفيهات",
     "linkedin ads specialist",
     "gap analysis consultant",
     "salam 3alekom 3ayez shoghl cashier",
@@ -82,6 +85,7 @@ describe("common questions", () => {
     ["ولو عايز اسيب شغلي اعمل ايه", "notice period"],
     ["ينفع اشتغل وانا لسه ماخلصتش الجيش؟", "military status"],
     ["how much should I charge for a logo?", "your hours"],
+    ["مديري بيهيني قدام الناس", "isn't your fault"],
     ["ana khayfa mn el interview", "That's normal"],
   ])("%s gets its own answer", async (text, expected) => {
     expect((await understand(text)).question.answer.en).toContain(expected)

@@ -1,5 +1,5 @@
 import type { FreelancerCard } from "@sekka/contract"
-import { compact } from "es-toolkit"
+import { compact, isEqual } from "es-toolkit"
 import type { FreelancerSearch } from "#features/freelancers/search/searchFreelancers.ts"
 import {
   listProviderIds,
@@ -23,11 +23,13 @@ export interface Attempt extends WorkMatch, Pick<FreelancerSearch, "maxPriceEgp"
   isOverBudget: boolean
 }
 
-/** An occupation's parent can be as wide as "technician", so its services stand in for it instead. */
-const listSubstituteIds = ({ id, kind, parentId }: VocabularyEntry) =>
-  kind === "skill"
-    ? compact([parentId, ...listProviderIds(id)])
-    : listTypicalServiceIds(id).slice(0, 1)
+const listSubstituteIds = ({ id, kind, parentId }: VocabularyEntry) => {
+  if (kind === "skill") return compact([parentId, ...listProviderIds(id)])
+  // Neither "teacher" nor "private lessons" is a substitute for a physics teacher.
+  return listTypicalServiceIds(id)
+    .slice(0, 1)
+    .filter((serviceId) => isEqual(listProviderIds(serviceId), [id]))
+}
 
 /** Lists ever broader readings of a need. */
 const listWorkMatches = ({ conceptId, detailIds }: Need): WorkMatch[] => {

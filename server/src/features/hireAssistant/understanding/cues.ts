@@ -10,7 +10,7 @@ const MARKER_PHRASES = {
   self: `i am, im, we are, i have, we have, i own, we own, i run, we run, i work as, i sell, we sell,
     i make, opening, opened, starting, launching,
     انا, احنا, عندي, عندنا, صاحب, فاتح, فتحت, هفتح, بفتح, ببيع, بنبيع, بشتغل, بعمل, ana`,
-  purpose: `for, about, عشان, علشان, عن, بتاع, بتاعت, l, le, li, lel, lil`,
+  purpose: `for, about, عشان, علشان, عن, لمشروع, بتاع, بتاعت, l, le, li, lel, lil`,
   conjunction: `and, plus, then, w, we, wa, و`,
   also: `also, too, as well, add, كمان, برضه, برضو, ضيف`,
   negation: `not, dont, no, instead of, without, forget, never mind, مش, بلاش, بدل, من غير, سيبك من`,

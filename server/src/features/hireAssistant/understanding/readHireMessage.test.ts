@@ -26,6 +26,7 @@ describe("needs", () => {
     "A logo for my online store",
     "I'm a photographer and I need a logo",
     "dentist logo",
+    "عايزة لوجو بالعربي لمشروع كروشيه",
     "The website is ready, now we need a logo",
     "عايز لوجو للمخازن والمبيعات",
     "3ayez logo le ma7al 7alawiat",

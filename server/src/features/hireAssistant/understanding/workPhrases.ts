@@ -10,6 +10,7 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
   "social-media-design": `design posts, instagram posts, facebook posts, يصمم بوستات, بوستات`,
   "presentation-design": `presentation, slides, deck, powerpoint, باوربوينت, بوربوينت, برزنتيشن, بريزنتيشن, سلايدز`,
   "company-profile-design": `profile brochure, business profile, سابقه اعمال`,
+  "packaging-design": `packaging, باكدجينج`,
   "invitation-design": `invites, دعاوي, دعوات`,
   "portrait-drawing": `draw portrait, draw photo, يرسم بورتريه, يرسم صوره`,
   "room-design": `design flat, design villa, design room, design home, decorate flat, decorate home,
@@ -21,13 +22,15 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
   "product-photography": `product pictures, shoot products, item photos, يصور بضاعه, صور بضاعه`,
   "food-photography": `food pictures, dish photos, shoot dishes, shoot menu, صور اطباق`,
   "video-editor": `edit video, cut video, edit footage, edit clips, يمنتج, يقص فيديو, يظبط فيديو`,
+  "explainer-video": `explainer animation, animated video, فيديو رسوم متحركه, فيديو كرتون`,
   "logo-animation": `animate logo, move logo, يتحرك لوجو`,
   "voice-over": `vo, narrator, narrate, read script, record voice, يسجل صوت, يقرا كتاب, بصوته, بصوتها,
     صوت رجالي, صوت نسائي`,
 
   // Writing
   translator: `translate, translated, يترجم, اترجم, يتترجم`,
-  "document-translation": `translate certificate, translate document, translate papers`,
+  "document-translation": `translate certificate, translate document, translate papers, translate cv,
+    اترجم cv, اترجم سي في`,
   "legal-translation": `translate contract`,
   subtitling: `translate video, يترجم فيديو`,
   transcription: `transcribe, type up, يفرغ, تتفرغ`,
@@ -37,7 +40,7 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
 
   // Software and marketing
   website: `site, موقع, سايت`,
-  "online-store": `sell online, ابيع اونلاين, ابيع اون لاين, ابيع النت`,
+  "online-store": `sell online, shopify store, shopify shop, woocommerce store, متجر شوبيفاي, ابيع اونلاين, ابيع اون لاين, ابيع النت`,
   "payment-integration": `card payments, online payments, دفع اونلاين, دفع فيزا`,
   "website-maintenance": `fix website, fix site, slow website, website hacked, موقع بطيء, موقع واقع`,
   "mobile-app": `application, android app, ios app, iphone app`,
@@ -54,6 +57,8 @@ const WORK_PHRASES_BY_CONCEPT_ID: Record<string, string> = {
   "company-formation": `register company, set up company, incorporate, اسجل شركه, ااسس شركه,
     افتح شركه, سجل تجاري`,
   "trademark-registration": `trademark, register brand, علامه تجاريه, اسجل براند`,
+  "financial-audit": `ميزانيه معتمده`,
+  "legal-advice": `legal action, قانونيا`,
   "contract-drafting": `contract, agreement, lease, عقد`,
 
   // Home

@@ -80,11 +80,11 @@ const namesSkill = (answer: string, skillId: string) =>
 /**
  * How an answer's words relate to its question.
  * - clear: it has several of the question's words, or names its skill.
- * - trade: it speaks of the question's trade.
+ * - partial: it speaks of the question's trade, or fits no other question better.
  * - unknown: it has too few listed words to tell, as a good answer in other words may.
  * - other: it is about another question, or not about work.
  */
-export type Relevance = "clear" | "trade" | "unknown" | "other"
+export type Relevance = "clear" | "partial" | "unknown" | "other"
 
 export const createRelevanceJudge = (sessionQuestions: Question[]) => {
   const questions = uniq([...sessionQuestions, ...Object.values(GENERAL_QUESTIONS).flat()])
@@ -102,7 +102,8 @@ export const createRelevanceJudge = (sessionQuestions: Question[]) => {
     const isOutnumbered = !skillId && rivalCount >= Math.max(ownCount * 2, ownCount + RIVAL_MARGIN)
     if (isOutnumbered && !isInTrade) return "other"
     if (ownCount >= MIN_CLEAR_MATCH_COUNT) return "clear"
-    if (isInTrade) return "trade"
-    return countListedWords(answer, LEISURE_WORDS) >= MIN_CLEAR_MATCH_COUNT ? "other" : "unknown"
+    if (isInTrade) return "partial"
+    if (countListedWords(answer, LEISURE_WORDS) >= MIN_CLEAR_MATCH_COUNT) return "other"
+    return ownCount > 0 && ownCount === rivalCount ? "partial" : "unknown"
   }
 }

@@ -8,7 +8,7 @@ import { OUTLINES, remarks } from "./messages.ts"
 import { createRelevanceJudge, type Relevance } from "./relevance.ts"
 
 const MIN_REPEATED_WORD_SHARE = 0.8
-const RELEVANCE_ORDER: Relevance[] = ["clear", "trade", "unknown", "other"]
+const RELEVANCE_ORDER: Relevance[] = ["clear", "partial", "unknown", "other"]
 const ACCEPTED_VERDICTS: Assessment["verdict"][] = ["strong", "fair", "unrated"]
 
 const isSameAnswer = (first: string, second: string) => {

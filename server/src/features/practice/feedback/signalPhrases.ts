@@ -34,7 +34,7 @@ export const SIGNAL_PHRASES = {
   cliche: `professional way, professionally, ربنا يسهل, باحترافيه, hard worker, hard working,
     work hard, my best, team player, fast learner, quick learner, perfectionist, passionate,
     very good, handle anything, do anything, get along with everyone, whatever, somehow, stuff,
-    no problem, مجتهد, طموح, اللي عليا, اقصي جهدي, اي حاجه, كل حاجه, كويس جدا, هتصرف, بتصرف, عادي`,
+    no problem, مجتهد, طموح, اللي عليا, اقصي جهدي, اي حاجه, كويس جدا, هتصرف, بتصرف, عادي`,
   giveUp: `dont know, do not know, idk, no idea, not sure, cant remember, dont remember, skip, pass,
     no comment, nothing, never, معرفش, ماعرفش, ما اعرفش, مش عارف, لا اعرف, معنديش فكره, مش فاكر,
     مش متاكد, مفيش, محصلش`,

@@ -7,6 +7,8 @@ import { createColloquialMatcher } from "../colloquialMatcher.ts"
 import { readMessage, type MessageReading } from "../readMessage.ts"
 import type { IntentRule } from "./intentRule.ts"
 
+/** The person complained about is not the work requested. */
+const COLLEAGUE = /(?:my|the) (?:manager|supervisor)|مدير(?:ت?ي|نا)|المدير|المشرف|mode+ry/i
 const PERMISSION_QUESTION = /ينفع|\b(?:can i|ye?nfa3)\b/i
 
 const getMatcher = once(() =>
@@ -35,7 +37,9 @@ export const matchCommonQuestion: IntentRule = ({ text, state }, { hasCue, names
   const match = maxBy(matches, ({ startIndex, endIndex }) => endIndex - startIndex)
   if (!match) return null
 
-  const otherWords = readMessage(text.slice(0, match.start) + text.slice(match.end))
+  const otherWords = readMessage(
+    (text.slice(0, match.start) + text.slice(match.end)).replace(COLLEAGUE, ""),
+  )
   const isPartOfJobTitle =
     namesWork && !otherWords.namesWork && !hasCue("how", "howMuch", "question")
   return isPartOfJobTitle || asksForWork(otherWords, state.query === null)

@@ -15,9 +15,9 @@ const DRAW = `draw, drawn, drawing, sketch, illustrate, artist, painting, يرس
 const EDIT = `edit, editor, cut, trim, turn into, يمنتج, مونتاج, مونتير, يقص, يقطع, يركب, ايديت`
 const TRANSLATE = `translate, translation, translator, in english, into english, to english,
     in arabic, into arabic, to arabic, into german, into french, embassy, in german, in french,
-    to german, to french, visa, certified, arabic version, english version, يترجم, ترجمه, مترجم,
-    للانجليزي, للعربي, للالماني, سفاره, بالانجليزي, بالالماني, بالعربي, بالفرنساوي, للفرنساوي,
-    معتمد, تاشيره`
+    to german, to french, visa, certified, arabic version, english version, to italian, to russian,
+    to spanish, to turkish, يترجم, ترجمه, مترجم, للانجليزي, للعربي, للالماني, سفاره, بالانجليزي,
+    بالالماني, بالعربي, بالفرنساوي, للفرنساوي, معتمد, تاشيره, للايطالي, للتركي, للروسي`
 const VIDEO = `video, film, episode, documentary, فيديو, فيديوهات, فيلم, حلقه`
 
 export const CREATIVE_SITUATIONS: Situation[] = [
@@ -151,7 +151,8 @@ export const CREATIVE_SITUATIONS: Situation[] = [
   ["youtube-editing", `youtube, channel, vlog, يوتيوب, قناه, فلوج`, `${EDIT}, footage, raw`],
   [
     "video-editor",
-    `${VIDEO}, footage, filmed, recorded, webinar, lessons i filmed, clips, لقطات, صورت, ماتريال`,
+    `${VIDEO}, footage, filmed, recorded, webinar, lessons i filmed, clips, course recording,
+    screen recording, لقطات, صورت, ماتريال`,
     `${EDIT}, put together, music, minute, highlights, intro, transitions, colour grade, remove,
     shorten, phones, one, merge, combine, يجمع, يظبط, مزيكا, دقايق, دقيقه, ملخص, مقدمه, انترو, يشيل,
     يختصر, مؤثرات, يعدل, يدمج`,

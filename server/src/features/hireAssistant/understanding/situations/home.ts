@@ -111,8 +111,8 @@ export const HOME_SITUATIONS: Situation[] = [
   [
     "furniture-repair",
     FURNITURE,
-    `${FAULT}, wobbly, wobble, creak, squeak, hinge, loose, fell, واقع, وقع, مخلوع, اتخلع, يزيق,
-    مفصلات, ملخلخ, يتهز, يقفل, يحك`,
+    `${FAULT}, wobbly, wobble, creak, squeak, hinge, loose, fell, polish, varnish, restore, واقع,
+    وقع, مخلوع, اتخلع, يزيق, مفصلات, ملخلخ, يتهز, يقفل, يحك, استر, يلمع`,
   ],
   [
     "custom-furniture",
@@ -173,8 +173,9 @@ export const HOME_SITUATIONS: Situation[] = [
     مساحه, من جوه, ريسيبشن, بلكونه, متر`,
     `furnish, decorate, decor, style, colour, color, cramped, makeover, bigger, ideas, arrange,
     cosy, cozy, empty, furniture, moodboard, redo, transform, design, redesign, designer, layout,
-    dark, cluttered, يفرش, فرش, ديكور, الوان, ضيق, يستغل, توزيع, مودرن, افكار, اوسع, يرتب, عفش,
-    فاضي, استايل, يتخيل, يغير شكل, يصمم, تصميم, مصمم, مهندس ديكور, مهندسه ديكور, محتار`,
+    dark, cluttered, refresh, يفرش, فرش, ديكور, الوان, ضيق, يستغل, توزيع, مودرن, افكار, اوسع, يرتب,
+    عفش, فاضي, استايل, يتخيل, يغير شكل, يصمم, تصميم, مصمم, مهندس ديكور, مهندسه ديكور, محتار,
+    يجدد شكل`,
   ],
   [
     "architectural-design",
@@ -210,7 +211,7 @@ export const HOME_SITUATIONS: Situation[] = [
   [
     "furniture-moving",
     `${HOME}, furniture, stuff, boxes, عفش, اثاث, يعزل, هنعزل, نعزل`,
-    `move, relocate, truck, ينقل, نقل, يعزل, عزال, ونش, شقه جديده, اول الشهر, عربيه`,
+    `move, relocate, truck, movers, ينقل, نقل, يعزل, عزال, ونش, شقه جديده, اول الشهر, عربيه, عمال`,
   ],
   [
     "car-repair",
@@ -257,4 +258,5 @@ export const HOME_SITUATIONS: Situation[] = [
   ],
   ["laundry", `clothes, shirts, هدوم, قمصان`, `iron, wash, يكوي, مكوه, يغسل`],
   ["tyre-service", `tyre, tire, فرده, كاوتش, عجله`, `flat, puncture, burst, نايم, مخروم, فرقعت`],
+  ["leak-repair", `الدش, دش`, `يسرب, ينقط, ميه, خلاط, خرطوم`],
 ]

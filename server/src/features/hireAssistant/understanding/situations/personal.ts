@@ -85,7 +85,7 @@ export const PERSONAL_SITUATIONS: Situation[] = [
   [
     "embroidery",
     `embroider, stitch, crochet, stitched, sewn on, monogrammed, يطرز, مطرز, كروشيه`,
-    `${REQUEST}, name, logo, apron, shirt, cap, towel, اسم, منديل, لوجو, مريله, تيشيرت, فوط`,
+    `${REQUEST}, name, apron, shirt, cap, towel, اسم, منديل, مريله, تيشيرت, فوط`,
   ],
   ["leatherwork", `leather, جلد`, `wallet, bag, belt, handmade, محفظه, شنطه, حزام, طبيعي`],
   [
@@ -128,11 +128,7 @@ export const PERSONAL_SITUATIONS: Situation[] = [
     `clown, magician, puppet, entertain, مهرج, بلياتشو, ساحر, اراجوز, يسلي, يلعب`,
     `${PARTY}, kid, children, اطفال, عيال`,
   ],
-  [
-    "live-music",
-    `band, singer, violinist, zaffa, فرقه, مطرب, زفه, عازف, يغني`,
-    `${WEDDING}, ${PARTY}`,
-  ],
+  ["live-music", `band, singer, violinist, zaffa, فرقه, مطرب, زفه, عازف`, `${WEDDING}, ${PARTY}`],
   [
     "babysitting",
     `baby, toddler, kid, children, son, daughter, twins, newborn, year old, بيبي, طفل, اطفال, عيال,
