@@ -43,7 +43,7 @@ test("on a slow phone, a save shows before the server answers", async ({ server,
     .first()
     .elementHandle()
   await saveButton.click()
-  await expect.poll(() => saveButton.textContent()).toBe("Saved")
+  await expect.poll(() => saveButton.getAttribute("aria-label")).toBe("Saved")
 })
 
 test("on a slow phone, a tick shows before the server answers", async ({ server, openApp }) => {

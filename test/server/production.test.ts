@@ -6,7 +6,7 @@ import { join } from "node:path"
 import { text as readText } from "node:stream/consumers"
 import { promisify } from "node:util"
 import { SMTPServer } from "smtp-server"
-import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest"
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest"
 import { createScratchDatabase, dropDatabase } from "../../dev/server/localDatabase.ts"
 import {
   buildProductionServer,
@@ -24,24 +24,25 @@ const smtpServer = new SMTPServer({
     smtpServer.emit("mail", await readText(stream), accept),
 })
 
+// Starting the server is slow, so the tests share one process and the destructive ones come last.
+let release
+
 beforeAll(async () => {
   await once(smtpServer.listen(0, "127.0.0.1"), "listening")
   await buildProductionServer()
-})
-afterAll(() => void smtpServer.close())
-
-const startRelease = async () => {
   const databaseUrl = await createScratchDatabase()
-  const release = await startProductionProcess(databaseUrl, {
+  const server = await startProductionProcess(databaseUrl, {
     SMTP_URL: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
     LOG_LEVEL: "silent",
   })
-  onTestFinished(async () => {
-    await release.stop("SIGKILL")
-    await dropDatabase(databaseUrl)
-  })
-  return { ...release, databaseUrl, visitor: createApiClient(release.origin) }
-}
+  release = { ...server, databaseUrl, visitor: createApiClient(server.origin) }
+})
+
+afterAll(async () => {
+  await release.stop("SIGKILL")
+  await dropDatabase(release.databaseUrl)
+  smtpServer.close()
+})
 
 /** Asks for a code, and holds the request open until `finish` accepts its mail. */
 const startCodeRequest = async ({ visitor }, identifier) => {
@@ -68,7 +69,6 @@ it(
   "signs in by mail, imports a file and finds its job with the coach",
   { timeout: 90_000 },
   async () => {
-    const release = await startRelease()
     const identifier = "nour@example.com"
     const { code, finish } = await startCodeRequest(release, identifier)
     await finish()
@@ -93,20 +93,24 @@ it(
   },
 )
 
-it("finishes an open request before it exits", async () => {
-  const release = await startRelease()
-  const { finish } = await startCodeRequest(release, "nour@example.com")
+describe("with a request open and the database gone", () => {
+  let openRequest
 
-  const exitCode = release.stop()
-  await expect.poll(() => isServerHealthy(release.origin), { timeout: 10_000 }).toBe(false)
+  beforeAll(async () => {
+    openRequest = await startCodeRequest(release, "samir@example.com")
+    await dropDatabase(release.databaseUrl)
+  })
 
-  expect([await finish(), await exitCode]).toEqual([{ resend_after_seconds: 60 }, 0])
-})
+  it("reports the lost database on /health", async () => {
+    expect((await fetch(`${release.origin}/health`)).status).toBe(503)
+  })
 
-it("reports a lost database on /health", async () => {
-  const release = await startRelease()
-  await dropDatabase(release.databaseUrl)
-  expect((await fetch(`${release.origin}/health`)).status).toBe(503)
+  it("finishes the request before it exits", async () => {
+    const exitCode = release.stop()
+    await expect.poll(() => isServerHealthy(release.origin), { timeout: 10_000 }).toBe(false)
+
+    expect([await openRequest.finish(), await exitCode]).toEqual([{ resend_after_seconds: 60 }, 0])
+  })
 })
 
 it("stops at start and names each missing or bad setting", async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
 import { setUpTestServer } from "../../../test/server/testServer.ts"
-import { resolveSamplePageUrl } from "../../resolveSamplePageUrl.ts"
+import { resolveSamplePageUrl } from "../../preview/resolveSamplePageUrl.ts"
 import { publishSampleJobs } from "../actions/publishSampleJobs.ts"
 import { loadSamplePostings } from "./samplePostings.ts"
 

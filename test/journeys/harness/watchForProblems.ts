@@ -10,7 +10,9 @@ export const watchForProblems = (context, problems) => {
     if (message.type() !== "error" || EXPECTED_NETWORK_LOG.test(message.text())) return
     problems.push(`Console error: ${message.text()} (${message.location().url})`)
   })
-  context.on("weberror", (webError) => problems.push(`Uncaught error: ${webError.error().stack}`))
+  context.on("weberror", (webError) =>
+    problems.push(`Uncaught error: ${webError.error().stack || webError.error()}`),
+  )
   context.on("request", (request) => {
     if (isExternal(new URL(request.url()))) problems.push(`External request: ${request.url()}`)
   })

@@ -82,7 +82,7 @@ export const loadConversations = async (
     own_review: ownReview && presentReview(ownReview),
     last_message: lastMessage && presentMessage(lastMessage, conversation.dealState),
     unread_count: conversation.lastSequence - row.readSequence,
-    peer_read_sequence: row.peerReadSequence,
+    peer_read_sequence: conversation.isReadOnly ? 0 : row.peerReadSequence,
     updated_at: conversation.updatedAt,
   }))
 }

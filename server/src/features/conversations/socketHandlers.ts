@@ -28,7 +28,7 @@ export const registerConversationHandlers = (context: ServerContext, socket: Use
     return {
       ...presentState(conversation),
       deal_version: conversation.dealVersion,
-      peer_read_sequence: peerReadSequence,
+      peer_read_sequence: conversation.isReadOnly ? 0 : peerReadSequence,
     }
   }
 

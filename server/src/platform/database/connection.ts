@@ -4,15 +4,23 @@ import pg from "pg"
 import type { Logger } from "pino"
 
 const CONNECTION_TIMEOUT_MS = 10_000
+// A new connection plans every prepared statement again, which delays whoever waits for it.
+const IDLE_TIMEOUT_MS = 600_000
 
 /** A pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>
 
-export const createPool = (databaseUrl: string, logger: Logger, maxConnections: number, sessionOptions = "") => {
+export const createPool = (
+  databaseUrl: string,
+  logger: Logger,
+  maxConnections: number,
+  sessionOptions = "",
+) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Compiling a plan costs more than it saves on queries as short as these.
     options: `-c jit=off ${sessionOptions}`,
   })

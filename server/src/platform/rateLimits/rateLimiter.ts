@@ -14,7 +14,12 @@ const MAX_CONNECTIONS = 3
 export const createRateLimiter = ({ clock, logger }: ServerPorts, settings: ServerSettings) => {
   // Its own pool, so that a caller inside a transaction never waits for a connection it holds.
   // A crash may lose the last few counts, which is better than waiting for the disk on each.
-  const pool = createPool(settings.databaseUrl, logger, MAX_CONNECTIONS, "-c synchronous_commit=off")
+  const pool = createPool(
+    settings.databaseUrl,
+    logger,
+    MAX_CONNECTIONS,
+    "-c synchronous_commit=off",
+  )
   const counters = new RateLimiterPostgres({
     storeClient: pool,
     storeType: "pool",

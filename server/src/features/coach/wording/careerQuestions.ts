@@ -108,4 +108,11 @@ export const CAREER_QUESTIONS: CommonQuestion[] = [
     },
     relatedTopic: "negotiation",
   },
+  {
+    phrases: `make a profile, create a profile, set up a profile, build a profile, اعمل بروفايل, اظبط البروفايل`,
+    answer: {
+      en: "Open Account and tap the profile card at the top. A headline, one skill and your rate are enough to publish it, and a few pictures of your work bring more messages.",
+      ar: "افتح «حسابي» ودوس على كارت البروفايل اللي فوق. عنوان ومهارة وسعرك كفاية عشان يتنشر، وكام صورة من شغلك هتجيب لك رسايل أكتر.",
+    },
+  },
 ]
