@@ -60,11 +60,13 @@ export const test = base.extend({
 export const restartOffline = async (page) => {
   const { previewOrigin } = readJourneySetup()
   const isServerUrl = (url) => url.origin !== previewOrigin
-  // The app saves its offline cache at most this long after a change.
-  await page.waitForTimeout(500)
+  // The app saves its offline cache on a shorter timer, which fires first however busy the page is.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1_000)))
   await page.route(isServerUrl, (route) => route.abort("internetdisconnected"))
   await page.context().setOffline(false)
-  await page.reload({ waitUntil: "networkidle" })
+  await page.reload()
+  // The preview renders only once its fonts have loaded.
+  await page.locator("#root > *").first().waitFor({ state: "attached" })
   await page.context().setOffline(true)
   await page.unroute(isServerUrl)
 }

@@ -10,7 +10,7 @@ const SYNC_INTERVAL_MS = 3_000
 const OFFLINE_MESSAGE_COUNT = 100
 const PREFETCHED_CONVERSATION_COUNT = 10
 
-/** The messages of an open chat. It keeps fetching for as long as any is missing. */
+/** The messages of an open chat. It keeps fetching until none is missing. */
 export const useMessageHistory = (conversation: Conversation) => {
   const services = useServices()
   const { queryClient } = services
