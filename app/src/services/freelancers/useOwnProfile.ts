@@ -15,7 +15,7 @@ const RATE_DEPENDENT_ENDPOINTS = [
 
 export const useOwnProfile = () => useApiQuery("getOwnProfile", {}, { isPersisted: true })
 
-/** Applies a confirmed change to the cached profile, and marks its public views stale. */
+/** Applies a confirmed change to the cached profile, and marks what derives from it stale. */
 export const updateCachedProfile = async (
   queryClient: QueryClient,
   update: (profile: OwnProfile) => OwnProfile,
@@ -24,7 +24,7 @@ export const updateCachedProfile = async (
   // A read that started before the change would bring the old profile back.
   await queryClient.cancelQueries({ queryKey })
   queryClient.setQueryData(queryKey, (profile) => profile && update(profile))
-  markEndpointsStale(queryClient, ["browseFreelancers", "getFreelancer"])
+  markEndpointsStale(queryClient, ["browseFreelancers", "getFreelancer", "getJobFit"])
 }
 
 /** A mutation for an endpoint that answers with the whole profile. */
