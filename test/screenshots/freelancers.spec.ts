@@ -1,4 +1,5 @@
 import { createImageFiles, pickFiles } from "../journeys/harness/profileSteps.ts"
+import { createTestImage } from "../server/freelancers.ts"
 import { expect, test } from "./harness/fixtures.ts"
 import { closeSheet, scrollToTop } from "./harness/pageActions.ts"
 
@@ -136,4 +137,13 @@ test.describe(() => {
     await pressButton(page, t("freelancers:see_profile"))
     await capture(page, "setup-preview")
   })
+})
+
+test("removing the photo", async ({ server, openApp, capture, t }) => {
+  const user = await server.signInAs("freelancer")
+  await user.call("uploadPhoto", { file: await createTestImage() })
+  const page = await openApp(user, "/profile")
+  await pressButton(page, t("freelancers:photo_remove"))
+  await expect(page.getByText(t("freelancers:photo_remove_title"))).toBeVisible()
+  await capture(page, "remove-photo")
 })

@@ -1,4 +1,5 @@
 import { createSafetySteps } from "../journeys/harness/safetySteps.ts"
+import { applyToJob, postJob } from "../server/hiring.ts"
 import { decideReport, MODERATOR_NOTE } from "../server/moderation.ts"
 import { expect, test } from "./harness/fixtures.ts"
 
@@ -54,4 +55,32 @@ test("queue", async ({ server, openApp, t, capture }) => {
   await page.goto("/moderation")
   await expect(steps.getText("queue_open_empty_title")).toBeVisible()
   await capture(page, "queue-empty")
+})
+
+test("further evidence and the outcome", async ({ server, openApp, t, capture }) => {
+  const [hirer, moderator] = [await server.signUp(), await server.signInAs("moderator")]
+  const application = await applyToJob(await server.signInAs("freelancer"), await postJob(hirer))
+  const reply = await hirer.call("sendCoachMessage", { body: { text: "CV" } })
+  const page = await openApp(moderator)
+
+  for (const item of [
+    { type: "application", id: application.id },
+    { type: "coach_reply", id: reply.id },
+  ]) {
+    const report = await hirer.call("createReport", {
+      body: { item, reason: "other", details: MODERATOR_NOTE },
+    })
+    await page.goto(`/moderation/${report.id}`)
+    await expect(createSafetySteps(page, t).getText("evidence_title")).toBeVisible()
+    await capture(page, `evidence-${item.type}`)
+    await decideReport(moderator, report, "dismiss")
+  }
+
+  const {
+    items: [outcome],
+  } = await hirer.call("listNotifications")
+  const inbox = await openApp(hirer, "/notifications")
+  await inbox.getByText(outcome.title).first().click()
+  await expect(inbox.getByRole("dialog")).toBeVisible()
+  await capture(inbox, "report-outcome")
 })

@@ -98,3 +98,15 @@ test("a first plan, About me and the celebrations", async ({ openApp, server, t,
     await press(page, t("close"))
   }
 })
+
+test("archived jobs", async ({ server, openApp, capture, t }) => {
+  const user = await server.signInAs("seeker")
+  const { items } = await user.call("listTrackers")
+  for (const { id } of items)
+    await user.call("updateTracker", { params: { id }, body: { archived: true } })
+  const page = await openApp(user, "/my-jobs")
+  await page
+    .getByRole("button", { name: t("trackers:archive_show", { total: items.length }) })
+    .click()
+  await capture(page, "archive")
+})

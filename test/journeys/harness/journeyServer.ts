@@ -2,6 +2,7 @@ import { cp, mkdtemp, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { createDirectoryStorage } from "@sekka/server/platform/files/directoryStorage.ts"
+import { createLogger } from "@sekka/server/platform/monitoring/logger.ts"
 import { add } from "date-fns"
 import { runSweeps, waitForTasks } from "../../../dev/server/backgroundWork.ts"
 import { createScratchDatabase, dropDatabase } from "../../../dev/server/localDatabase.ts"
@@ -31,7 +32,11 @@ export const startJourneyServer = async (
     // The copied database already holds them.
     hasSamples: false,
     hasRateLimits: false,
-    ports: { files: createDirectoryStorage(filesDirectory), ...ports },
+    ports: {
+      files: createDirectoryStorage(filesDirectory),
+      logger: createLogger("error"),
+      ...ports,
+    },
     ...options,
   })
 

@@ -1,11 +1,11 @@
 import { endpoints, isAboutMeEmpty, type Language, type RequirementFit } from "@sekka/contract"
 import { upperFirst } from "es-toolkit"
-import { findProfile } from "#features/freelancers/profiles.ts"
 import { getVisibleJob } from "#features/jobs/visibleJobs.ts"
 import { assessJobFit, type AssessedRequirement } from "#features/requirements/assessJobFit.ts"
 import { toConcepts } from "#language/index.ts"
 import { defineRoute } from "#platform/http/route.ts"
 import { loadAboutMe, resolveAboutMeInput } from "./aboutMeRecords.ts"
+import { loadBackground } from "./loadBackground.ts"
 import { extractAboutMeFromCv } from "./extractAboutMe.ts"
 import { addToAboutMe, replaceAboutMe } from "./saveAboutMe.ts"
 
@@ -39,14 +39,7 @@ export const aboutMeRoutes = [
 
   defineRoute(endpoints.getJobFit, async (context, { user, params, language }) => {
     const job = await getVisibleJob(context, user.id, params.id)
-    const [savedAboutMe, profile] = await Promise.all([
-      loadAboutMe(context, user.id),
-      findProfile(context, user.id),
-    ])
-    const aboutMe = {
-      ...savedAboutMe,
-      skills: [...savedAboutMe.skills, ...toConcepts(profile?.skills ?? [])],
-    }
+    const aboutMe = await loadBackground(context, user.id)
     return {
       has_about_me: !isAboutMeEmpty(aboutMe),
       requirements: assessJobFit(job, aboutMe).map((requirement) =>

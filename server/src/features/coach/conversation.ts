@@ -5,7 +5,7 @@ import {
   type Language,
   type ThreadKind,
 } from "@sekka/contract"
-import { loadAboutMe } from "#features/aboutMe/aboutMeRecords.ts"
+import { loadBackground } from "#features/aboutMe/loadBackground.ts"
 import { extractAboutMe, findAboutMeAdditions } from "#features/aboutMe/extractAboutMe.ts"
 import type { UserRow } from "#features/accounts/tables.ts"
 import { markTargetRead } from "#features/notifications/markRead.ts"
@@ -78,7 +78,7 @@ export const answerMessage = async (
     ? await getOwnThread(context, user.id, threadId, COACH_THREAD_KINDS)
     : undefined
   const state = coachStateSchema.parse(thread?.state ?? {})
-  const aboutMe = mergeAboutMe(state.statedAboutMe, await loadAboutMe(context, user.id))
+  const aboutMe = mergeAboutMe(state.statedAboutMe, await loadBackground(context, user.id))
   const incoming: Turn = {
     context,
     user,
@@ -125,7 +125,7 @@ export const startCheckin = async (
     language,
     text: "",
     state: coachStateSchema.parse({}),
-    aboutMe: await loadAboutMe(context, user.id),
+    aboutMe: await loadBackground(context, user.id),
   }
   return saveExchange(turn, {
     kind: "plan",

@@ -1,7 +1,7 @@
 import { COACH_BUSY_MESSAGE, detectMainScript, toLatinDigits, type AboutMe } from "@sekka/contract"
 import { isSubset } from "es-toolkit"
 import { z } from "zod"
-import { loadAboutMe } from "#features/aboutMe/aboutMeRecords.ts"
+import { loadBackground } from "#features/aboutMe/loadBackground.ts"
 import { extractAboutMe } from "#features/aboutMe/extractAboutMe.ts"
 import { findDegreeLevels } from "#features/requirements/education.ts"
 import { findExperienceYears } from "#features/requirements/experienceYears.ts"
@@ -53,7 +53,7 @@ export const improveDraft = async (context: ServerContext, key: TrackerKey, draf
     outputSchema,
   })
   if (!output) throw new ApiError(503, "coach_busy", COACH_BUSY_MESSAGE)
-  if (!isFaithfulRewording(output.draft, draft, await loadAboutMe(context, key.userId))) {
+  if (!isFaithfulRewording(output.draft, draft, await loadBackground(context, key.userId))) {
     throw new ApiError(422, "draft_not_improved", messages.draftNotImproved)
   }
   return output.draft

@@ -1,4 +1,4 @@
-import { loadAboutMe } from "#features/aboutMe/aboutMeRecords.ts"
+import { loadBackground } from "#features/aboutMe/loadBackground.ts"
 import { getUser } from "#features/accounts/users.ts"
 import { loadVisibleJobs } from "#features/jobs/visibleJobs.ts"
 import type { TrackerRow } from "#features/trackers/tables.ts"
@@ -10,5 +10,5 @@ export const loadPlanBrief = async (context: DataContext, { userId, jobId }: Tra
   const [job] = await loadVisibleJobs(context, userId, [jobId])
   if (!job) return null
   const { name } = await getUser(context, userId)
-  return createPlanBrief(job, { name, aboutMe: await loadAboutMe(context, userId) })
+  return createPlanBrief(job, { name, aboutMe: await loadBackground(context, userId) })
 }

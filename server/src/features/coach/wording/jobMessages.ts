@@ -62,7 +62,7 @@ export const jobMessages = {
     ar: `من اللي أعرفه عنك، عندك ${metCount} من ${totalCount} من شروط ${job.ar}.`,
   }),
   fitHeadings: {
-    met: { en: "You have:", ar: "عندك:" },
+    met: { en: "Met:", ar: "ينطبق عليك:" },
     missing: { en: "Missing:", ar: "ناقصك:" },
     unknown: { en: "Check for yourself:", ar: "راجع دول بنفسك:" },
   },
