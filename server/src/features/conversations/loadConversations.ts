@@ -1,11 +1,12 @@
 import { hasAgreedDeal } from "@sekka/contract"
-import { and, desc, eq, inArray } from "drizzle-orm"
+import { and, desc, eq, sql } from "drizzle-orm"
 import { users } from "#features/accounts/tables.ts"
 import { loadPeople } from "#features/freelancers/loadPeople.ts"
 import { jobs } from "#features/jobs/tables.ts"
 import { presentReview } from "#features/reviews/presentReview.ts"
 import { reviews } from "#features/reviews/tables.ts"
 import type { ServerContext } from "#platform/context.ts"
+import { definePreparedQuery } from "#platform/database/preparedQuery.ts"
 import { requireFound } from "#platform/http/apiErrors.ts"
 import {
   ACCESSED_CONVERSATION_COLUMNS,
@@ -19,7 +20,9 @@ import { presentMessage } from "./presentMessage.ts"
 import { CONTACT_COLUMNS } from "./revealedContacts.ts"
 import { chatMessages, conversations, participants } from "./tables.ts"
 
-const selectConversations = ({ db }: ServerContext, viewerId: string, conversationIds: string[]) =>
+const VIEWER_ID = sql.placeholder("viewerId")
+
+const getConversationsQuery = definePreparedQuery((db) =>
   db
     .select({
       conversation: ACCESSED_CONVERSATION_COLUMNS,
@@ -34,9 +37,9 @@ const selectConversations = ({ db }: ServerContext, viewerId: string, conversati
     .from(conversations)
     .innerJoin(
       participants,
-      and(eq(participants.conversationId, conversations.id), eq(participants.userId, viewerId)),
+      and(eq(participants.conversationId, conversations.id), eq(participants.userId, VIEWER_ID)),
     )
-    .innerJoin(peers, matchPeerOf(viewerId))
+    .innerJoin(peers, matchPeerOf(VIEWER_ID))
     .innerJoin(users, eq(users.id, peers.userId))
     .leftJoin(jobs, eq(jobs.id, conversations.jobId))
     .leftJoin(
@@ -48,10 +51,12 @@ const selectConversations = ({ db }: ServerContext, viewerId: string, conversati
     )
     .leftJoin(
       reviews,
-      and(eq(reviews.conversationId, conversations.id), eq(reviews.authorId, viewerId)),
+      and(eq(reviews.conversationId, conversations.id), eq(reviews.authorId, VIEWER_ID)),
     )
-    .where(inArray(conversations.id, conversationIds))
+    .where(sql`${conversations.id} = any(${sql.placeholder("conversationIds")})`)
     .orderBy(desc(conversations.updatedAt), desc(conversations.id))
+    .prepare("load_conversations"),
+)
 
 /** Presents those of `conversationIds` in which the viewer takes part, latest first. */
 export const loadConversations = async (
@@ -59,7 +64,7 @@ export const loadConversations = async (
   viewerId: string,
   conversationIds: string[],
 ) => {
-  const rows = await selectConversations(context, viewerId, conversationIds)
+  const rows = await getConversationsQuery(context.db).execute({ viewerId, conversationIds })
   const getPerson = await loadPeople(
     context,
     rows.map(({ peerId }) => peerId),
