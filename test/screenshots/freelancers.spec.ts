@@ -141,7 +141,7 @@ test.describe(() => {
 
 test("removing the photo", async ({ server, openApp, capture, t }) => {
   const user = await server.signInAs("freelancer")
-  await user.call("uploadPhoto", { file: await createTestImage() })
+  await user.call("uploadPhoto", { file: await createTestImage().jpeg().toBuffer() })
   const page = await openApp(user, "/profile")
   await pressButton(page, t("freelancers:photo_remove"))
   await expect(page.getByText(t("freelancers:photo_remove_title"))).toBeVisible()
